@@ -1,0 +1,6 @@
+import type { Work } from './records';
+
+/** Ignores what Jira may change on the way in: the offset, and white space in the comment. */
+export function workSignature({ started, timeSpentSeconds, comment }: Work): string {
+  return `${Date.parse(started)} ${timeSpentSeconds} ${comment.replace(/\s+/g, ' ').trim()}`;
+}

@@ -1,0 +1,15 @@
+const UNSPACED_SCRIPTS = '\\u3005\\u3040-\\u30ff\\u3400-\\u9fff\\uf900-\\ufaff';
+const UNSPACED_RUN = new RegExp(`[${UNSPACED_SCRIPTS}]+`, 'g');
+const STARTS_UNSPACED = new RegExp(`^[${UNSPACED_SCRIPTS}]`);
+// Jira's index keeps a dot, apostrophe or underscore inside a word (v1.2, don't).
+const WORD = /[\p{L}\p{M}\p{N}]+(?:[._'][\p{L}\p{M}\p{N}]+)*/gu;
+
+/** A keyword as lower-case words that hold no search syntax. */
+export function searchWords(text: string): string[] {
+  return text.normalize('NFKC').toLowerCase().replace(UNSPACED_RUN, ' $& ').match(WORD) ?? [];
+}
+
+/** Chinese and Japanese, which Jira's index cuts into characters and not words. */
+export function isUnspacedRun(word: string): boolean {
+  return STARTS_UNSPACED.test(word);
+}

@@ -1,0 +1,111 @@
+import { LIMITS, LONGEST_ENTRY_MINUTES } from '../domain/limits';
+import type { InputProblem } from '../domain/problems';
+import { hanFractionDigits, hanNumberValue } from './hanNumerals';
+import { plainCharacters } from './plainCharacters';
+import { accept, refuse, type Reading } from './reading';
+
+const HOUR_WORDS = /hours?|hrs?|時間|时间|小[时時]|[钟鐘][头頭]|じかん/g;
+const MINUTE_WORDS = /minutes?|mins?|分[間钟鐘]?|[ふぷ]ん/g;
+const HAN_DECIMAL =
+  /([\d零〇一二两兩三四五六七八九十])[点點](\d+|[零〇一二三四五六七八九]+)(?=[个個]?h)/;
+const HAN_NUMERAL = /[零〇一二两兩三四五六七八九十百]+/g;
+
+const NUMBER = String.raw`(\d+(?:\.\d*)?|\.\d+)`;
+const JOINER = '(?:,?and|[,&+:又と])';
+
+// Amounts are whole multiples of 1/ONE, so that 1.025h rounds without float error.
+const ONE = BigInt('1'.padEnd(LIMITS.timeText + 1, '0'));
+
+function exact(decimal: string): bigint {
+  const [whole = '', fraction = ''] = decimal.split('.');
+  return BigInt(whole + fraction.padEnd(LIMITS.timeText, '0'));
+}
+
+type Amounts = readonly [hours: string, minutes: string];
+type Form = readonly [RegExp, (first: string, second: string) => Amounts];
+
+function whole(source: string): RegExp {
+  return new RegExp(`^${source}$`);
+}
+
+const FORMS: readonly Form[] = [
+  [whole(String.raw`(\d+)`), (count) => (Number(count) < 10 ? [count, '0'] : ['0', count])],
+  [whole(`${NUMBER}h?`), (hours) => [hours, '0']],
+  [whole(`${NUMBER}m`), (minutes) => ['0', minutes]],
+  [whole(String.raw`${NUMBER}h${JOINER}?(\d+(?:\.\d+)?)m`), (hours, minutes) => [hours, minutes]],
+  [whole(String.raw`(\d+)h(\d\d?)`), (hours, minutes) => [hours, minutes]],
+  [whole(String.raw`(\d*):([0-5]\d)h?`), (hours, minutes) => [hours, minutes]],
+  [whole(String.raw`(\d+)h半`), (hours) => [hours, '30']],
+  [whole(String.raw`(\d*)半h`), (hours) => [hours, '30']],
+];
+
+// Why text that fits no form was refused. The first match names the cause.
+const CAUSES: readonly (readonly [RegExp, InputProblem])[] = [
+  [/^-[\d.:]/, 'timeNegative'],
+  [/\d[ap]\.?m|o'?clock|[时時点點]|午[前後]|[上下]午/, 'timeOfDay'],
+  [/\d(?:d|days?|w|wks?|weeks?)(?![a-z])|[日天周週]|星期/, 'timeInDays'],
+  [/\d(?:s|secs?|seconds?)$|秒|:\d+:\d/, 'timeInSeconds'],
+  [
+    /[\dhm](?:[-~〜到至]|to|から)\d|[~〜約约弱強多几幾]|about|[くぐ]らい|左右|ほど|程度/,
+    'timeInexact',
+  ],
+  [/^\d*:\dh?$/, 'timeAmbiguousColon'],
+  [/^\d*:\d+h?$/, 'timeColonMinutes'],
+];
+
+/** Brings every spelling down to ASCII digits with `h` and `m`; a bad numeral becomes `~`. */
+function toShortForm(text: string): string {
+  return text
+    .toLowerCase()
+    .replace(/\s/g, '')
+    .replace(/、/g, ',')
+    .replace(HOUR_WORDS, 'h')
+    .replace(MINUTE_WORDS, 'm')
+    .replace(/([hm半])\.$/, '$1')
+    .replace(/h[零〇](?=[\d一二两兩三四五六七八九十])/, 'h')
+    .replace(HAN_DECIMAL, (_, last: string, fraction: string) => {
+      return `${last}.${/\d/.test(fraction) ? fraction : hanFractionDigits(fraction)}`;
+    })
+    .replace(HAN_NUMERAL, (numeral, at: number, all: string) => {
+      const besideDigit =
+        /[\d.]/.test(all.charAt(at - 1)) || /\d/.test(all.charAt(at + numeral.length));
+      const value = hanNumberValue(numeral);
+      return besideDigit || Number.isNaN(value) ? '~' : String(value);
+    })
+    .replace(/([\d半])[个個](?=半?h)/, '$1');
+}
+
+function toSeconds([hours, minutes]: Amounts): Reading<number> {
+  const amount = exact(hours) * BigInt(60) + exact(minutes);
+  const rounded = Number((amount + ONE / BigInt(2)) / ONE);
+  return rounded >= 1 && rounded <= LONGEST_ENTRY_MINUTES
+    ? accept(rounded * 60)
+    : refuse('timeRange');
+}
+
+/** Reads a typed length of time as seconds, in whole minutes. */
+export function readDuration(typed: string): Reading<number> {
+  if (typed.trim().length > LIMITS.timeText) return refuse('timeTooLong');
+  const short = toShortForm(plainCharacters(typed));
+  if (short === '') return refuse('timeMissing');
+  if (/[1-9]\d*,\d{3}(?!\d)/.test(short)) return refuse('timeAmbiguousComma');
+
+  const text = short.replace(/(^|\d),(?=\d)/g, '$1.');
+  for (const [pattern, amounts] of FORMS) {
+    const match = pattern.exec(text);
+    if (match) return toSeconds(amounts(match[1] ?? '', match[2] ?? ''));
+  }
+  return refuse(CAUSES.find(([pattern]) => pattern.test(text))?.[1] ?? 'timeUnreadable');
+}
+
+/** `1 30` is 130 minutes and `1.30` is 78, but `1:30` may have been meant. */
+export function clockFormAlternative(typed: string): { text: string; seconds: number } | null {
+  if (typed.length > LIMITS.timeText) return null;
+  const parts = /^(\d\d?)(?:\s+|\s*[.,、]\s*)([0-5]\d)\s*[hm]?$/i.exec(plainCharacters(typed));
+  if (!parts) return null;
+  const text = `${parts[1]}:${parts[2]}`;
+  const [meant, read] = [readDuration(text), readDuration(typed)];
+  return meant.ok && !(read.ok && read.value === meant.value)
+    ? { text, seconds: meant.value }
+    : null;
+}

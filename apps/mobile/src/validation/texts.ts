@@ -1,0 +1,28 @@
+import { LIMITS } from '../domain/limits';
+import { plainCharacters } from './plainCharacters';
+import { accept, refuse, type Reading } from './reading';
+
+/** Jira refuses a line break in a summary, so a pasted one becomes a space. */
+export function readSummary(typed: string): Reading<string> {
+  const summary = typed
+    .split(/[\r\n\u2028\u2029]/)
+    .map((line) => line.trim())
+    .filter(Boolean)
+    .join(' ');
+  return summary.length >= 1 && summary.length <= LIMITS.summary
+    ? accept(summary)
+    : refuse('summaryLength');
+}
+
+export function readLongText(typed: string): Reading<string> {
+  const text = typed.trim();
+  return text.length <= LIMITS.longText ? accept(text) : refuse('textTooLong');
+}
+
+/** A login, also when pasted as a mention (`@mei` or `[~mei]`). It may be empty. */
+export function readAccount(typed: string): Reading<string> {
+  if (typed.length > LIMITS.account) return refuse('accountTooLong');
+  // A name in katakana keeps its ー.
+  const text = /[ァ-ヺ]/.test(typed) ? typed.trim() : plainCharacters(typed);
+  return accept(text.replace(/^@/, '').replace(/^\[~(.+)\]$/, '$1'));
+}
