@@ -1,0 +1,63 @@
+import type { AxiosError, AxiosResponse } from 'axios';
+import * as v from 'valibot';
+
+import type { Problem, ProblemCode } from '../domain/problems';
+
+const LONGEST_REASON = 500;
+
+const errorBody = v.object({
+  errorMessages: v.nullish(v.array(v.string())),
+  errors: v.nullish(v.record(v.string(), v.string())),
+  /** Jira Cloud's gateway answers a bearer token here, always in English. */
+  error: v.nullish(v.string()),
+});
+
+export function actingUser(reply: AxiosResponse): string | undefined {
+  return reply.headers['x-ausername'] as string | undefined;
+}
+
+/** Jira runs a dead token as the anonymous user, and says so only in a header. */
+export function showsDeadToken(reply: AxiosResponse): boolean {
+  const isErrorPage = reply.status === 404 && typeof reply.data === 'string';
+  return reply.status === 401 || (actingUser(reply) === 'anonymous' && !isErrorPage);
+}
+
+function codeFor(reply: AxiosResponse): ProblemCode {
+  const { status } = reply;
+  const isPage = typeof reply.data === 'string' && reply.data.trimStart().startsWith('<');
+  if (status >= 500 || status === 408) return 'serverError';
+  if (status === 429) return 'rateLimited';
+  if (status === 404) return isPage ? 'wrongServer' : 'notFound';
+  if (status === 403) return 'forbidden';
+  if (status >= 400) return 'refused';
+  return status >= 300 || isPage ? 'signOnPage' : 'badReply';
+}
+
+/** For a reply that is not the expected one. Jira's words are kept, less the token. */
+export function problemInReply(reply: AxiosResponse, token: string): Problem {
+  const body = v.safeParse(errorBody, reply.data);
+  if (!body.success) return { code: codeFor(reply) };
+  if (body.output.error?.includes('Connect Session Auth Token')) return { code: 'cloudAddress' };
+
+  const clean = (text: string): string =>
+    text.replaceAll(token, '…').replaceAll(encodeURIComponent(token), '…').slice(0, LONGEST_REASON);
+  const reason = body.output.errorMessages?.[0];
+  const fields = Object.entries(body.output.errors ?? {}).map(([id, message]) => ({
+    id: clean(id),
+    message: clean(message),
+  }));
+  return {
+    code: codeFor(reply),
+    ...(reason ? { reason: clean(reason) } : {}),
+    ...(fields.length > 0 ? { fields } : {}),
+  };
+}
+
+/** Phones give the cause only as text, which iOS translates, in the request's `responseText`. */
+export function problemWithoutReply(error: AxiosError): Problem {
+  const { responseText = '' } = (error.request ?? {}) as { responseText?: string };
+  const isCertificate = /certif|certpath|証明書|证书|憑證/i.test(
+    `${error.message} ${responseText}`
+  );
+  return { code: isCertificate ? 'certificate' : 'offline' };
+}
