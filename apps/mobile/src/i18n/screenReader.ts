@@ -1,0 +1,8 @@
+import { AccessibilityInfo } from 'react-native';
+
+/** A phone has no page to mark: each text carries its own `accessibilityLanguage`. */
+export function declareLanguage(_language: string, _appName: string): void {}
+
+export function announce(message: string): void {
+  AccessibilityInfo.announceForAccessibility(message);
+}

@@ -1,0 +1,46 @@
+import { useColorScheme } from 'react-native';
+
+const DAY = {
+  canvas: '#FAF8F4',
+  surface: '#F0EDE7',
+  field: '#FFFFFF',
+  ink: '#1E1C19',
+  inkMuted: '#5F5A53',
+  outline: '#857F76',
+  hairline: '#DFDAD2',
+  brand: '#0A6E4A',
+  onBrand: '#FFFFFF',
+  brandTint: '#D6EBDF',
+  dayPartial: '#9FD4B7',
+  caution: '#7F4E00',
+  cautionTint: '#FBEBC8',
+  critical: '#B3261E',
+  criticalTint: '#FBE3E0',
+  onCritical: '#FFFFFF',
+};
+
+export type Tone = keyof typeof DAY;
+export type Palette = Readonly<Record<Tone, string>>;
+
+const NIGHT: Palette = {
+  canvas: '#151412',
+  surface: '#24221F',
+  field: '#302D29',
+  ink: '#EEEBE6',
+  inkMuted: '#B0AAA1',
+  outline: '#8A847B',
+  hairline: '#38352F',
+  brand: '#4CCB96',
+  onBrand: '#06251A',
+  brandTint: '#193A2C',
+  dayPartial: '#215E44',
+  caution: '#F0BC5E',
+  cautionTint: '#3B2E12',
+  critical: '#FF9A90',
+  criticalTint: '#42201D',
+  onCritical: '#3A0A06',
+};
+
+export function usePalette(): Palette {
+  return useColorScheme() === 'dark' ? NIGHT : DAY;
+}
