@@ -1,0 +1,67 @@
+import { hasProblem, ProblemError } from '../domain/problems';
+import type { IssueRef, SubtaskDraft } from '../domain/records';
+import { findSentSubtask, type UnconfirmedSubtask } from '../domain/unconfirmed';
+import type { JiraClient, SubtaskTarget } from '../jira/JiraClient';
+import { toastShown } from '../state/toast';
+import { unconfirmedChanged } from '../state/writes';
+import { sendUnderNote, writeToJira } from './checkedWrite';
+import type { Starrable } from './favorites';
+import { loadIssue } from './issues';
+import { unlessGone } from './unlessGone';
+import type { JiraContext, Outcome, UseCase } from './useCase';
+
+/** Jira keys its field errors by id, such as `customfield_10310`. */
+async function nameRefusedFields(
+  jira: JiraClient,
+  target: SubtaskTarget,
+  error: unknown
+): Promise<never> {
+  if (!hasProblem(error, 'refused') || !error.problem.fields) throw error;
+  const names = await jira.subtaskFieldNames(target).catch((): Record<string, string> => ({}));
+  const fields = error.problem.fields.map((field) => ({ ...field, name: names[field.id] }));
+  throw new ProblemError({ ...error.problem, fields });
+}
+
+async function findEarlierTry(
+  { jira, dispatch }: JiraContext,
+  note: UnconfirmedSubtask
+): Promise<IssueRef | undefined> {
+  const parent = await unlessGone(jira.getParent(note.draft.parentKey));
+  const found = findSentSubtask(note, parent?.subtasks ?? []);
+  if (found) {
+    dispatch(unconfirmedChanged({ subtask: null }));
+    dispatch(toastShown([{ code: 'foundSubtask', issueKey: found.key }]));
+  }
+  return found;
+}
+
+async function checkThenCreate(context: JiraContext, draft: SubtaskDraft): Promise<IssueRef> {
+  const { jira, getState } = context;
+  const earlier = getState().writes.unconfirmed.subtask;
+  if (earlier) {
+    const found = await findEarlierTry(context, earlier);
+    const isRepeat =
+      earlier.draft.parentKey === draft.parentKey && earlier.draft.summary === draft.summary;
+    if (found && isRepeat) return found;
+  }
+
+  const { isSubtask, projectKey, subtasks } = await jira.getParent(draft.parentKey);
+  if (isSubtask) throw new ProblemError({ code: 'parentIsSubtask' });
+  const typeId = await jira.findSubtaskTypeId(projectKey);
+  if (!typeId) throw new ProblemError({ code: 'subtasksDisabled' });
+
+  const target = { projectKey, typeId };
+  const note = { draft, knownIds: subtasks.map(({ id }) => id) };
+  return sendUnderNote(context, 'subtask', note, {
+    send: () => jira.createSubtask(target, draft),
+  }).catch((error: unknown) => nameRefusedFields(jira, target, error));
+}
+
+export function createSubtask(draft: SubtaskDraft): UseCase<Promise<Outcome<Starrable>>> {
+  return writeToJira('subtask', async (context) => {
+    const created = await checkThenCreate(context, draft);
+    // Jira's reply has only the key. The rest arrives with this read, which may fail harmlessly.
+    void context.dispatch(loadIssue(created.key));
+    return { ...created, issueType: '' };
+  });
+}

@@ -1,0 +1,96 @@
+import { dayOf, localStamp } from '../domain/days';
+import type { LogDraft } from '../domain/records';
+import type { UnconfirmedWork } from '../domain/unconfirmed';
+import { startOfWork } from '../domain/workStart';
+import { draftLogged } from '../state/draft';
+import { toastShown, type Notice } from '../state/toast';
+import { logProblemChanged, unconfirmedChanged, writeLeftInDoubt } from '../state/writes';
+import { isSameDraft, readLogDraft, type LogIntent } from '../validation/workForms';
+import { sendUnderNote, writeToJira } from './checkedWrite';
+import { tickClock } from './clock';
+import { loadPeriod } from './loadPeriod';
+import { keepWorklog, noticeOf, wasLogged } from './unconfirmedWork';
+import type { JiraContext, UseCase } from './useCase';
+
+export type Tap = 'submit' | 'retry';
+
+function refreshToday(): UseCase {
+  return (dispatch, _, { now }) => void dispatch(loadPeriod(dayOf(now())));
+}
+
+/** The same hours with another comment or start are likelier a correction than a second entry. */
+function isOtherWork(intent: LogIntent, note: UnconfirmedWork): boolean {
+  return (
+    intent.issueKey !== note.issueKey ||
+    intent.seconds !== note.work.timeSpentSeconds ||
+    intent.date !== note.draft.date
+  );
+}
+
+async function send(
+  context: JiraContext,
+  draft: LogDraft,
+  intent: LogIntent,
+  started: string
+): Promise<Notice> {
+  const { jira, dispatch, getState, now } = context;
+  const { issueKey, seconds, comment } = intent;
+  const knownIds = Object.values(getState().worklogs.entries)
+    .filter((entry) => Date.parse(entry.started) === Date.parse(started))
+    .map((entry) => entry.id);
+  const work = { started, timeSpentSeconds: seconds, comment };
+  const note = { issueKey, work, draft, sentAt: now(), knownIds };
+
+  await sendUnderNote(context, 'work', note, {
+    send: () => jira.addWorklog(issueKey, work),
+    keep: (worklog) => dispatch(keepWorklog(issueKey, worklog)),
+  });
+  // A time typed while the request was in flight is the next entry's.
+  if (getState().draft.timeText === draft.timeText) dispatch(draftLogged());
+  return noticeOf('logged', note);
+}
+
+/** Resolves to whether Jira holds something that the last total may not. */
+async function checkThenSend(context: JiraContext, tap: Tap): Promise<boolean> {
+  const { dispatch, getState, now } = context;
+  const { draft, writes } = getState();
+  const tappedAt = now();
+  const reading = readLogDraft(draft, dayOf(tappedAt));
+  const earlier = writes.unconfirmed.work;
+  const isRepeat = !!earlier && isSameDraft(earlier.draft, draft);
+
+  dispatch(logProblemChanged(null));
+  const isFound = !!earlier && (await wasLogged(context, earlier));
+  if (!reading.ok || (isFound && isRepeat)) return isFound;
+
+  const notices = isFound ? [noticeOf('foundLogged', earlier)] : [];
+  if (isFound && (tap === 'retry' || !isOtherWork(reading.value, earlier))) {
+    notices.push({ code: 'formNotSent' });
+  } else {
+    const started = isRepeat
+      ? earlier.work.started
+      : localStamp(startOfWork(draft, reading.value.seconds, tappedAt));
+    notices.push(await send(context, draft, reading.value, started));
+  }
+  dispatch(toastShown(notices));
+  return true;
+}
+
+/** Logs what Home's form holds, after checking whether the last try reached Jira. */
+export function logWork(tap: Tap = 'submit'): UseCase<Promise<void>> {
+  return async (dispatch) => {
+    dispatch(tickClock());
+    const outcome = await dispatch(writeToJira('work', (context) => checkThenSend(context, tap)));
+    if (outcome.status === 'failed') dispatch(logProblemChanged(outcome.problem));
+    if (outcome.status === 'done' && outcome.value) dispatch(refreshToday());
+  };
+}
+
+export function dismissUnconfirmedWork(): UseCase {
+  return (dispatch) => {
+    dispatch(unconfirmedChanged({ work: null }));
+    dispatch(logProblemChanged(null));
+    dispatch(writeLeftInDoubt());
+    dispatch(refreshToday());
+  };
+}

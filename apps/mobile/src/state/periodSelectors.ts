@@ -1,0 +1,52 @@
+import { createSelector } from '@reduxjs/toolkit';
+import max from 'lodash/max';
+import sortBy from 'lodash/sortBy';
+
+import { localSpan, monthOf, startsWithin } from '../domain/days';
+import { firstAndLastDay, type Period } from '../domain/periods';
+import type { WorklogEntry } from '../domain/records';
+import type { UnconfirmedWork } from '../domain/unconfirmed';
+import { NO_LOAD, type Load } from './loads';
+import type { AppState } from './root';
+
+/** Null for a period that was never read whole. */
+export function selectReadAt({ worklogs: { reads } }: AppState, period: Period): number | null {
+  return max([reads[period]?.readAt, reads[monthOf(period)]?.readAt]) ?? null;
+}
+
+const selectCachedEntries = createSelector(
+  [
+    (state: AppState) => state.worklogs.entries,
+    (_: AppState, period: Period) => period,
+    (state: AppState) => state.clock.zoneOffset,
+  ],
+  (entries, period, _zoneOffset): readonly WorklogEntry[] => {
+    const span = localSpan(...firstAndLastDay(period));
+    const inPeriod = Object.values(entries).filter((entry) => startsWithin(entry, span));
+    return sortBy(inPeriod, (entry) => Date.parse(entry.started));
+  }
+);
+
+/** In order of start. Null where the cache may hold only a part of them. */
+export function selectEntries(state: AppState, period: Period): readonly WorklogEntry[] | null {
+  return selectReadAt(state, period) === null ? null : selectCachedEntries(state, period);
+}
+
+export function selectLoad(state: AppState, period: Period): Load {
+  return state.loads[period] ?? NO_LOAD;
+}
+
+/** An entry whose request is still in flight is not in doubt yet. */
+export function selectWorkInDoubt({ writes }: AppState): UnconfirmedWork | null {
+  return writes.running.work ? null : writes.unconfirmed.work;
+}
+
+/** When the total on screen was read, or null if it is current or there is none. */
+export function selectAsOf(
+  state: AppState,
+  period: Period,
+  loadedWith: Period = period
+): number | null {
+  const isCurrent = selectLoad(state, loadedWith).isCurrent && !selectWorkInDoubt(state);
+  return isCurrent ? null : selectReadAt(state, period);
+}

@@ -1,0 +1,12 @@
+import * as SecureStore from 'expo-secure-store';
+
+import type { Keychain } from './tokenVault';
+
+const NAME = 'jira-token';
+const OPTIONS = { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY };
+
+export const deviceKeychain: Keychain = {
+  read: () => SecureStore.getItemAsync(NAME, OPTIONS),
+  write: (secret) => SecureStore.setItemAsync(NAME, secret, OPTIONS),
+  erase: () => SecureStore.deleteItemAsync(NAME, OPTIONS),
+};
