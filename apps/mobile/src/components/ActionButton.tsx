@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+
+import { HEIGHT, RADIUS, SPACE } from '../theme/metrics';
+import { usePalette, type Tone } from '../theme/palette';
+import { Glyph, type GlyphName } from './Glyph';
+import { Label } from './Label';
+import { Touchable } from './Touchable';
+
+const LOOKS = {
+  main: { ground: 'brand', text: 'onBrand', border: 'brand' },
+  tinted: { ground: 'brandTint', text: 'brand', border: 'brandTint' },
+  outlined: { ground: null, text: 'ink', border: 'outline' },
+  plain: { ground: null, text: 'brand', border: null },
+  destructive: { ground: 'critical', text: 'onCritical', border: 'critical' },
+  plainDestructive: { ground: null, text: 'critical', border: null },
+} satisfies Record<string, Record<string, Tone | null>>;
+
+type Props = Readonly<{
+  label: string;
+  onPress: () => void;
+  look?: keyof typeof LOOKS;
+  glyph?: GlyphName;
+  isBusy?: boolean;
+  testID?: string;
+  style?: StyleProp<ViewStyle>;
+}>;
+
+export function ActionButton({
+  label,
+  onPress,
+  look = 'main',
+  glyph,
+  isBusy = false,
+  testID,
+  style,
+}: Props): ReactElement {
+  const palette = usePalette();
+  const { ground, text, border } = LOOKS[look];
+  const colors = {
+    backgroundColor: ground ? palette[ground] : 'transparent',
+    borderColor: border ? palette[border] : 'transparent',
+  };
+  return (
+    <Touchable
+      testID={testID}
+      onPress={() => onPress()}
+      disabled={isBusy}
+      aria-busy={isBusy}
+      style={[styles.button, look === 'main' && styles.main, colors, style]}
+    >
+      {isBusy && <ActivityIndicator aria-hidden color={palette[text]} />}
+      {!isBusy && glyph && <Glyph name={glyph} tone={text} size={20} />}
+      <Label type="button" tone={text} style={styles.label}>
+        {label}
+      </Label>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.tight,
+    maxWidth: '100%',
+    paddingHorizontal: SPACE.gutter,
+    paddingVertical: SPACE.hair,
+    borderRadius: RADIUS.round,
+    borderWidth: 1,
+  },
+  main: { minHeight: HEIGHT.field },
+  label: { flexShrink: 1, textAlign: 'center' },
+});

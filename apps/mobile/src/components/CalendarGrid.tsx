@@ -1,0 +1,112 @@
+import range from 'lodash/range';
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
+
+import { daysIn, weekdayOf } from '../domain/days';
+import type { DayKey, MonthKey } from '../domain/records';
+import { useWording } from '../i18n/WordingProvider';
+import { HEIGHT, RADIUS } from '../theme/metrics';
+import { usePalette, type Tone } from '../theme/palette';
+import { Label } from './Label';
+import { layout } from './layout';
+import { Touchable } from './Touchable';
+
+export type DayLook = Readonly<{
+  ground: Tone;
+  text: Tone;
+  note?: string;
+  spokenNote?: string;
+}>;
+
+type Props = Readonly<{
+  month: MonthKey;
+  today: DayKey;
+  lookOf: (day: DayKey) => DayLook;
+  onPress: (day: DayKey) => void;
+  /** Each cell is `<id>-<YYYY-MM-DD>`. */
+  id: string;
+}>;
+
+// Just under a seventh, so that rounding never wraps a week's last day.
+const COLUMN_PERCENT = 14.28;
+
+function columns(count: number): DimensionValue {
+  return `${count * COLUMN_PERCENT}%`;
+}
+
+/** One wrapping row of days, so that another week start moves cells and remounts none. */
+export function CalendarGrid({ month, today, lookOf, onPress, id }: Props): ReactElement {
+  const { t, format } = useWording();
+  const palette = usePalette();
+  const blanks = (weekdayOf(`${month}-01`) - format.weekStart + 7) % 7;
+
+  return (
+    <View style={styles.grid}>
+      {range(7).map((column) => (
+        <Label
+          key={column}
+          aria-hidden
+          type="caption"
+          tone="inkMuted"
+          style={[styles.cell, layout.centredText]}
+        >
+          {format.weekdayInitial((format.weekStart + column) % 7)}
+        </Label>
+      ))}
+      <View style={{ width: columns(blanks) }} />
+      {daysIn(month).map((day, index) => {
+        const { ground, text, note, spokenNote } = lookOf(day);
+        const date = format.fullDate(day);
+        const borderColor = day === today ? palette.ink : palette[ground];
+        return (
+          <Touchable
+            key={day}
+            testID={`${id}-${day}`}
+            aria-label={
+              spokenNote ? t('common.labelled', { label: date, value: spokenNote }) : date
+            }
+            onPress={() => onPress(day)}
+            style={styles.cell}
+          >
+            <View
+              style={[
+                styles.day,
+                !!note && styles.tall,
+                { backgroundColor: palette[ground], borderColor },
+              ]}
+            >
+              <Label type="row" tone={text} maxFontSizeMultiplier={1.3}>
+                {index + 1}
+              </Label>
+              {note && (
+                <Label
+                  type="tiny"
+                  tone={text}
+                  maxFontSizeMultiplier={1.3}
+                  numberOfLines={1}
+                  style={styles.note}
+                >
+                  {note}
+                </Label>
+              )}
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 2 },
+  cell: { width: columns(1), padding: 1 },
+  day: {
+    minHeight: HEIGHT.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.field,
+    borderWidth: 1,
+  },
+  tall: { minHeight: HEIGHT.row },
+  note: { letterSpacing: -0.5 },
+});

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { GlyphButton } from './GlyphButton';
+import { Label } from './Label';
+import { layout } from './layout';
+
+type Props = Readonly<{
+  value: string;
+  previousLabel: string;
+  nextLabel: string;
+  onStep: (by: -1 | 1) => void;
+  /** Its parts are `<id>-prev`, `<id>-title` and `<id>-next`. */
+  id: string;
+}>;
+
+export function Stepper({ value, previousLabel, nextLabel, onStep, id }: Props): ReactElement {
+  return (
+    <View style={layout.row}>
+      <GlyphButton
+        testID={`${id}-prev`}
+        glyph="chevron-left"
+        label={previousLabel}
+        onPress={() => onStep(-1)}
+      />
+      <Label
+        testID={`${id}-title`}
+        aria-live="polite"
+        type="header"
+        style={[layout.fill, layout.centredText]}
+      >
+        {value}
+      </Label>
+      <GlyphButton
+        testID={`${id}-next`}
+        glyph="chevron-right"
+        label={nextLabel}
+        onPress={() => onStep(1)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+import { useWording } from '../i18n/WordingProvider';
+import { HEIGHT } from '../theme/metrics';
+
+type Props = Omit<PressableProps, 'style'> & Readonly<{ style?: StyleProp<ViewStyle> }>;
+
+/** Anything that can be tapped: high enough for a thumb, and dimmed while pressed. */
+export function Touchable({ style, ...rest }: Props): ReactElement {
+  const { language } = useWording();
+  return (
+    <Pressable
+      role="button"
+      accessibilityLanguage={language}
+      {...rest}
+      style={({ pressed }) => [styles.target, style, (pressed || rest.disabled) && styles.dimmed]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: HEIGHT.touch },
+  dimmed: { opacity: 0.6 },
+});

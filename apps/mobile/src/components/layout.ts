@@ -1,0 +1,17 @@
+import { StyleSheet } from 'react-native';
+
+import { SPACE } from '../theme/metrics';
+
+/** Arrangements that many screens share. */
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  centredText: { textAlign: 'center' },
+  figures: { fontVariant: ['tabular-nums'] },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.tight },
+  wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.tight },
+  columns: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACE.gap },
+  stack: { gap: SPACE.gap },
+  tightStack: { gap: SPACE.hair },
+  page: { padding: SPACE.gutter, paddingTop: SPACE.hair, gap: SPACE.gap },
+});

@@ -1,0 +1,27 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+
+import { FavoritesScreen } from '../screens/favorites/FavoritesScreen';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { ReportScreen } from '../screens/report/ReportScreen';
+import type { TabRoutes } from '../screens/routes';
+import { SearchScreen } from '../screens/search/SearchScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { TabStrip } from './TabStrip';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+export function TabScreens(): ReactElement {
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabStrip {...props} />}
+    >
+      <Tabs.Screen name="home" component={HomeScreen} />
+      <Tabs.Screen name="favorites" component={FavoritesScreen} />
+      <Tabs.Screen name="search" component={SearchScreen} />
+      <Tabs.Screen name="report" component={ReportScreen} />
+      <Tabs.Screen name="settings" component={SettingsScreen} />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,41 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Glyph } from '../../components/Glyph';
+import { Label, RawText } from '../../components/Label';
+import { layout } from '../../components/layout';
+import { Panel } from '../../components/Panel';
+import { Touchable } from '../../components/Touchable';
+import { clockTimeOf } from '../../domain/days';
+import type { WorklogEntry } from '../../domain/records';
+import { useWording } from '../../i18n/WordingProvider';
+import { IssueHeading } from '../parts/IssueHeading';
+
+type Props = Readonly<{ entry: WorklogEntry; onPress: (entry: WorklogEntry) => void }>;
+
+export const EntryCard = memo(function EntryCard({ entry, onPress }: Props): ReactElement {
+  const { format } = useWording();
+  return (
+    <Touchable testID={`entry-${entry.id}`} onPress={() => onPress(entry)}>
+      <Panel style={layout.row}>
+        <View style={[layout.fill, layout.tightStack]}>
+          <IssueHeading issue={{ key: entry.issueKey, summary: entry.issueSummary }} />
+          <View style={[layout.wrappingRow, styles.times]}>
+            <Label tone="inkMuted">{format.clock(clockTimeOf(entry.started))}</Label>
+            <Label type="button">{format.length(entry.timeSpentSeconds)}</Label>
+          </View>
+          {entry.comment !== '' && (
+            <RawText type="note" tone="inkMuted" numberOfLines={6}>
+              {entry.comment}
+            </RawText>
+          )}
+        </View>
+        <Glyph name="pencil-outline" size={20} />
+      </Panel>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  times: { rowGap: 0 },
+});

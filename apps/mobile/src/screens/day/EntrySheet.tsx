@@ -1,0 +1,114 @@
+import { useState, type ReactElement } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { changeEntry, changeFor, deleteEntry } from '../../application/editEntry';
+import type { Outcome, UseCase } from '../../application/useCase';
+import { ActionButton } from '../../components/ActionButton';
+import { ClockPicker } from '../../components/ClockPicker';
+import { Confirmation } from '../../components/Confirmation';
+import { layout } from '../../components/layout';
+import { Sheet } from '../../components/Sheet';
+import { clockTimeOf } from '../../domain/days';
+import type { Work, WorklogEntry } from '../../domain/records';
+import { useWording } from '../../i18n/WordingProvider';
+import { readEntryForm } from '../../validation/workForms';
+import { ProblemBanner } from '../parts/ProblemBanner';
+import { useAttempt } from '../parts/useAttempt';
+import { useRuledForm } from '../parts/useRuledForm';
+import { EntryFields } from './EntryFields';
+
+type Props = Readonly<{ entry: WorklogEntry; onClose: () => void }>;
+type Step = 'edit' | 'start' | 'delete';
+
+const TITLES = { edit: 'day.edit', start: 'field.start', delete: 'day.deleteQuestion' } as const;
+
+/** The picker and the question take the sheet over, since a second sheet cannot open above it. */
+export function EntrySheet({ entry, onClose }: Props): ReactElement {
+  const { t, format } = useWording();
+  const length = format.length(entry.timeSpentSeconds);
+  const [initial] = useState({
+    timeText: length,
+    startTime: clockTimeOf(entry.started),
+    comment: entry.comment,
+  });
+  const form = useRuledForm(initial, (values) =>
+    readEntryForm(values, values.timeText === initial.timeText)
+  );
+  const { isDirty } = useFormState({ control: form.control });
+  const startTime = useWatch({ control: form.control, name: 'startTime' });
+  const attempt = useAttempt();
+  const [step, setStep] = useState<Step>('edit');
+  const [tried, setTried] = useState<Partial<Work>>({});
+
+  async function closeAfter(write: UseCase<Promise<Outcome<void>>>): Promise<void> {
+    if ((await attempt.run(write)).status === 'done') onClose();
+  }
+  const remove = (): void => void closeAfter(deleteEntry(entry));
+  const save = form.handleSubmit(async (edit) => {
+    const change = changeFor(entry, edit, tried);
+    setTried(change);
+    await closeAfter(changeEntry(entry, change));
+  });
+
+  function goTo(next: Step): void {
+    attempt.forget();
+    setStep(next);
+  }
+
+  return (
+    <Sheet title={t(TITLES[step])} onClose={onClose} closesOnSwipe={!isDirty && !attempt.isBusy}>
+      <ProblemBanner problem={attempt.problem} onRetry={step === 'delete' ? remove : save} />
+      {step === 'edit' && (
+        <>
+          <EntryFields
+            entry={entry}
+            form={form}
+            onPickStart={() => goTo('start')}
+            onSubmit={save}
+          />
+          <ActionButton
+            testID="edit-save"
+            label={t('action.save')}
+            isBusy={attempt.isBusy}
+            onPress={save}
+          />
+          <View style={layout.row}>
+            <ActionButton
+              testID="edit-delete"
+              look="plainDestructive"
+              label={t('action.delete')}
+              onPress={() => goTo('delete')}
+              style={layout.fill}
+            />
+            <ActionButton
+              testID="edit-cancel"
+              look="plain"
+              label={t('action.cancel')}
+              onPress={onClose}
+              style={layout.fill}
+            />
+          </View>
+        </>
+      )}
+      {step === 'start' && (
+        <>
+          <ClockPicker
+            value={startTime}
+            onChange={(time) => form.setValue('startTime', time, { shouldDirty: true })}
+          />
+          <ActionButton testID="pick-done" label={t('action.done')} onPress={() => goTo('edit')} />
+        </>
+      )}
+      {step === 'delete' && (
+        <Confirmation
+          consequence={t('day.deleteHint', { issueKey: entry.issueKey, length })}
+          action={t('action.delete')}
+          isBusy={attempt.isBusy}
+          onConfirm={remove}
+          onCancel={() => goTo('edit')}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,93 @@
+import { memo, useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Sortable from 'react-native-sortables';
+
+import { moveFavorite, removeFavorite } from '../../application/favorites';
+import { useAppDispatch } from '../../application/hooks';
+import { Glyph } from '../../components/Glyph';
+import { Panel } from '../../components/Panel';
+import { Touchable } from '../../components/Touchable';
+import type { Favorite } from '../../domain/records';
+import { useWording } from '../../i18n/WordingProvider';
+import { HEIGHT, RADIUS, SPACE } from '../../theme/metrics';
+import { IssueHeading } from '../parts/IssueHeading';
+import { useLogOn } from '../parts/useLogOn';
+import { useStack } from '../routes';
+
+const SWIPE_TO_DELETE = 96;
+
+function DeleteBackdrop(): ReactElement {
+  return (
+    <Panel ground="critical" style={styles.backdrop}>
+      <Glyph name="trash-can-outline" tone="onCritical" />
+    </Panel>
+  );
+}
+
+export const FavoriteRow = memo(function FavoriteRow({
+  favorite,
+}: Readonly<{ favorite: Favorite }>): ReactElement {
+  const { t } = useWording();
+  const dispatch = useAppDispatch();
+  const stack = useStack();
+  const logOn = useLogOn();
+  // A swipe with a mouse ends in a click on the row.
+  const isSwiping = useRef(false);
+
+  const remove = (): void => dispatch(removeFavorite(favorite));
+  const showDetails = (): void => stack.navigate('issue', { issueKey: favorite.key });
+  const move = (by: number): void =>
+    void dispatch(moveFavorite(favorite.id, favorite.position + by));
+  const actions = [
+    { name: 'details', label: t('issue.title'), run: showDetails },
+    { name: 'moveUp', label: t('favorites.moveUp'), run: () => move(-1) },
+    { name: 'moveDown', label: t('favorites.moveDown'), run: () => move(1) },
+    { name: 'delete', label: t('action.delete'), run: remove },
+  ];
+
+  return (
+    <Swipeable
+      renderRightActions={() => <DeleteBackdrop />}
+      rightThreshold={SWIPE_TO_DELETE}
+      onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
+      onSwipeableOpen={remove}
+      containerStyle={styles.clip}
+    >
+      <Panel style={styles.row}>
+        <Touchable
+          testID={`favorite-${favorite.key}`}
+          onTouchStart={() => (isSwiping.current = false)}
+          onPointerDown={() => (isSwiping.current = false)}
+          onPress={() => !isSwiping.current && logOn(favorite.key)}
+          onLongPress={() => !isSwiping.current && showDetails()}
+          accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
+          onAccessibilityAction={({ nativeEvent }) =>
+            actions.find(({ name }) => name === nativeEvent.actionName)?.run()
+          }
+          style={styles.issue}
+        >
+          <IssueHeading issue={favorite} />
+        </Touchable>
+        <Sortable.Handle>
+          <View testID={`drag-${favorite.key}`} style={styles.handle}>
+            <Glyph name="drag-horizontal-variant" />
+          </View>
+        </Sortable.Handle>
+      </Panel>
+    </Swipeable>
+  );
+});
+
+const styles = StyleSheet.create({
+  clip: { borderRadius: RADIUS.panel },
+  row: { flexDirection: 'row', alignItems: 'center', padding: 0, gap: 0 },
+  issue: {
+    flex: 1,
+    justifyContent: 'center',
+    paddingLeft: SPACE.gutter,
+    paddingVertical: SPACE.gap,
+  },
+  handle: { width: HEIGHT.row, height: HEIGHT.row, alignItems: 'center', justifyContent: 'center' },
+  backdrop: { flex: 1, alignItems: 'flex-end', justifyContent: 'center' },
+});

@@ -1,0 +1,42 @@
+import { useState, type ReactElement } from 'react';
+
+import { ActionButton } from '../../components/ActionButton';
+import { DatePicker } from '../../components/DatePicker';
+import { FieldNote } from '../../components/FieldNote';
+import { Sheet } from '../../components/Sheet';
+import type { InputProblem } from '../../domain/problems';
+import type { DayKey } from '../../domain/records';
+import { useWording } from '../../i18n/WordingProvider';
+import { readWorkDate } from '../../validation/workForms';
+
+type Props = Readonly<{
+  value: DayKey;
+  today: DayKey;
+  /** Today is chosen as null, so that the form follows the clock again. */
+  onChoose: (day: DayKey | null) => void;
+  onClose: () => void;
+}>;
+
+export function DateSheet({ value, today, onChoose, onClose }: Props): ReactElement {
+  const { t } = useWording();
+  const [problem, setProblem] = useState<InputProblem>();
+
+  function pick(day: DayKey): void {
+    const reading = readWorkDate(day, today);
+    if (reading.ok) onChoose(day === today ? null : day);
+    else setProblem(reading.problem);
+  }
+
+  return (
+    <Sheet title={t('field.date')} onClose={onClose}>
+      <DatePicker value={value} today={today} onPick={pick} />
+      <FieldNote errorID="pick-error" problem={problem} />
+      <ActionButton
+        testID="pick-today"
+        look="tinted"
+        label={t('picker.today')}
+        onPress={() => onChoose(null)}
+      />
+    </Sheet>
+  );
+}

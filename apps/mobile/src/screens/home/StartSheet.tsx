@@ -1,0 +1,40 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { ActionButton } from '../../components/ActionButton';
+import { ClockPicker } from '../../components/ClockPicker';
+import { layout } from '../../components/layout';
+import { Sheet } from '../../components/Sheet';
+import type { ClockTime } from '../../domain/records';
+import { useWording } from '../../i18n/WordingProvider';
+
+type Props = Readonly<{
+  initial: ClockTime;
+  /** Null is automatic. */
+  onChoose: (time: ClockTime | null) => void;
+  onClose: () => void;
+}>;
+
+export function StartSheet({ initial, onChoose, onClose }: Props): ReactElement {
+  const { t } = useWording();
+  const [time, setTime] = useState(initial);
+  return (
+    <Sheet title={t('field.start')} onClose={onClose}>
+      <ClockPicker value={time} onChange={setTime} />
+      <View style={layout.row}>
+        <ActionButton
+          testID="pick-automatic"
+          look="outlined"
+          label={t('picker.automatic')}
+          onPress={() => onChoose(null)}
+        />
+        <ActionButton
+          testID="pick-done"
+          label={t('action.done')}
+          onPress={() => onChoose(time)}
+          style={layout.fill}
+        />
+      </View>
+    </Sheet>
+  );
+}

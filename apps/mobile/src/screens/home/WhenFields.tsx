@@ -1,0 +1,101 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useAppDispatch, useAppSelector } from '../../application/hooks';
+import { ActionButton } from '../../components/ActionButton';
+import { Callout } from '../../components/Callout';
+import { FieldNote } from '../../components/FieldNote';
+import { layout } from '../../components/layout';
+import { PickerField } from '../../components/PickerField';
+import { clockTimeOf } from '../../domain/days';
+import type { LogDraft } from '../../domain/records';
+import { startOfWork } from '../../domain/workStart';
+import { useWording } from '../../i18n/WordingProvider';
+import { draftEdited } from '../../state/draft';
+import { readDuration } from '../../validation/duration';
+import { readWorkDate } from '../../validation/workForms';
+import { MidnightWarning } from '../parts/MidnightWarning';
+import { DateSheet } from './DateSheet';
+import { StartSheet } from './StartSheet';
+
+/** The draft's date and start, with what the user should know about them. */
+export function WhenFields(): ReactElement {
+  const { t, format } = useWording();
+  const dispatch = useAppDispatch();
+  const draft = useAppSelector((state) => state.draft);
+  const { today, minute } = useAppSelector((state) => state.clock);
+  const [open, setOpen] = useState<'date' | 'start' | null>(null);
+
+  const reading = readDuration(draft.timeText);
+  const seconds = reading.ok ? reading.value : 0;
+  const start = startOfWork(draft, seconds, minute);
+  // A chosen date can fall into the future when the user flies west.
+  const date = readWorkDate(draft.date, today);
+  const day = draft.date ?? today;
+  const dayName = format.day(day, today);
+  const close = (): void => setOpen(null);
+
+  function choose(change: Partial<LogDraft>): void {
+    dispatch(draftEdited(change));
+    close();
+  }
+
+  return (
+    <>
+      <View style={layout.columns}>
+        <PickerField
+          testID="log-date"
+          label={t('field.date')}
+          value={day === today ? t('picker.today') : dayName}
+          glyph="calendar-blank-outline"
+          isMarked={day !== today}
+          onPress={() => setOpen('date')}
+          style={layout.fill}
+        />
+        <PickerField
+          testID="log-start"
+          label={t('field.start')}
+          value={
+            draft.startTime || reading.ok ? format.clock(clockTimeOf(start)) : t('picker.automatic')
+          }
+          glyph={draft.startTime ? 'clock-edit-outline' : 'clock-outline'}
+          onPress={() => setOpen('start')}
+          style={layout.fill}
+        />
+      </View>
+      <FieldNote errorID="log-date-error" problem={date.ok ? undefined : date.problem} />
+      {day !== today && (
+        <Callout
+          testID="log-not-today"
+          tone="caution"
+          glyph="calendar-alert-outline"
+          message={t('home.notToday', { day: dayName })}
+          action={
+            <ActionButton
+              testID="log-date-reset"
+              look="outlined"
+              label={t('home.useToday')}
+              onPress={() => choose({ date: null })}
+            />
+          }
+        />
+      )}
+      <MidnightWarning start={start} seconds={seconds} />
+      {open === 'date' && (
+        <DateSheet
+          value={day}
+          today={today}
+          onChoose={(chosen) => choose({ date: chosen })}
+          onClose={close}
+        />
+      )}
+      {open === 'start' && (
+        <StartSheet
+          initial={clockTimeOf(start)}
+          onChoose={(startTime) => choose({ startTime })}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}

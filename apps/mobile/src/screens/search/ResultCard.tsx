@@ -1,0 +1,84 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { addFavorite, removeFavorite } from '../../application/favorites';
+import { useAppDispatch, useAppSelector } from '../../application/hooks';
+import { ActionButton } from '../../components/ActionButton';
+import { GlyphButton } from '../../components/GlyphButton';
+import { Label, RawText } from '../../components/Label';
+import { layout } from '../../components/layout';
+import { Panel } from '../../components/Panel';
+import { Touchable } from '../../components/Touchable';
+import type { Issue } from '../../domain/records';
+import { useWording } from '../../i18n/WordingProvider';
+import { selectIsFavorite, selectIssue } from '../../state/issueSelectors';
+import { SPACE } from '../../theme/metrics';
+import { IssueHeading } from '../parts/IssueHeading';
+import { useLogOn } from '../parts/useLogOn';
+import { useStack } from '../routes';
+
+export const ResultCard = memo(function ResultCard({
+  found,
+}: Readonly<{ found: Issue }>): ReactElement {
+  const { t } = useWording();
+  const dispatch = useAppDispatch();
+  const stack = useStack();
+  const logOn = useLogOn();
+  // The synced copy has any title that was edited since the search.
+  const issue: Issue = useAppSelector((state) => selectIssue(state, found.id)) ?? found;
+  const isFavorite = useAppSelector((state) => selectIsFavorite(state, issue.id));
+  const { key: issueKey } = issue;
+
+  return (
+    <Panel style={styles.card}>
+      <View style={styles.top}>
+        <Touchable
+          testID={`result-${issueKey}`}
+          onPress={() => stack.navigate('issue', { issueKey })}
+          style={[layout.fill, layout.tightStack]}
+        >
+          <IssueHeading issue={issue} />
+          <RawText type="note" tone="inkMuted">
+            {[issue.issueType, issue.status, issue.assignee ?? ''].join(' · ')}
+            {issue.assignee === null && (
+              <Label type="note" tone="inkMuted">
+                {t('issue.unassigned')}
+              </Label>
+            )}
+          </RawText>
+        </Touchable>
+        <GlyphButton
+          testID={`result-star-${issueKey}`}
+          glyph={isFavorite ? 'star' : 'star-outline'}
+          tone={isFavorite ? 'brand' : 'inkMuted'}
+          label={t(isFavorite ? 'search.unstar' : 'search.star', { issueKey })}
+          onPress={() =>
+            isFavorite ? dispatch(removeFavorite(issue)) : dispatch(addFavorite(issue))
+          }
+        />
+      </View>
+      <View style={layout.wrappingRow}>
+        <ActionButton
+          testID={`result-log-${issueKey}`}
+          look="tinted"
+          glyph="clock-plus-outline"
+          label={t('search.log')}
+          onPress={() => logOn(issueKey)}
+        />
+        {issue.isStory && (
+          <ActionButton
+            testID={`result-subtask-${issueKey}`}
+            look="plain"
+            label={t('search.addSubtask')}
+            onPress={() => stack.navigate('subtask', { parentKey: issueKey })}
+          />
+        )}
+      </View>
+    </Panel>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { gap: SPACE.tight, paddingVertical: SPACE.gap },
+  top: { flexDirection: 'row', alignItems: 'flex-start', marginRight: -SPACE.tight },
+});

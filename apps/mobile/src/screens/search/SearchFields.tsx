@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { ActionButton } from '../../components/ActionButton';
+import { Glyph } from '../../components/Glyph';
+import { Label } from '../../components/Label';
+import { layout } from '../../components/layout';
+import { Panel } from '../../components/Panel';
+import { VERBATIM } from '../../components/TextField';
+import { Touchable } from '../../components/Touchable';
+import type { IssueQuery } from '../../domain/records';
+import { useWording } from '../../i18n/WordingProvider';
+import { readSearchForm, type SearchForm } from '../../validation/issueForms';
+import { FormField } from '../parts/FormField';
+import { useRuledForm } from '../parts/useRuledForm';
+
+const BLANK: SearchForm = { keyword: '', manager: '', storiesOnly: false };
+
+export function SearchFields({
+  onSearch,
+}: Readonly<{ onSearch: (query: IssueQuery) => void }>): ReactElement {
+  const { t } = useWording();
+  const form = useRuledForm(BLANK, readSearchForm);
+  const { field: storiesOnly } = useController({ control: form.control, name: 'storiesOnly' });
+  const submit = form.handleSubmit((query) => {
+    Keyboard.dismiss();
+    onSearch(query);
+  });
+  const searchable = {
+    ...VERBATIM,
+    form,
+    returnKeyType: 'search',
+    onSubmitEditing: () => submit(),
+  } as const;
+
+  return (
+    <Panel>
+      <FormField
+        {...searchable}
+        name="keyword"
+        testID="search-keyword"
+        label={t('search.keyword')}
+        placeholder={t('search.keywordHint')}
+      />
+      <FormField
+        {...searchable}
+        name="manager"
+        testID="search-manager"
+        label={t('search.manager')}
+        hint={t('search.managerHint')}
+      />
+      <View style={layout.wrappingRow}>
+        <Touchable
+          testID="search-stories-only"
+          role="checkbox"
+          aria-checked={storiesOnly.value}
+          onPress={() => storiesOnly.onChange(!storiesOnly.value)}
+          style={[layout.row, styles.grow]}
+        >
+          <Glyph
+            name={storiesOnly.value ? 'checkbox-marked' : 'checkbox-blank-outline'}
+            tone={storiesOnly.value ? 'brand' : 'outline'}
+          />
+          <Label type="row">{t('search.storiesOnly')}</Label>
+        </Touchable>
+        <ActionButton
+          testID="search-submit"
+          glyph="magnify"
+          label={t('search.submit')}
+          onPress={submit}
+          style={styles.grow}
+        />
+      </View>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  grow: { flexGrow: 1 },
+});

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { addFavorite, type Starrable } from '../../application/favorites';
+import { useAppDispatch, useAppSelector } from '../../application/hooks';
+import { ActionButton } from '../../components/ActionButton';
+import { Glyph } from '../../components/Glyph';
+import { Label, RawText } from '../../components/Label';
+import { layout } from '../../components/layout';
+import { Panel } from '../../components/Panel';
+import { useWording } from '../../i18n/WordingProvider';
+import { selectIsFavorite, selectIssue } from '../../state/issueSelectors';
+import { useLogOn } from '../parts/useLogOn';
+
+export function CreatedSubtask({ created }: Readonly<{ created: Starrable }>): ReactElement {
+  const { t } = useWording();
+  const dispatch = useAppDispatch();
+  const logOn = useLogOn();
+  const issue: Starrable = useAppSelector((state) => selectIssue(state, created.id)) ?? created;
+  const isFavorite = useAppSelector((state) => selectIsFavorite(state, created.id));
+
+  return (
+    <>
+      <Panel role="alert" ground="brandTint" style={styles.centred}>
+        <Glyph name="check-circle-outline" tone="brand" size={36} />
+        <Label type="section" tone="brand" style={layout.centredText}>
+          {t('subtask.created')}
+        </Label>
+        <RawText testID="subtask-created" type="figure">
+          {issue.key}
+        </RawText>
+        <RawText style={layout.centredText}>{issue.summary}</RawText>
+      </Panel>
+      <ActionButton
+        testID="subtask-log"
+        label={t('subtask.logNow')}
+        onPress={() => logOn(issue.key)}
+      />
+      {!isFavorite && (
+        <ActionButton
+          testID="subtask-favorite"
+          look="outlined"
+          glyph="star-outline"
+          label={t('subtask.addFavorite')}
+          onPress={() => dispatch(addFavorite(issue))}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  centred: { alignItems: 'center' },
+});
