@@ -46,6 +46,7 @@ export function ActionButton({
       testID={testID}
       onPress={() => onPress()}
       disabled={isBusy}
+      aria-label={label}
       aria-busy={isBusy}
       style={[styles.button, look === 'main' && styles.main, colors, style]}
     >

@@ -57,14 +57,17 @@ export function CalendarGrid({ month, today, lookOf, onPress, id }: Props): Reac
       {daysIn(month).map((day, index) => {
         const { ground, text, note, spokenNote } = lookOf(day);
         const date = format.fullDate(day);
+        // The name starts with what the cell prints, so that voice control can find it.
+        const name =
+          note && spokenNote
+            ? t('picker.dayWithNote', { number: index + 1, note, date, spokenNote })
+            : date;
         const borderColor = day === today ? palette.ink : palette[ground];
         return (
           <Touchable
             key={day}
             testID={`${id}-${day}`}
-            aria-label={
-              spokenNote ? t('common.labelled', { label: date, value: spokenNote }) : date
-            }
+            aria-label={name}
             onPress={() => onPress(day)}
             style={styles.cell}
           >

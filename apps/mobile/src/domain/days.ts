@@ -65,3 +65,8 @@ export function startsWithin({ started }: Readonly<{ started: string }>, span: S
 export function localStamp(instant: number): string {
   return moment(instant).format(`${DAY}THH:mm:ss.SSSZ`);
 }
+
+/** Whether the text is ISO 8601 with an offset, and so means the same in every zone. */
+export function isInstant(text: string): boolean {
+  return /T.*(?:Z|[+-]\d\d:\d\d)$/.test(text) && !Number.isNaN(Date.parse(text));
+}

@@ -112,6 +112,7 @@ export function leavesWriteInDoubt({ code }: Problem): boolean {
 
 const PASSING_TROUBLE: readonly ProblemCode[] = [
   'offline',
+  'unreachable',
   'certificate',
   'signOnPage',
   'wrongServer',

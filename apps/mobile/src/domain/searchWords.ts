@@ -1,12 +1,15 @@
 const UNSPACED_SCRIPTS = '\\u3005\\u3040-\\u30ff\\u3400-\\u9fff\\uf900-\\ufaff';
 const UNSPACED_RUN = new RegExp(`[${UNSPACED_SCRIPTS}]+`, 'g');
 const STARTS_UNSPACED = new RegExp(`^[${UNSPACED_SCRIPTS}]`);
+// The blocks that hold letters and digits. `\p{L}` would add large tables to the bundle.
+const LETTERS = '[a-z\\d\\u00c0-\\u1fff\\u3005\\u3040-\\u30fa\\u30fc-\\ufaff]+';
 // Jira's index keeps a dot, apostrophe or underscore inside a word (v1.2, don't).
-const WORD = /[\p{L}\p{M}\p{N}]+(?:[._'][\p{L}\p{M}\p{N}]+)*/gu;
+const WORD = new RegExp(`${LETTERS}(?:[._']${LETTERS})*`, 'g');
 
 /** A keyword as lower-case words that hold no search syntax. */
 export function searchWords(text: string): string[] {
-  return text.normalize('NFKC').toLowerCase().replace(UNSPACED_RUN, ' $& ').match(WORD) ?? [];
+  const spaced = text.normalize('NFKC').toLowerCase().replace(UNSPACED_RUN, ' $& ');
+  return spaced.match(WORD) ?? [];
 }
 
 /** Chinese and Japanese, which Jira's index cuts into characters and not words. */

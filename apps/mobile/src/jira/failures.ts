@@ -1,15 +1,16 @@
+import * as v from '@badrap/valita';
 import type { AxiosError, AxiosResponse } from 'axios';
-import * as v from 'valibot';
 
 import type { Problem, ProblemCode } from '../domain/problems';
+import { maybeText, orElse, parseReply } from './replyShapes';
 
 const LONGEST_REASON = 500;
 
 const errorBody = v.object({
-  errorMessages: v.nullish(v.array(v.string())),
-  errors: v.nullish(v.record(v.string(), v.string())),
+  errorMessages: orElse(v.array(v.string()), []),
+  errors: orElse(v.record(v.string()), null),
   /** Jira Cloud's gateway answers a bearer token here, always in English. */
-  error: v.nullish(v.string()),
+  error: maybeText,
 });
 
 export function actingUser(reply: AxiosResponse): string | undefined {
@@ -35,14 +36,14 @@ function codeFor(reply: AxiosResponse): ProblemCode {
 
 /** For a reply that is not the expected one. Jira's words are kept, less the token. */
 export function problemInReply(reply: AxiosResponse, token: string): Problem {
-  const body = v.safeParse(errorBody, reply.data);
-  if (!body.success) return { code: codeFor(reply) };
-  if (body.output.error?.includes('Connect Session Auth Token')) return { code: 'cloudAddress' };
+  const body = parseReply(errorBody, reply.data);
+  if (!body.ok) return { code: codeFor(reply) };
+  if (body.value.error?.includes('Connect Session Auth Token')) return { code: 'cloudAddress' };
 
   const clean = (text: string): string =>
     text.replaceAll(token, '…').replaceAll(encodeURIComponent(token), '…').slice(0, LONGEST_REASON);
-  const reason = body.output.errorMessages?.[0];
-  const fields = Object.entries(body.output.errors ?? {}).map(([id, message]) => ({
+  const reason = body.value.errorMessages[0];
+  const fields = Object.entries(body.value.errors ?? {}).map(([id, message]) => ({
     id: clean(id),
     message: clean(message),
   }));

@@ -1,45 +1,49 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import type { Account, Issue, IssueRef } from '../domain/records';
 import type { ParentIssue, ServerInfo } from './JiraClient';
+import { maybeText, orElse, type Reply } from './replyShapes';
 
-export type Reply<Output> = v.GenericSchema<unknown, Output>;
+export type IssueType = Readonly<{
+  id: string;
+  name: string;
+  isSubtask: boolean;
+  isStory: boolean;
+}>;
+export type SearchPage<Hit> = { total: number; issues: Hit[]; warningMessages: string[] };
 
-export const noContent: Reply<unknown> = v.unknown();
-
-export const accountReply: Reply<Account> = v.pipe(
-  v.object({ name: v.string(), key: v.nullish(v.string()), displayName: v.nullish(v.string()) }),
-  v.transform(({ name, key, displayName }) => ({
-    accountName: name,
-    accountKey: key ?? null,
-    displayName: displayName ?? name,
-  }))
-);
-
-export const serverInfoReply: Reply<ServerInfo> = v.pipe(
-  v.object({ version: v.string(), deploymentType: v.nullish(v.string()) }),
-  v.transform(({ version, deploymentType }) => ({ version, isCloud: deploymentType === 'Cloud' }))
-);
+export const ISSUE_FIELDS = 'summary,issuetype,status,assignee,parent,project';
 
 // No flag marks a Story, and type names arrive in the language of the user's Jira profile.
 const STORY_NAMES = /^(?:(?:user )?story|(?:ユーザー ?)?ストーリー?|(?:用户|用戶|使用者)?故事)$/i;
 
-const issueType = v.pipe(
-  v.object({
+export const noContent: Reply<unknown> = v.unknown();
+
+export const accountReply: Reply<Account> = v
+  .object({ name: v.string(), key: maybeText, displayName: maybeText })
+  .map(({ name, key, displayName }) => ({
+    accountName: name,
+    accountKey: key,
+    displayName: displayName ?? name,
+  }));
+
+export const serverInfoReply: Reply<ServerInfo> = v
+  .object({ version: v.string(), deploymentType: maybeText })
+  .map(({ version, deploymentType }) => ({ version, isCloud: deploymentType === 'Cloud' }));
+
+const issueType: Reply<IssueType> = v
+  .object({
     id: v.string(),
     name: v.string(),
-    subtask: v.nullish(v.boolean(), false),
-    iconUrl: v.nullish(v.string(), ''),
-  }),
-  v.transform(({ id, name, subtask, iconUrl }) => ({
+    subtask: orElse(v.boolean(), false),
+    iconUrl: orElse(v.string(), ''),
+  })
+  .map(({ id, name, subtask, iconUrl }) => ({
     id,
     name,
     isSubtask: subtask,
     isStory: !subtask && (STORY_NAMES.test(name.trim()) || iconUrl.endsWith('/story.svg')),
-  }))
-);
-
-export type IssueType = v.InferOutput<typeof issueType>;
+  }));
 
 export const issueTypesReply: Reply<IssueType[]> = v.array(issueType);
 export const projectReply = v.object({ issueTypes: issueTypesReply });
@@ -48,26 +52,21 @@ export const createFieldsReply = v.object({
   values: v.array(v.object({ fieldId: v.string(), name: v.string() })),
 });
 
-export const ISSUE_FIELDS = 'summary,issuetype,status,assignee,parent,project';
+const issueRef: Reply<IssueRef> = createdIssueReply
+  .extend({ fields: v.object({ summary: v.string() }) })
+  .map(({ id, key, fields }) => ({ id, key, summary: fields.summary }));
 
-const issueRef: Reply<IssueRef> = v.pipe(
-  v.object({ id: v.string(), key: v.string(), fields: v.object({ summary: v.string() }) }),
-  v.transform(({ id, key, fields }) => ({ id, key, summary: fields.summary }))
-);
-
-const issueFields = {
+const issueFields = v.object({
   summary: v.string(),
   issuetype: issueType,
   status: v.object({ name: v.string() }),
-  assignee: v.nullish(
-    v.object({ name: v.nullish(v.string()), displayName: v.nullish(v.string()) })
-  ),
-  parent: v.nullish(v.object({ key: v.string() })),
+  assignee: orElse(v.object({ name: maybeText, displayName: maybeText }), null),
+  parent: orElse(v.object({ key: v.string() }), null),
   project: v.object({ key: v.string() }),
-};
-const rawIssue = v.object({ id: v.string(), key: v.string(), fields: v.object(issueFields) });
+});
+const rawIssue = createdIssueReply.extend({ fields: issueFields });
 
-function toIssue({ id, key, fields }: v.InferOutput<typeof rawIssue>): Issue {
+function toIssue({ id, key, fields }: v.Infer<typeof rawIssue>): Issue {
   return {
     id,
     key,
@@ -82,22 +81,16 @@ function toIssue({ id, key, fields }: v.InferOutput<typeof rawIssue>): Issue {
   };
 }
 
-export const issueReply: Reply<Issue> = v.pipe(rawIssue, v.transform(toIssue));
+export const issueReply: Reply<Issue> = rawIssue.map(toIssue);
 
-export const parentReply: Reply<ParentIssue> = v.pipe(
-  v.object({
-    ...rawIssue.entries,
-    fields: v.object({ ...issueFields, subtasks: v.nullish(v.array(issueRef), []) }),
-  }),
-  v.transform((raw) => ({ ...toIssue(raw), subtasks: raw.fields.subtasks }))
-);
-
-export type SearchPage<Hit> = { total: number; issues: Hit[]; warningMessages: string[] };
+export const parentReply: Reply<ParentIssue> = rawIssue
+  .extend({ fields: issueFields.extend({ subtasks: orElse(v.array(issueRef), []) }) })
+  .map((raw) => ({ ...toIssue(raw), subtasks: raw.fields.subtasks }));
 
 export function searchReply<Hit>(hit: Reply<Hit>): Reply<SearchPage<Hit>> {
   return v.object({
     total: v.number(),
     issues: v.array(hit),
-    warningMessages: v.nullish(v.array(v.string()), []),
+    warningMessages: orElse(v.array(v.string()), []),
   });
 }

@@ -1,10 +1,10 @@
 import { create, isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
-import * as v from 'valibot';
 
 import { AbandonedError, ProblemError } from '../domain/problems';
 import { actingUser, problemInReply, problemWithoutReply, showsDeadToken } from './failures';
 import type { ClientOptions } from './JiraClient';
 import { accountReply } from './replies';
+import { parseReply, type Reply as Shape } from './replyShapes';
 
 export type Network = Readonly<{
   adapter?: AxiosRequestConfig['adapter'];
@@ -18,7 +18,7 @@ type Request<Reply> = Readonly<{
   params?: Record<string, string | number>;
   data?: unknown;
   status?: number;
-  reply: v.GenericSchema<unknown, Reply>;
+  reply: Shape<Reply>;
   /** Whether a dead token would get this very answer. */
   mayBeAnonymous?: (reply: Reply) => boolean;
 }>;
@@ -93,15 +93,15 @@ export function createTransport(options: ClientOptions, network: Network): Trans
   async function send<Reply>(request: Request<Reply>): Promise<Reply> {
     const { method = 'GET', path, params, data, status = 200 } = request;
     const reply = await exchange({ method, url: path, params, data }, method === 'GET');
-    const parsed = reply.status === status ? v.safeParse(request.reply, reply.data) : null;
+    const parsed = reply.status === status ? parseReply(request.reply, reply.data) : null;
 
-    const isDoubtful = parsed?.success
-      ? request.mayBeAnonymous?.(parsed.output)
+    const isDoubtful = parsed?.ok
+      ? request.mayBeAnonymous?.(parsed.value)
       : ANSWERS_TO_ANONYMOUS.includes(reply.status);
     if (isDoubtful && options.account && path !== WHO_AM_I.path && !actingUser(reply)) {
       await send(WHO_AM_I);
     }
-    if (parsed?.success) return parsed.output;
+    if (parsed?.ok) return parsed.value;
     throw new ProblemError(problemInReply(reply, options.token));
   }
 

@@ -1,5 +1,6 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
+import { isInstant } from '../domain/days';
 import type { Connection, Favorite, Preferences, SyncedIssue } from '../domain/records';
 import type { Unconfirmed } from '../domain/unconfirmed';
 import type { MonthRow } from './monthRows';
@@ -7,16 +8,21 @@ import type { MonthRow } from './monthRows';
 /** Raising it needs a tested migration for every row that is not a cache. */
 export const FORMAT_VERSION = 1;
 
-export type RowFormat<Data> = v.GenericSchema<unknown, Data>;
+export type RowFormat<Data> = v.Type<Data>;
 
 const text = v.string();
-const maybeText = v.nullable(text);
-const stamp = v.pipe(
-  text,
-  v.check((value) => !Number.isNaN(Date.parse(value)))
-);
+const maybeText = text.nullable();
+const stamp = text.assert(isInstant);
 const issueRef = { id: text, key: text, summary: text };
 const work = { started: stamp, timeSpentSeconds: v.number(), comment: text };
+
+/** So that one damaged preference does not cost the other. */
+function textOrNull(pattern: RegExp): RowFormat<string | null> {
+  return v
+    .unknown()
+    .optional()
+    .map((value) => (typeof value === 'string' && pattern.test(value) ? value : null));
+}
 
 export const idsRow: RowFormat<string[]> = v.array(text);
 
@@ -30,8 +36,8 @@ export const connectionRow: RowFormat<Connection> = v.object({
 });
 
 export const preferencesRow: RowFormat<Preferences> = v.object({
-  language: v.fallback(maybeText, null),
-  lastMonthViewed: v.fallback(v.nullable(v.pipe(text, v.regex(/^\d{4}-(0[1-9]|1[0-2])$/))), null),
+  language: textOrNull(/./),
+  lastMonthViewed: textOrNull(/^\d{4}-(0[1-9]|1[0-2])$/),
 });
 
 export const favoritesRow: RowFormat<Favorite[]> = v.array(
@@ -39,8 +45,8 @@ export const favoritesRow: RowFormat<Favorite[]> = v.array(
 );
 
 export const unconfirmedRow: RowFormat<Unconfirmed> = v.object({
-  work: v.nullable(
-    v.object({
+  work: v
+    .object({
       issueKey: text,
       work: v.object(work),
       draft: v.object({
@@ -53,13 +59,13 @@ export const unconfirmedRow: RowFormat<Unconfirmed> = v.object({
       sentAt: v.number(),
       knownIds: idsRow,
     })
-  ),
-  subtask: v.nullable(
-    v.object({
+    .nullable(),
+  subtask: v
+    .object({
       draft: v.object({ parentKey: text, summary: text, description: text, assignee: text }),
       knownIds: idsRow,
     })
-  ),
+    .nullable(),
 });
 
 export const issuesRow: RowFormat<SyncedIssue[]> = v.array(
@@ -78,13 +84,9 @@ export const issuesRow: RowFormat<SyncedIssue[]> = v.array(
 
 export const monthRow: RowFormat<MonthRow> = v.object({
   reads: v.record(
-    v.pipe(text, v.regex(/^\d{4}-\d\d(-\d\d)?$/)),
     v.object({
       readAt: v.number(),
-      longLists: v.record(
-        text,
-        v.object({ key: text, total: v.number(), readAtUpdate: maybeText })
-      ),
+      longLists: v.record(v.object({ key: text, total: v.number(), readAtUpdate: maybeText })),
     })
   ),
   entries: v.array(
@@ -97,7 +99,7 @@ export const monthRow: RowFormat<MonthRow> = v.object({
       author: text,
       created: text,
       updated: text,
-      visibility: v.nullable(v.object({ type: text, value: text })),
+      visibility: v.object({ type: text, value: text }).nullable(),
     })
   ),
 });

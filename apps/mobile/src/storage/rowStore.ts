@@ -1,6 +1,6 @@
+import * as v from '@badrap/valita';
 import isEqual from 'lodash/isEqual';
 import pLimit from 'p-limit';
-import * as v from 'valibot';
 
 import { FORMAT_VERSION, type RowFormat } from './rowFormats';
 
@@ -81,7 +81,7 @@ export function createRowStore(store: KeyValueStore): RowStore {
       try {
         const text = (await store.getItem(PREFIX + name)) ?? '';
         const row = v.object({ format: v.literal(FORMAT_VERSION), data: format });
-        const { data } = v.parse(row, JSON.parse(text));
+        const { data } = row.parse(JSON.parse(text), { mode: 'strip' });
         held.set(name, { data, bytes: byteLength(text) });
         return data;
       } catch {

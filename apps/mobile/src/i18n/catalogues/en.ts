@@ -79,6 +79,7 @@ export const messages = {
 
   'picker.today': 'Today',
   'picker.automatic': 'Automatic',
+  'picker.dayWithNote': '{{number}}: {{note}}, {{date}}, {{spokenNote}}',
   'picker.hour': 'Hour',
   'picker.minute': 'Minute',
   'picker.minuteEarlier': 'One minute earlier',

@@ -79,6 +79,7 @@ export const messages: Messages = {
 
   'picker.today': '今日',
   'picker.automatic': '自動',
+  'picker.dayWithNote': '{{number}}：{{note}}、{{date}}、{{spokenNote}}',
   'picker.hour': '時',
   'picker.minute': '分',
   'picker.minuteEarlier': '1分早める',

@@ -79,6 +79,7 @@ export const messages: Messages = {
 
   'picker.today': '今天',
   'picker.automatic': '自动',
+  'picker.dayWithNote': '{{number}}：{{note}}，{{date}}，{{spokenNote}}',
   'picker.hour': '时',
   'picker.minute': '分',
   'picker.minuteEarlier': '提前 1 分钟',

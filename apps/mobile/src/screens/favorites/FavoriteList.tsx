@@ -9,7 +9,7 @@ import { Label } from '../../components/Label';
 import { layout } from '../../components/layout';
 import type { Favorite } from '../../domain/records';
 import { useWording } from '../../i18n/WordingProvider';
-import { SPACE } from '../../theme/metrics';
+import { HEIGHT, SPACE } from '../../theme/metrics';
 import { FavoriteRow } from './FavoriteRow';
 
 function idOf(favorite: Favorite): string {
@@ -53,6 +53,7 @@ export function FavoriteList({ children }: Readonly<{ children: ReactNode }>): R
             renderItem={renderRow}
             rowGap={SPACE.tight}
             dragActivationDelay={0}
+            dragActivationFailOffset={HEIGHT.row}
             activeItemScale={1.02}
             overDrag="vertical"
             scrollableRef={scroller}

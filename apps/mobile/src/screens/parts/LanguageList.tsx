@@ -29,7 +29,10 @@ export function LanguageList(): ReactElement {
               testID={`language-${language ?? 'device'}`}
               role="radio"
               aria-checked={isChosen}
-              {...(language && { accessibilityLanguage: language })}
+              {...(language && {
+                accessibilityLanguage: language,
+                'aria-label': LANGUAGES[language].ownName,
+              })}
               isFirst={index === 0}
               onPress={() => void dispatch(chooseLanguage(language))}
               trailing={

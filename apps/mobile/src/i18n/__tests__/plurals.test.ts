@@ -1,0 +1,11 @@
+test('plurals hold on an engine with no Intl.PluralRules', () => {
+  Reflect.deleteProperty(Intl, 'PluralRules');
+  const { wordingIn } = jest.requireActual('../../test-utils/wording');
+  const counts = (language: string) =>
+    [1, 3].map((count) => wordingIn(language).t('common.entries', { count }));
+
+  expect(counts('en')).toEqual(['1 entry', '3 entries']);
+  expect(counts('ja')).toEqual(['1件', '3件']);
+  expect(counts('zh-Hans')).toEqual(['1 条记录', '3 条记录']);
+  expect(counts('zh-Hant')).toEqual(['1 筆記錄', '3 筆記錄']);
+});

@@ -1,0 +1,65 @@
+import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { DEMO_TOKEN } from '../../stand-in/site';
+import { JIRA_URL, startPhone } from '../../test-utils/phone';
+import { at, fill, press, show, tap } from '../../test-utils/screens';
+
+test.each([
+  ['http://jira.example.com', DEMO_TOKEN, 'The URL must start with https://'],
+  [JIRA_URL, '', 'Enter your personal access token'],
+  [JIRA_URL, 'wrong', 'Token rejected'],
+  ['https://jira.example.com', DEMO_TOKEN, 'Server too old or wrong URL'],
+])('%s with the token "%s" says: %s', async (url, token, message) => {
+  await show(await startPhone({ signedIn: false }));
+  await fill({ 'setup-url': url, 'setup-token': token });
+  await tap('setup-submit');
+  expect(at('setup-error')).toHaveTextContent(message);
+});
+
+test('without the VPN it says so, and Retry then leads to Home', async () => {
+  const phone = await startPhone({ signedIn: false });
+  phone.jira.isReachable = false;
+  await show(phone, { url: JIRA_URL, token: DEMO_TOKEN });
+  expect(screen.getByText(/This is a demo/)).toBeOnTheScreen();
+  await press('Connect');
+  expect(at('setup-error')).toHaveTextContent("Can't reach server — check VPN");
+
+  phone.jira.isReachable = true;
+  await press('Retry');
+  expect(at('summary-total')).toHaveTextContent('0h 0m');
+});
+
+test("it links to the typed server's token page", async () => {
+  await show(await startPhone({ signedIn: false }));
+  await press('Create a token in Jira');
+  expect(at('setup-error')).toHaveTextContent("Enter your Jira server's URL");
+  await fill({ 'setup-url': 'jira.example.com/jira/browse/PRJ-1' });
+  await press('Create a token in Jira');
+  expect(Linking.openURL).toHaveBeenCalledWith(
+    expect.stringContaining(`${JIRA_URL}/secure/ViewProfile.jspa`)
+  );
+});
+
+test('a dead token leads back to Setup with the URL, and the draft is there afterwards', async () => {
+  const phone = await startPhone();
+  await show(phone);
+  await fill({ 'log-time': '45m' });
+  phone.jira.site.tokens = { fresh: 'demo.user' };
+  await tap('summary-refresh');
+  expect(at('setup-error')).toHaveTextContent('Token rejected');
+  expect(at('setup-url')).toHaveDisplayValue(JIRA_URL);
+
+  await fill({ 'setup-token': 'fresh' });
+  await tap('setup-submit');
+  expect(at('log-time')).toHaveDisplayValue('45m');
+});
+
+test('Settings shows the account, and sign out asks first', async () => {
+  await show(await startPhone());
+  await tap('tab-settings');
+  expect(screen.getByText(JIRA_URL)).toBeOnTheScreen();
+  expect(screen.getByText('Demo User (demo.user)')).toBeOnTheScreen();
+  await tap('clear-cache', 'sign-out', 'confirm-no', 'sign-out', 'confirm-yes');
+  expect(at('setup-url')).toHaveDisplayValue('');
+});

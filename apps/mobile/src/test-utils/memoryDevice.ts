@@ -1,0 +1,51 @@
+import { launch } from '../application/launch';
+import { jiraOver } from '../jira/axiosClient';
+import { asAdapter } from '../stand-in/adapter';
+import type { StandIn } from '../stand-in/standIn';
+
+/** A phone's storage and keychain in memory, on which the real store and client can be launched. */
+export function memoryDevice(exchange: StandIn['exchange']) {
+  let generation = 0;
+  const device = {
+    rows: new Map<string, string>(),
+    secret: null as string | null,
+    /** Characters that storage has room for. */
+    capacity: Infinity,
+    isKeychainLocked: false,
+    usedCapacity: (rows = device.rows) => [...rows.values()].join('').length,
+
+    /** Kills the running app: from here on, nothing that it began reaches anything. */
+    launch() {
+      const own = ++generation;
+      const alive =
+        <Args extends unknown[], Result>(work: (...args: Args) => Result) =>
+        async (...args: Args): Promise<Awaited<Result>> => {
+          const result = own === generation ? await work(...args) : undefined;
+          return own === generation ? result! : new Promise(() => undefined);
+        };
+      return launch({
+        now: () => Date.now(),
+        openJira: jiraOver({ adapter: asAdapter(alive(exchange)), userAgent: 'WorkHours/1' }),
+        storage: {
+          getAllKeys: alive(() => [...device.rows.keys()]),
+          getItem: alive((key) => device.rows.get(key) ?? null),
+          multiRemove: alive((keys) => keys.forEach((key) => device.rows.delete(key))),
+          multiSet: alive((pairs) => {
+            const rows = new Map([...device.rows, ...pairs]);
+            if (device.usedCapacity(rows) > device.capacity) throw new Error('disk is full');
+            device.rows = rows;
+          }),
+        },
+        keychain: {
+          read: alive(() => device.secret),
+          erase: alive(() => void (device.secret = null)),
+          write: alive((secret) => {
+            if (device.isKeychainLocked) throw new Error('keychain is locked');
+            device.secret = secret;
+          }),
+        },
+      });
+    },
+  };
+  return device;
+}

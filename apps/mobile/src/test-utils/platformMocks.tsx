@@ -1,0 +1,25 @@
+// Only native modules are mocked. The store, the client and the navigators are the real ones.
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest')
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default
+);
+jest.mock('@expo/ui/community/bottom-sheet', () => ({
+  BottomSheet: ({ children }: any) => children,
+}));
+jest.mock('expo-font', () => ({ isLoaded: () => true }));
+jest.mock('expo-localization', () => {
+  const { useDeviceSettings } = jest.requireActual('./deviceSettings');
+  return {
+    useLocales: () => useDeviceSettings().tags.map((languageTag: string) => ({ languageTag })),
+    useCalendars: () => [useDeviceSettings()],
+  };
+});
+jest.mock('react-native-reanimated', () => {
+  const real = jest.requireActual('react-native-reanimated');
+  // There is no native scroll view to observe.
+  const useOffset = () => real.useSharedValue(0);
+  return { __esModule: true, ...real, useScrollOffset: useOffset, useScrollViewOffset: useOffset };
+});

@@ -1,0 +1,113 @@
+import { join } from 'node:path';
+
+import fc from 'fast-check';
+import range from 'lodash/range';
+
+import { LANGUAGE_CODES } from '../../i18n/languages';
+import { readCases } from '../../test-utils/cases';
+import { wordingIn } from '../../test-utils/wording';
+import { clockFormAlternative, readDuration } from '../duration';
+
+function read(text: string) {
+  const reading = readDuration(text);
+  return reading.ok ? reading.value : reading.problem;
+}
+
+const CASES = readCases(join(__dirname, 'durations.tsv'));
+
+test('the table has all its rows', () => expect(CASES).toHaveLength(109));
+
+test.each(CASES)('"%s" gives %s', (text, expected) => {
+  const result = read(text);
+  const kind = result === 'timeRange' ? 'range' : 'refuse';
+  expect(typeof result === 'number' ? String(result) : kind).toBe(expected);
+});
+
+test.each([
+  ['1 hour, 15 minutes', 75],
+  ['2 hours and 5 mins', 125],
+  ['1h30m.', 90],
+  ['1時間。', 60],
+  ['1:30h', 90],
+  ['1、5', 90],
+  ['0,125h', 8],
+  ['\u200b45m\n', 45],
+  ['1\u00a0h', 60],
+  ['二十四小时', 1440],
+  ['两个半小时', 150],
+  ['一个半钟头', 90],
+  ['一点五小时', 90],
+  ['1點5小時', 90],
+  ['百二十分', 120],
+  ['一百零五分鐘', 105],
+  ['1小时零5分', 65],
+  ['十分', 10],
+  ['1じかん30ぷん', 90],
+  ['1h05', 65],
+  ['0.008333h', 'timeRange'],
+  ['0.008334h', 1],
+  ['1440.4m', 1440],
+  ['1440.5m', 'timeRange'],
+])('"%s" is %s minutes', (text, minutes) => {
+  expect(read(text)).toBe(typeof minutes === 'number' ? minutes * 60 : minutes);
+});
+
+test.each([
+  ['timeMissing', ['', ' \u3000']],
+  ['timeAmbiguousColon', ['1:5', ':5']],
+  ['timeAmbiguousComma', ['1,200', '1，500m']],
+  [
+    'timeInexact',
+    [
+      '1-2h',
+      '1〜2時間',
+      '两三个小时',
+      '約1時間',
+      '1時間弱',
+      '十几分钟',
+      '一百二分钟',
+      '1十分',
+      '十1分',
+    ],
+  ],
+  ['timeInDays', ['1d', '2 days', '1w', '1d 2h', '半日', '一天']],
+  ['timeInSeconds', ['90s', '1:30:00', '1h30m15s', '30秒']],
+  ['timeOfDay', ['2pm', '9:30 a.m.', '1時30分', '1点半', '下午2:05']],
+  ['timeNegative', ['-1h', 'ー30', '−0.5']],
+  ['timeColonMinutes', ['1:75', '1:300']],
+  [
+    'timeUnreadable',
+    ['abc', '1h1h', '1²', '①', '1½h', '1.5h30', '1h.5', '1h,5', '半分', '1分半', '1:30m', '1/2h'],
+  ],
+  ['timeTooLong', ['1'.repeat(61), '9'.repeat(1_000_000)]],
+])('the cause %s is named', (problem, texts) => {
+  expect(texts.map(read)).toEqual(texts.map(() => problem));
+});
+
+test('H:MM is offered only where it may have been meant', () => {
+  const offered = ['1 30', '1.30', '１，３０', '2.15h', '1.5', '1.75', '130', '2.00', '1:30'].map(
+    (text) => clockFormAlternative(text)?.text
+  );
+  expect(offered.slice(0, 4)).toEqual(['1:30', '1:30', '1:30', '2:15']);
+  expect(offered.slice(4).filter(Boolean)).toEqual([]);
+});
+
+test('any text gives whole minutes in range or a problem', () => {
+  const pieces = fc.constantFrom(...'0159.,:- hm半个十百两零点時間分', '小时', 'min', '.5');
+  const text = fc.oneof(fc.string({ unit: pieces }), fc.string({ unit: 'binary', maxLength: 80 }));
+  fc.assert(
+    fc.property(text, (typed) => {
+      const result = read(typed);
+      if (typeof result === 'string') return result.startsWith('time');
+      return result % 60 === 0 && result >= 60 && result <= 86400;
+    }),
+    { seed: 1, numRuns: 20_000 }
+  );
+});
+
+test.each(LANGUAGE_CODES)('every length, as shown and spoken in %s, reads back', (language) => {
+  const { format } = wordingIn(language);
+  const lengths = range(60, 86400 + 1, 60);
+  expect(lengths.map(format.length).map(read)).toEqual(lengths);
+  expect(lengths.map(format.spokenLength).map(read)).toEqual(lengths);
+});
