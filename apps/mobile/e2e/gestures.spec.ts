@@ -1,0 +1,66 @@
+import { expect, test, type App } from './support/app';
+
+type Point = { x: number; y: number };
+type Pointer = Record<'down' | 'move' | 'up', (point: Point) => Promise<unknown>>;
+
+const POINTERS: Record<string, (app: App) => Promise<Pointer>> = {
+  mouse: async ({ page: { mouse } }) => ({
+    down: ({ x, y }) => mouse.move(x, y).then(() => mouse.down()),
+    move: ({ x, y }) => mouse.move(x, y),
+    up: () => mouse.up(),
+  }),
+  async finger({ page }) {
+    const session = await page.context().newCDPSession(page);
+    const touch = (type: any, touchPoints: Point[]) =>
+      session.send('Input.dispatchTouchEvent', { type, touchPoints });
+    return {
+      down: (point) => touch('touchStart', [point]),
+      move: (point) => touch('touchMove', [point]),
+      up: () => touch('touchEnd', []),
+    };
+  },
+};
+
+for (const [name, pointerFor] of Object.entries(POINTERS)) {
+  test.describe(`favorites by ${name}`, () => {
+    test.use({ hasTouch: name === 'finger' });
+
+    async function drag(app: App, id: string, by: Point) {
+      const pointer = await pointerFor(app);
+      await app.at(id).click({ trial: true });
+      const { x, y, width, height } = (await app.at(id).boundingBox())!;
+      const at = (part: number) => ({
+        x: x + width * 0.8 + by.x * part,
+        y: y + height / 2 + by.y * part,
+      });
+      await pointer.down(at(0));
+      for (let step = 1; step <= 20; step += 1) {
+        await app.page.waitForTimeout(20);
+        await pointer.move(at(step / 20));
+      }
+      await app.page.waitForTimeout(300);
+      await pointer.up(at(1));
+    }
+
+    test.beforeEach(async ({ app }) => {
+      await app.signIn();
+      await app.addFavorites('PRJ-3', 'PRJ-7', 'PRJ-12');
+    });
+
+    test('a swipe deletes, and a short one does nothing', async ({ app, page }) => {
+      await drag(app, 'favorite-PRJ-3', { x: -40, y: 0 });
+      await drag(app, 'favorite-PRJ-7', { x: -220, y: 0 });
+      await expect(page.getByTestId(/^favorite-[A-Z]/)).toHaveText([/PRJ-3/, /PRJ-12/]);
+      await expect(app.at('tab-favorites')).toHaveAttribute('aria-selected', 'true');
+      await app.tap('favorite-PRJ-3');
+      await expect(app.at('log-key')).toHaveValue('PRJ-3');
+    });
+
+    test("a drag reorders, and Home's chips follow after a relaunch", async ({ app, page }) => {
+      await drag(app, 'drag-PRJ-3', { x: 0, y: 160 });
+      await expect.poll(app.stored).toMatch(/PRJ-3[^}]+position\\":2/);
+      await page.reload();
+      await expect(page.getByTestId(/^chip-/)).toHaveText([/PRJ-7/, /PRJ-12/, /PRJ-3/]);
+    });
+  });
+}
