@@ -1,5 +1,5 @@
 import createIconSet from '@expo/vector-icons/createIconSet';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { usePalette, type Tone } from '../theme/palette';
 import glyphMap from './glyphMap.json';
@@ -18,7 +18,11 @@ const IconSet = createIconSet(
 export const ICON_FONT = IconSet.font;
 
 /** Decoration only: the control around it carries the name. */
-export function Glyph({ name, tone = 'inkMuted', size = 22 }: Props): ReactElement {
+export const Glyph = memo(function Glyph({
+  name,
+  tone = 'inkMuted',
+  size = 22,
+}: Props): ReactElement {
   const palette = usePalette();
   return <IconSet aria-hidden name={name} size={size} color={palette[tone]} />;
-}
+});

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { enableScreens } from 'react-native-screens';
 
 import { FavoritesScreen } from '../screens/favorites/FavoritesScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
@@ -8,6 +9,9 @@ import type { TabRoutes } from '../screens/routes';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TabStrip } from './TabStrip';
+
+// Phones do this already. On the web it takes the tabs behind out of layout and focus.
+enableScreens();
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 

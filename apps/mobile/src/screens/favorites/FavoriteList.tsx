@@ -1,5 +1,5 @@
-import { useCallback, type ReactElement, type ReactNode } from 'react';
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import Animated, { useAnimatedRef, type AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
 import { moveFavorite } from '../../application/favorites';
@@ -11,30 +11,53 @@ import type { Favorite } from '../../domain/records';
 import { useWording } from '../../i18n/WordingProvider';
 import { HEIGHT, SPACE } from '../../theme/metrics';
 import { FavoriteRow } from './FavoriteRow';
+import { useGrowingCount } from './useGrowingCount';
 
-function idOf(favorite: Favorite): string {
-  return favorite.id;
-}
+type RowsProps = Readonly<{
+  favorites: readonly Favorite[];
+  count: number;
+  scroller: AnimatedRef<Animated.ScrollView>;
+}>;
 
 function renderRow({ item }: Readonly<{ item: Favorite }>): ReactElement {
   return <FavoriteRow favorite={item} />;
 }
 
+const SortableRows = memo(function SortableRows({
+  favorites,
+  count,
+  scroller,
+}: RowsProps): ReactElement {
+  const dispatch = useAppDispatch();
+  return (
+    <Sortable.Grid
+      customHandle
+      data={favorites.slice(0, count)}
+      renderItem={renderRow}
+      rowGap={SPACE.tight}
+      dragActivationDelay={0}
+      // A quick pull on the handle is still a drag.
+      dragActivationFailOffset={HEIGHT.row}
+      activeItemScale={1.02}
+      overDrag="vertical"
+      scrollableRef={scroller}
+      onDragEnd={({ key: id, toIndex }) => void dispatch(moveFavorite(id, toIndex))}
+    />
+  );
+});
+
 /** The children stand above the list and scroll with it. */
 export function FavoriteList({ children }: Readonly<{ children: ReactNode }>): ReactElement {
   const { t } = useWording();
-  const dispatch = useAppDispatch();
   const favorites = useAppSelector((state) => state.favorites);
   const scroller = useAnimatedRef<Animated.ScrollView>();
-  const drop = useCallback(
-    ({ key: id, toIndex }: { key: string; toIndex: number }) =>
-      void dispatch(moveFavorite(id, toIndex)),
-    [dispatch]
-  );
+  const [count, onScroll] = useGrowingCount(favorites.length);
 
   return (
     <Animated.ScrollView
       ref={scroller}
+      onScroll={onScroll}
+      scrollEventThrottle={16}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={layout.page}
     >
@@ -46,19 +69,7 @@ export function FavoriteList({ children }: Readonly<{ children: ReactNode }>): R
           <Label type="note" tone="inkMuted">
             {t('favorites.hint')}
           </Label>
-          <Sortable.Grid
-            customHandle
-            data={favorites as Favorite[]}
-            keyExtractor={idOf}
-            renderItem={renderRow}
-            rowGap={SPACE.tight}
-            dragActivationDelay={0}
-            dragActivationFailOffset={HEIGHT.row}
-            activeItemScale={1.02}
-            overDrag="vertical"
-            scrollableRef={scroller}
-            onDragEnd={drop}
-          />
+          <SortableRows favorites={favorites} count={count} scroller={scroller} />
         </>
       )}
     </Animated.ScrollView>

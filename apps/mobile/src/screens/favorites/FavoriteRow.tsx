@@ -1,4 +1,4 @@
-import { memo, useRef, type ReactElement } from 'react';
+import { memo, useRef, type ReactElement, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Sortable from 'react-native-sortables';
@@ -15,9 +15,11 @@ import { IssueHeading } from '../parts/IssueHeading';
 import { useLogOn } from '../parts/useLogOn';
 import { useStack } from '../routes';
 
+type Props = Readonly<{ favorite: Favorite }>;
+
 const SWIPE_TO_DELETE = 96;
 
-function DeleteBackdrop(): ReactElement {
+function renderBackdrop(): ReactElement {
   return (
     <Panel ground="critical" style={styles.backdrop}>
       <Glyph name="trash-can-outline" tone="onCritical" />
@@ -25,17 +27,16 @@ function DeleteBackdrop(): ReactElement {
   );
 }
 
-export const FavoriteRow = memo(function FavoriteRow({
+/** Apart from the row, so that a change of language leaves the row's gestures alone. */
+function FavoriteButton({
   favorite,
-}: Readonly<{ favorite: Favorite }>): ReactElement {
+  swipedRef,
+}: Props & Readonly<{ swipedRef: RefObject<boolean> }>): ReactElement {
   const { t } = useWording();
   const dispatch = useAppDispatch();
   const stack = useStack();
   const logOn = useLogOn();
-  // A swipe with a mouse ends in a click on the row.
-  const isSwiping = useRef(false);
 
-  const remove = (): void => dispatch(removeFavorite(favorite));
   const showDetails = (): void => stack.navigate('issue', { issueKey: favorite.key });
   const move = (by: number): void =>
     void dispatch(moveFavorite(favorite.id, favorite.position + by));
@@ -43,32 +44,42 @@ export const FavoriteRow = memo(function FavoriteRow({
     { name: 'details', label: t('issue.title'), run: showDetails },
     { name: 'moveUp', label: t('favorites.moveUp'), run: () => move(-1) },
     { name: 'moveDown', label: t('favorites.moveDown'), run: () => move(1) },
-    { name: 'delete', label: t('action.delete'), run: remove },
+    { name: 'delete', label: t('action.delete'), run: () => dispatch(removeFavorite(favorite)) },
   ];
 
   return (
+    <Touchable
+      testID={`favorite-${favorite.key}`}
+      onPress={() => !swipedRef.current && logOn(favorite.key)}
+      onLongPress={() => !swipedRef.current && showDetails()}
+      accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
+      onAccessibilityAction={({ nativeEvent }) =>
+        actions.find(({ name }) => name === nativeEvent.actionName)?.run()
+      }
+      style={styles.issue}
+    >
+      <IssueHeading issue={favorite} />
+    </Touchable>
+  );
+}
+
+export const FavoriteRow = memo(function FavoriteRow({ favorite }: Props): ReactElement {
+  const dispatch = useAppDispatch();
+  // A swipe with a mouse ends in a click on the row.
+  const swipedRef = useRef(false);
+  const endSwipe = (): void => void (swipedRef.current = false);
+
+  return (
     <Swipeable
-      renderRightActions={() => <DeleteBackdrop />}
+      renderRightActions={renderBackdrop}
       rightThreshold={SWIPE_TO_DELETE}
-      onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
-      onSwipeableOpen={remove}
+      onSwipeableOpenStartDrag={() => (swipedRef.current = true)}
+      onSwipeableClose={endSwipe}
+      onSwipeableOpen={() => dispatch(removeFavorite(favorite))}
       containerStyle={styles.clip}
     >
-      <Panel style={styles.row}>
-        <Touchable
-          testID={`favorite-${favorite.key}`}
-          onTouchStart={() => (isSwiping.current = false)}
-          onPointerDown={() => (isSwiping.current = false)}
-          onPress={() => !isSwiping.current && logOn(favorite.key)}
-          onLongPress={() => !isSwiping.current && showDetails()}
-          accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
-          onAccessibilityAction={({ nativeEvent }) =>
-            actions.find(({ name }) => name === nativeEvent.actionName)?.run()
-          }
-          style={styles.issue}
-        >
-          <IssueHeading issue={favorite} />
-        </Touchable>
+      <Panel style={styles.row} onTouchStart={endSwipe} onPointerDown={endSwipe}>
+        <FavoriteButton favorite={favorite} swipedRef={swipedRef} />
         <Sortable.Handle>
           <View testID={`drag-${favorite.key}`} style={styles.handle}>
             <Glyph name="drag-horizontal-variant" />

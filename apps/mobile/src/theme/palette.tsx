@@ -1,3 +1,4 @@
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 
 const DAY = {
@@ -41,6 +42,15 @@ const NIGHT: Palette = {
   onCritical: '#3A0A06',
 };
 
+const PaletteContext = createContext<Palette>(DAY);
+
+/** One subscription to the phone's appearance, rather than one for every text. */
+export function PaletteProvider({ children }: Readonly<{ children: ReactNode }>): ReactElement {
+  return (
+    <PaletteContext value={useColorScheme() === 'dark' ? NIGHT : DAY}>{children}</PaletteContext>
+  );
+}
+
 export function usePalette(): Palette {
-  return useColorScheme() === 'dark' ? NIGHT : DAY;
+  return use(PaletteContext);
 }
