@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import pick from 'lodash/pick';
 import subsetFont from 'subset-font';
 
-const ICONS = [
+const ICONS_IN_USE = [
   'account-outline',
   'alert-circle-outline',
   'arrow-left',
@@ -56,7 +56,7 @@ async function cutIconFont(): Promise<void> {
     string,
     number
   >;
-  const codePoints = pick(all, ICONS);
+  const codePoints = pick(all, ICONS_IN_USE);
   const characters = String.fromCodePoint(...Object.values(codePoints));
   const font = await subsetFont(readSource('Fonts/MaterialCommunityIcons.ttf'), characters, {
     targetFormat: 'truetype',

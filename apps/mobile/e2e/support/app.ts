@@ -8,7 +8,7 @@ export { expect };
 
 export const JIRA_URL = 'https://jira.example.com/jira';
 /** Thursday, 14:05 in Taipei. */
-export const NOW = Date.parse('2026-03-19T14:05:00+08:00');
+const NOW = Date.parse('2026-03-19T14:05:00+08:00');
 
 // The sample's hours are laid out in this process's zone.
 process.env.TZ = 'Asia/Taipei';

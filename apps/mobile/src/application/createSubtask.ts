@@ -37,7 +37,8 @@ async function findEarlierTry(
 
 async function checkThenCreate(context: JiraContext, draft: SubtaskDraft): Promise<IssueRef> {
   const { jira, getState } = context;
-  const earlier = getState().writes.unconfirmed.subtask;
+  const { unconfirmed, dismissed } = getState().writes;
+  const earlier = unconfirmed.subtask ?? dismissed.subtask;
   if (earlier) {
     const found = await findEarlierTry(context, earlier);
     const isRepeat =

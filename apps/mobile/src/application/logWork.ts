@@ -4,7 +4,7 @@ import type { UnconfirmedWork } from '../domain/unconfirmed';
 import { startOfWork } from '../domain/workStart';
 import { draftLogged } from '../state/draft';
 import { toastShown, type Notice } from '../state/toast';
-import { logProblemChanged, unconfirmedChanged, writeLeftInDoubt } from '../state/writes';
+import { logProblemChanged, unconfirmedDismissed, writeLeftInDoubt } from '../state/writes';
 import { isSameDraft, readLogDraft, type LogIntent } from '../validation/workForms';
 import { sendUnderNote, writeToJira } from './checkedWrite';
 import { tickClock } from './clock';
@@ -56,8 +56,10 @@ async function checkThenSend(context: JiraContext, tap: Tap): Promise<boolean> {
   const { draft, writes } = getState();
   const tappedAt = now();
   const reading = readLogDraft(draft, dayOf(tappedAt));
-  const earlier = writes.unconfirmed.work;
-  const isRepeat = !!earlier && isSameDraft(earlier.draft, draft);
+  const inDoubt = writes.unconfirmed.work;
+  const lastTry = inDoubt ?? writes.dismissed.work;
+  const isRepeat = !!lastTry && isSameDraft(lastTry.draft, draft);
+  const earlier = isRepeat ? lastTry : inDoubt;
 
   dispatch(logProblemChanged(null));
   const isFound = !!earlier && (await wasLogged(context, earlier));
@@ -67,9 +69,10 @@ async function checkThenSend(context: JiraContext, tap: Tap): Promise<boolean> {
   if (isFound && (tap === 'retry' || !isOtherWork(reading.value, earlier))) {
     notices.push({ code: 'formNotSent' });
   } else {
-    const started = isRepeat
-      ? earlier.work.started
-      : localStamp(startOfWork(draft, reading.value.seconds, tappedAt));
+    const started =
+      inDoubt && isRepeat
+        ? inDoubt.work.started
+        : localStamp(startOfWork(draft, reading.value.seconds, tappedAt));
     notices.push(await send(context, draft, reading.value, started));
   }
   dispatch(toastShown(notices));
@@ -88,7 +91,7 @@ export function logWork(tap: Tap = 'submit'): UseCase<Promise<void>> {
 
 export function dismissUnconfirmedWork(): UseCase {
   return (dispatch) => {
-    dispatch(unconfirmedChanged({ work: null }));
+    dispatch(unconfirmedDismissed('work'));
     dispatch(logProblemChanged(null));
     dispatch(writeLeftInDoubt());
     dispatch(refreshToday());

@@ -33,8 +33,9 @@ export async function wasLogged(
   note: UnconfirmedWork
 ): Promise<boolean> {
   const ownWorklogs = await unlessGone(jira.listOwnWorklogs(note.issueKey));
+  const { unconfirmed, dismissed } = getState().writes;
   // Another check got there first.
-  if (getState().writes.unconfirmed.work !== note) return true;
+  if ((unconfirmed.work ?? dismissed.work) !== note) return true;
   const found = findSentWork(note, ownWorklogs ?? []);
   if (!found) return false;
 

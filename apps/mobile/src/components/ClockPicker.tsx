@@ -41,7 +41,7 @@ function Choices({
             onPress={() => onChange(time)}
             style={[
               styles.choice,
-              { backgroundColor: palette[time === value ? 'brand' : 'surface'] },
+              { backgroundColor: palette[time === value ? 'brand' : 'field'] },
             ]}
           >
             <Label type="row" tone={time === value ? 'onBrand' : 'ink'}>

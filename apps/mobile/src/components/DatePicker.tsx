@@ -12,9 +12,7 @@ export function DatePicker({ value, today, onPick }: Props): ReactElement {
 
   function lookOf(day: DayKey): DayLook {
     if (day === value) return { ground: 'brand', text: 'onBrand' };
-    return day > today
-      ? { ground: 'canvas', text: 'inkMuted' }
-      : { ground: 'surface', text: 'ink' };
+    return day > today ? { ground: 'surface', text: 'inkMuted' } : { ground: 'field', text: 'ink' };
   }
 
   return (

@@ -26,7 +26,7 @@ export function Sheet({ title, onClose, closesOnSwipe = true, children }: Props)
         index={0}
         enablePanDownToClose={closesOnSwipe}
         onClose={onClose}
-        backgroundStyle={{ backgroundColor: palette.canvas }}
+        backgroundStyle={{ backgroundColor: palette.surface }}
       >
         <ScrollView
           keyboardShouldPersistTaps="handled"

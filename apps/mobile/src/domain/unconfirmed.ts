@@ -18,6 +18,8 @@ export type Unconfirmed = Readonly<{
   subtask: UnconfirmedSubtask | null;
 }>;
 
+export const NOTHING_UNCONFIRMED: Unconfirmed = { work: null, subtask: null };
+
 // Wide enough for a clock that is an hour off through summer time.
 const CLOCK_ALLOWANCE_MS = 90 * 60_000;
 

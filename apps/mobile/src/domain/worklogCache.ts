@@ -14,13 +14,13 @@ export type LongList = Readonly<{
   readAtUpdate: string | null;
 }>;
 
-export type PeriodRead = Readonly<{
+type PeriodRead = Readonly<{
   readAt: number;
   /** By issue id. */
   longLists: Readonly<Record<string, LongList>>;
 }>;
 
-export type Entries = Readonly<Record<string, WorklogEntry>>;
+type Entries = Readonly<Record<string, WorklogEntry>>;
 
 export type WorklogCache = Readonly<{
   /** By worklog id. */

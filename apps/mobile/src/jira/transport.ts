@@ -28,7 +28,7 @@ export type Transport = Readonly<{
   close: () => void;
 }>;
 
-export const DEADLINE_MS = 15_000;
+const DEADLINE_MS = 15_000;
 export const WHO_AM_I = { path: '/myself', reply: accountReply };
 
 const LONGEST_RETRY_AFTER_SECONDS = 5;

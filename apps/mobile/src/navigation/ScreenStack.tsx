@@ -11,7 +11,7 @@ import { SubtaskScreen } from '../screens/subtask/SubtaskScreen';
 import { usePalette } from '../theme/palette';
 import { TabScreens } from './TabScreens';
 
-const Stack = createNativeStackNavigator<StackRoutes>();
+const Screens = createNativeStackNavigator<StackRoutes>();
 
 export function ScreenStack(): ReactElement {
   const { canvas } = usePalette();
@@ -23,18 +23,18 @@ export function ScreenStack(): ReactElement {
 
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Screens.Navigator screenOptions={{ headerShown: false }}>
         {isSignedIn ? (
           <>
-            <Stack.Screen name="tabs" component={TabScreens} />
-            <Stack.Screen name="issue" component={IssueScreen} />
-            <Stack.Screen name="subtask" component={SubtaskScreen} />
-            <Stack.Screen name="day" component={DayScreen} />
+            <Screens.Screen name="tabs" component={TabScreens} />
+            <Screens.Screen name="issue" component={IssueScreen} />
+            <Screens.Screen name="subtask" component={SubtaskScreen} />
+            <Screens.Screen name="day" component={DayScreen} />
           </>
         ) : (
-          <Stack.Screen name="setup" component={SetupScreen} />
+          <Screens.Screen name="setup" component={SetupScreen} />
         )}
-      </Stack.Navigator>
+      </Screens.Navigator>
     </NavigationContainer>
   );
 }

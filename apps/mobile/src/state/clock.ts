@@ -5,7 +5,7 @@ import type { DayKey } from '../domain/records';
 import { floorToMinute } from '../domain/workStart';
 
 export type ClockReading = Readonly<{ minute: number; today: DayKey; zoneOffset: number }>;
-export type ClockState = ClockReading & Readonly<{ foregroundCount: number }>;
+type ClockState = ClockReading & Readonly<{ foregroundCount: number }>;
 
 export function readClock(now: number): ClockReading {
   return {

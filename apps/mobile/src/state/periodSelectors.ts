@@ -10,7 +10,7 @@ import { NO_LOAD, type Load } from './loads';
 import type { AppState } from './root';
 
 /** Null for a period that was never read whole. */
-export function selectReadAt({ worklogs: { reads } }: AppState, period: Period): number | null {
+function selectReadAt({ worklogs: { reads } }: AppState, period: Period): number | null {
   return max([reads[period]?.readAt, reads[monthOf(period)]?.readAt]) ?? null;
 }
 

@@ -1,7 +1,8 @@
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import mapValues from 'lodash/mapValues';
 
 import type { Problem } from '../domain/problems';
-import type { Unconfirmed } from '../domain/unconfirmed';
+import { NOTHING_UNCONFIRMED, type Unconfirmed } from '../domain/unconfirmed';
 import { signedIn } from './session';
 import { periodRead } from './worklogs';
 
@@ -11,13 +12,16 @@ export type WriteKind = 'signIn' | 'work' | 'entry' | 'summary' | 'subtask';
 export type WritesState = Readonly<{
   running: Readonly<Partial<Record<WriteKind, boolean>>>;
   unconfirmed: Unconfirmed;
+  /** No longer shown or stored, but still checked if the same form is sent again. */
+  dismissed: Unconfirmed;
   /** Why the last submit on Home failed. */
   logProblem: Problem | null;
 }>;
 
 export const NO_WRITES: WritesState = {
   running: {},
-  unconfirmed: { work: null, subtask: null },
+  unconfirmed: NOTHING_UNCONFIRMED,
+  dismissed: NOTHING_UNCONFIRMED,
   logProblem: null,
 };
 
@@ -35,6 +39,14 @@ export const writes = createSlice({
     },
     unconfirmedChanged(state, { payload }: PayloadAction<Partial<Unconfirmed>>): void {
       Object.assign(state.unconfirmed, payload);
+      Object.assign(
+        state.dismissed,
+        mapValues(payload, () => null)
+      );
+    },
+    unconfirmedDismissed(state, { payload: kind }: PayloadAction<keyof Unconfirmed>): void {
+      Object.assign(state.dismissed, { [kind]: state.unconfirmed[kind] });
+      state.unconfirmed[kind] = null;
     },
     logProblemChanged(state, { payload }: PayloadAction<Problem | null>): void {
       Object.assign(state, { logProblem: payload });
@@ -48,4 +60,10 @@ export const writes = createSlice({
       }),
 });
 
-export const { writeStarted, writeEnded, unconfirmedChanged, logProblemChanged } = writes.actions;
+export const {
+  writeStarted,
+  writeEnded,
+  unconfirmedChanged,
+  unconfirmedDismissed,
+  logProblemChanged,
+} = writes.actions;

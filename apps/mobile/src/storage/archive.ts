@@ -1,6 +1,7 @@
 import memoize from 'lodash/memoize';
 
 import type { StoredData } from '../domain/storedData';
+import { NOTHING_UNCONFIRMED } from '../domain/unconfirmed';
 import { joinMonths, splitByMonth } from './monthRows';
 import * as formats from './rowFormats';
 import { createRowStore, type KeyValueStore, type Row } from './rowStore';
@@ -62,7 +63,7 @@ export function createArchive(store: KeyValueStore): Archive {
       connection: connection ?? null,
       preferences: preferences ?? { language: null, lastMonthViewed: null },
       favorites: favorites ?? [],
-      unconfirmed: (connection && unconfirmed) ?? { work: null, subtask: null },
+      unconfirmed: (connection && unconfirmed) ?? NOTHING_UNCONFIRMED,
       issues: (connection && issues) ?? [],
       worklogs: {
         ...joinMonths(connection ? months.filter((month) => !!month) : []),

@@ -3,7 +3,7 @@ import type { InputProblem } from '../domain/problems';
 export type Reading<Value> =
   Readonly<{ ok: true; value: Value }> | Readonly<{ ok: false; problem: InputProblem }>;
 
-export type FieldProblems<Form> = Partial<Record<keyof Form, InputProblem>>;
+type FieldProblems<Form> = Partial<Record<keyof Form, InputProblem>>;
 
 export type FormReading<Form, Value> =
   Readonly<{ ok: true; value: Value }> | Readonly<{ ok: false; problems: FieldProblems<Form> }>;

@@ -151,6 +151,18 @@ test.each([
   expect([minutesInJira(), phone.toast()]).toEqual([minutes, toast]);
 });
 
+test('dismissing the banner does not let the same form double the entry', async () => {
+  loseReply();
+  await phone.log('30m');
+  phone.jira.isReachable = false;
+  await phone.run(dismissUnconfirmedWork());
+  phone.jira.isReachable = true;
+  await phone.tap();
+  expect([minutesInJira(), phone.toast()]).toEqual([[30], ['foundLogged']]);
+  await phone.log('30m');
+  expect(minutesInJira()).toEqual([30, 30]);
+});
+
 test('a lost entry on an unknown key does not hold up the corrected one', async () => {
   phone.jira.inject({ on: POST, as: 'reset' });
   await phone.log('30m', { issueKey: 'PRJ-999' });

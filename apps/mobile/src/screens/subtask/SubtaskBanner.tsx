@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useAppDispatch, useAppSelector } from '../../application/hooks';
 import { useWording } from '../../i18n/WordingProvider';
-import { unconfirmedChanged } from '../../state/writes';
+import { unconfirmedDismissed } from '../../state/writes';
 import { DoubtBanner, ProblemBanner } from '../parts/ProblemBanner';
 import type { Attempt } from '../parts/useAttempt';
 
@@ -22,7 +22,7 @@ export function SubtaskBanner({ attempt, onRetry }: Props): ReactElement {
       problem={attempt.problem}
       onRetry={onRetry}
       onDismiss={() => {
-        dispatch(unconfirmedChanged({ subtask: null }));
+        dispatch(unconfirmedDismissed('subtask'));
         attempt.forget();
       }}
     />
