@@ -6,6 +6,7 @@ import mapValues from 'lodash/mapValues';
 
 import { version } from './package.json';
 import { withCompanyCertificates } from './plugins/withCompanyCertificates';
+import { withoutReplyCache } from './plugins/withoutReplyCache';
 import { withSingleSend } from './plugins/withSingleSend';
 import { LANGUAGE_CODES, LANGUAGES } from './src/i18n/languages';
 
@@ -54,4 +55,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withSingleSend(withCompanyCertificates(config));
+export default withoutReplyCache(withSingleSend(withCompanyCertificates(config)));

@@ -1,7 +1,9 @@
 import { withMainApplication, type ConfigPlugin } from 'expo/config-plugins';
 
+import { insertAfter } from './insertAfter';
+
 const PROVIDER = 'com.facebook.react.modules.network.OkHttpClientProvider';
-const ANCHOR = 'super.onCreate()';
+
 // Built without a context, the client also has no disk cache of replies.
 const SET_FACTORY = `
     ${PROVIDER}.setOkHttpClientFactory {
@@ -11,10 +13,6 @@ const SET_FACTORY = `
 /** Android repeats a request when a reused connection drops, which would double an entry. */
 export const withSingleSend: ConfigPlugin = (config) =>
   withMainApplication(config, (mod) => {
-    const { contents } = mod.modResults;
-    if (!contents.includes(ANCHOR)) throw new Error(`MainApplication has no ${ANCHOR}`);
-    if (!contents.includes(SET_FACTORY)) {
-      mod.modResults.contents = contents.replace(ANCHOR, ANCHOR + SET_FACTORY);
-    }
+    mod.modResults.contents = insertAfter(mod.modResults.contents, 'super.onCreate()', SET_FACTORY);
     return mod;
   });

@@ -68,6 +68,12 @@ test('Android asks for the network and nothing else', () => {
   ]);
 });
 
+test('iOS caches no reply', () => {
+  expect(read('ios/WorkHours/AppDelegate.swift')).toMatch(
+    /URLCache\(memoryCapacity: 0, diskCapacity: 0\)[^]+startReactNative/
+  );
+});
+
 test('iOS allows no cleartext and asks for nothing', () => {
   const plist = read('ios/WorkHours/Info.plist');
   expect(plist).toMatch(/NSAllowsArbitraryLoads<\/key>\s*<false\/>/);

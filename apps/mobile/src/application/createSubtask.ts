@@ -2,7 +2,7 @@ import { hasProblem, ProblemError } from '../domain/problems';
 import type { IssueRef, SubtaskDraft } from '../domain/records';
 import { findSentSubtask, type UnconfirmedSubtask } from '../domain/unconfirmed';
 import type { JiraClient, SubtaskTarget } from '../jira/JiraClient';
-import { toastShown } from '../state/toast';
+import { toastShown, type Notice } from '../state/toast';
 import { unconfirmedChanged } from '../state/writes';
 import { sendUnderNote, writeToJira } from './checkedWrite';
 import type { Starrable } from './favorites';
@@ -28,24 +28,30 @@ async function findEarlierTry(
 ): Promise<IssueRef | undefined> {
   const parent = await unlessGone(jira.getParent(note.draft.parentKey));
   const found = findSentSubtask(note, parent?.subtasks ?? []);
-  if (found) {
-    dispatch(unconfirmedChanged({ subtask: null }));
-    dispatch(toastShown([{ code: 'foundSubtask', issueKey: found.key }]));
-  }
+  if (found) dispatch(unconfirmedChanged({ subtask: null }));
   return found;
 }
 
-async function checkThenCreate(context: JiraContext, draft: SubtaskDraft): Promise<IssueRef> {
-  const { jira, getState } = context;
-  const { unconfirmed, dismissed } = getState().writes;
-  const earlier = unconfirmed.subtask ?? dismissed.subtask;
-  if (earlier) {
-    const found = await findEarlierTry(context, earlier);
-    const isRepeat =
-      earlier.draft.parentKey === draft.parentKey && earlier.draft.summary === draft.summary;
-    if (found && isRepeat) return found;
-  }
+async function checkThenCreate(
+  context: JiraContext,
+  draft: SubtaskDraft
+): Promise<IssueRef | null> {
+  const { unconfirmed, dismissed } = context.getState().writes;
+  const lastTry = unconfirmed.subtask ?? dismissed.subtask;
+  const isRepeat =
+    lastTry?.draft.parentKey === draft.parentKey && lastTry.draft.summary === draft.summary;
+  const earlier = isRepeat ? lastTry : unconfirmed.subtask;
+  const found = earlier && (await findEarlierTry(context, earlier));
+  if (!found) return create(context, draft);
 
+  const notice: Notice = { code: 'foundSubtask', issueKey: found.key };
+  // A changed form may be a corrected typo, so it waits for another tap.
+  context.dispatch(toastShown(isRepeat ? [notice] : [notice, { code: 'formNotSent' }]));
+  return isRepeat ? found : null;
+}
+
+async function create(context: JiraContext, draft: SubtaskDraft): Promise<IssueRef> {
+  const { jira } = context;
   const { isSubtask, projectKey, subtasks } = await jira.getParent(draft.parentKey);
   if (isSubtask) throw new ProblemError({ code: 'parentIsSubtask' });
   const typeId = await jira.findSubtaskTypeId(projectKey);
@@ -58,9 +64,11 @@ async function checkThenCreate(context: JiraContext, draft: SubtaskDraft): Promi
   }).catch((error: unknown) => nameRefusedFields(jira, target, error));
 }
 
-export function createSubtask(draft: SubtaskDraft): UseCase<Promise<Outcome<Starrable>>> {
+/** Resolves to null if the form was held back. */
+export function createSubtask(draft: SubtaskDraft): UseCase<Promise<Outcome<Starrable | null>>> {
   return writeToJira('subtask', async (context) => {
     const created = await checkThenCreate(context, draft);
+    if (!created) return null;
     // Jira's reply has only the key. The rest arrives with this read, which may fail harmlessly.
     void context.dispatch(loadIssue(created.key));
     return { ...created, issueType: '' };

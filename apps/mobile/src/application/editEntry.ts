@@ -4,7 +4,7 @@ import { clockTimeOf, dayOf, instantAt, localStamp } from '../domain/days';
 import { hasProblem, ProblemError, renameProblems } from '../domain/problems';
 import type { Work, WorklogEntry } from '../domain/records';
 import { toastShown } from '../state/toast';
-import { entryDeleted, entrySaved } from '../state/worklogs';
+import { entryDeleted, entryNotFound, entrySaved } from '../state/worklogs';
 import type { EntryEdit } from '../validation/workForms';
 import { writeToJira } from './checkedWrite';
 import type { Outcome, UseCase } from './useCase';
@@ -48,7 +48,7 @@ export function changeEntry(
     const saved = await jira
       .changeWorklog(entry.issueKey, entry.id, change, entry.visibility)
       .catch((error: unknown) => {
-        if (hasProblem(error, 'notFound')) dispatch(entryDeleted(entry));
+        if (hasProblem(error, 'notFound')) dispatch(entryNotFound(entry));
         return explainRefusal(error);
       });
     dispatch(entrySaved({ ...entry, ...saved }));
@@ -58,10 +58,13 @@ export function changeEntry(
 
 export function deleteEntry(entry: WorklogEntry): UseCase<Promise<Outcome<void>>> {
   return writeToJira('entry', async ({ jira, dispatch }) => {
-    await jira.deleteWorklog(entry.issueKey, entry.id).catch((error: unknown) => {
+    try {
+      await jira.deleteWorklog(entry.issueKey, entry.id);
+      dispatch(entryDeleted(entry));
+    } catch (error) {
       if (!hasProblem(error, 'notFound')) explainRefusal(error);
-    });
-    dispatch(entryDeleted(entry));
+      dispatch(entryNotFound(entry));
+    }
     dispatch(toastShown([{ code: 'entryDeleted' }]));
   });
 }

@@ -1,6 +1,6 @@
 import { dayOf, localStamp } from '../domain/days';
 import type { LogDraft } from '../domain/records';
-import type { UnconfirmedWork } from '../domain/unconfirmed';
+
 import { startOfWork } from '../domain/workStart';
 import { draftLogged } from '../state/draft';
 import { toastShown, type Notice } from '../state/toast';
@@ -8,6 +8,7 @@ import { logProblemChanged, unconfirmedDismissed, writeLeftInDoubt } from '../st
 import { isSameDraft, readLogDraft, type LogIntent } from '../validation/workForms';
 import { sendUnderNote, writeToJira } from './checkedWrite';
 import { tickClock } from './clock';
+import { hasSameHours } from './draftInDoubt';
 import { loadPeriod } from './loadPeriod';
 import { keepWorklog, noticeOf, wasLogged } from './unconfirmedWork';
 import type { JiraContext, UseCase } from './useCase';
@@ -16,15 +17,6 @@ export type Tap = 'submit' | 'retry';
 
 function refreshToday(): UseCase {
   return (dispatch, _, { now }) => void dispatch(loadPeriod(dayOf(now())));
-}
-
-/** The same hours with another comment or start are likelier a correction than a second entry. */
-function isOtherWork(intent: LogIntent, note: UnconfirmedWork): boolean {
-  return (
-    intent.issueKey !== note.issueKey ||
-    intent.seconds !== note.work.timeSpentSeconds ||
-    intent.date !== note.draft.date
-  );
 }
 
 async function send(
@@ -46,7 +38,7 @@ async function send(
     keep: (worklog) => dispatch(keepWorklog(issueKey, worklog)),
   });
   // A time typed while the request was in flight is the next entry's.
-  if (getState().draft.timeText === draft.timeText) dispatch(draftLogged());
+  if (getState().draft.timeText === draft.timeText) dispatch(draftLogged(dayOf(now())));
   return noticeOf('logged', note);
 }
 
@@ -66,7 +58,7 @@ async function checkThenSend(context: JiraContext, tap: Tap): Promise<boolean> {
   if (!reading.ok || (isFound && isRepeat)) return isFound;
 
   const notices = isFound ? [noticeOf('foundLogged', earlier)] : [];
-  if (isFound && (tap === 'retry' || !isOtherWork(reading.value, earlier))) {
+  if (isFound && (tap === 'retry' || hasSameHours(draft, earlier, dayOf(tappedAt)))) {
     notices.push({ code: 'formNotSent' });
   } else {
     const started =

@@ -1,17 +1,24 @@
 import { isSameSignIn } from '../domain/accounts';
 import { ProblemError, renameProblems } from '../domain/problems';
 import type { Connection } from '../domain/records';
-import { userDataWiped } from '../state/root';
+import { selectStoredData, userDataWiped } from '../state/root';
 import { signedIn, tokenRejected } from '../state/session';
 import type { SignInForm } from '../validation/signInForm';
 import { oneAtATime } from './checkedWrite';
-import { outcomeOf, persist, type Outcome, type Services, type UseCase } from './useCase';
+import { outcomeOf, type Outcome, type Services, type UseCase } from './useCase';
 
 const CLOUD_HOST = /\.(?:atlassian\.net|jira\.com)\.?$/;
 
 function closeClient({ signIn: current }: Services): void {
   current.jira?.close();
   current.jira = null;
+}
+
+function wipe(): UseCase<Promise<boolean>> {
+  return (dispatch, getState, { archive }) => {
+    dispatch(userDataWiped());
+    return archive.startOver(() => selectStoredData(getState()));
+  };
 }
 
 export function resumeSignIn(connection: Connection, token: string): UseCase {
@@ -65,9 +72,8 @@ export function signIn(form: SignInForm): UseCase<Promise<Outcome<void>>> {
     });
     const previous = getState().session.connection;
     if (previous && !isSameSignIn(previous, connection)) {
-      dispatch(userDataWiped());
       // The old rows must be gone before the new connection is stored beside them.
-      await dispatch(persist());
+      await dispatch(wipe());
     }
     dispatch(resumeSignIn(connection, form.token));
   };
@@ -77,7 +83,6 @@ export function signIn(form: SignInForm): UseCase<Promise<Outcome<void>>> {
 export function signOut(): UseCase<Promise<void>> {
   return async (dispatch, _, services) => {
     closeClient(services);
-    dispatch(userDataWiped());
-    await Promise.all([services.vault.erase(), dispatch(persist())]);
+    await Promise.all([dispatch(wipe()), services.vault.erase()]);
   };
 }

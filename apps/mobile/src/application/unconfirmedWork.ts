@@ -8,7 +8,7 @@ import { selectWorkInDoubt } from '../state/periodSelectors';
 import { toastShown, type Notice } from '../state/toast';
 import { entrySaved } from '../state/worklogs';
 import { logProblemChanged, unconfirmedChanged } from '../state/writes';
-import { isSameDraft } from '../validation/workForms';
+import { hasSameHours } from './draftInDoubt';
 import { unlessGone } from './unlessGone';
 import { withJira, type JiraContext, type UseCase } from './useCase';
 
@@ -29,7 +29,7 @@ export function keepWorklog(key: string, worklog: Worklog): UseCase {
 
 /** Looks for the entry in Jira and, if it is there, takes it as logged and says so. */
 export async function wasLogged(
-  { jira, dispatch, getState }: JiraContext,
+  { jira, dispatch, getState, now }: JiraContext,
   note: UnconfirmedWork
 ): Promise<boolean> {
   const ownWorklogs = await unlessGone(jira.listOwnWorklogs(note.issueKey));
@@ -42,7 +42,8 @@ export async function wasLogged(
   dispatch(keepWorklog(note.issueKey, found));
   dispatch(unconfirmedChanged({ work: null }));
   dispatch(logProblemChanged(null));
-  if (isSameDraft(note.draft, getState().draft)) dispatch(draftLogged());
+  const today = dayOf(now());
+  if (hasSameHours(getState().draft, note, today)) dispatch(draftLogged(today));
   dispatch(toastShown([noticeOf('foundLogged', note)]));
   return true;
 }

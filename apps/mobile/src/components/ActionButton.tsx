@@ -22,6 +22,7 @@ type Props = Readonly<{
   look?: keyof typeof LOOKS;
   glyph?: GlyphName;
   isBusy?: boolean;
+  isDisabled?: boolean;
   testID?: string;
   style?: StyleProp<ViewStyle>;
 }>;
@@ -32,6 +33,7 @@ export function ActionButton({
   look = 'main',
   glyph,
   isBusy = false,
+  isDisabled = false,
   testID,
   style,
 }: Props): ReactElement {
@@ -44,8 +46,8 @@ export function ActionButton({
   return (
     <Touchable
       testID={testID}
-      onPress={() => onPress()}
-      disabled={isBusy}
+      onPress={() => void onPress()}
+      disabled={isBusy || isDisabled}
       aria-label={label}
       aria-busy={isBusy}
       style={[styles.button, look === 'main' && styles.main, colors, style]}

@@ -33,6 +33,7 @@ export function Confirmation({
       />
       <ActionButton
         testID="confirm-no"
+        isDisabled={isBusy}
         look="outlined"
         label={t('action.cancel')}
         onPress={onCancel}

@@ -30,7 +30,7 @@ export function GlyphButton({
       testID={testID}
       aria-label={label}
       aria-busy={isBusy}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       style={styles.button}
     >
       {isBusy ? (

@@ -1,6 +1,7 @@
 import { BottomSheet } from '@expo/ui/community/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACE } from '../theme/metrics';
@@ -20,6 +21,7 @@ export function Sheet({ title, onClose, closesOnSwipe = true, children }: Props)
   const palette = usePalette();
   const { height } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   return (
     <AboveAll>
       <BottomSheet
@@ -30,7 +32,7 @@ export function Sheet({ title, onClose, closesOnSwipe = true, children }: Props)
       >
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          style={{ maxHeight: height * 0.85 }}
+          style={{ maxHeight: height * 0.85 - keyboardHeight }}
           contentContainerStyle={[styles.content, { paddingBottom: SPACE.gutter + bottom }]}
         >
           <SheetTitle title={title} />

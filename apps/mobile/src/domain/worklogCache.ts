@@ -68,12 +68,14 @@ export function withEntry(cache: WorklogCache, entry: WorklogEntry): WorklogCach
 }
 
 export function withoutEntry(cache: WorklogCache, { id, issueId }: Worklog): WorklogCache {
-  const { [id]: _deleted, ...entries } = cache.entries;
-  return {
-    entries,
-    reads: distrustEverywhere(cache, new Set([issueId])),
-    deletedIds: [id, ...cache.deletedIds].slice(0, REMEMBERED_DELETIONS),
-  };
+  const { [id]: _removed, ...entries } = cache.entries;
+  return { ...cache, entries, reads: distrustEverywhere(cache, new Set([issueId])) };
+}
+
+/** No later read brings the entry back, so this is only for a deletion that Jira confirmed. */
+export function withDeletion(cache: WorklogCache, worklog: Worklog): WorklogCache {
+  const deletedIds = [worklog.id, ...cache.deletedIds].slice(0, REMEMBERED_DELETIONS);
+  return { ...withoutEntry(cache, worklog), deletedIds };
 }
 
 /** Replaces a period with what was read, except for entries that changed while it was read. */

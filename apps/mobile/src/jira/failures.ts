@@ -28,7 +28,9 @@ function codeFor(reply: AxiosResponse): ProblemCode {
   const isPage = typeof reply.data === 'string' && reply.data.trimStart().startsWith('<');
   if (status >= 500 || status === 408) return 'serverError';
   if (status === 429) return 'rateLimited';
-  if (status === 404) return isPage ? 'wrongServer' : 'notFound';
+  // A proxy answers 404 too, and that must not pass for a deleted issue.
+  const isFromJira = typeof reply.data === 'object' || (!isPage && !!actingUser(reply));
+  if (status === 404) return isFromJira ? 'notFound' : 'wrongServer';
   if (status === 403) return 'forbidden';
   if (status >= 400) return 'refused';
   return status >= 300 || isPage ? 'signOnPage' : 'badReply';

@@ -1,6 +1,6 @@
 import { create, isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 
-import { AbandonedError, ProblemError } from '../domain/problems';
+import { AbandonedError, ProblemError, renameProblems } from '../domain/problems';
 import { actingUser, problemInReply, problemWithoutReply, showsDeadToken } from './failures';
 import type { ClientOptions } from './JiraClient';
 import { accountReply } from './replies';
@@ -33,6 +33,12 @@ export const WHO_AM_I = { path: '/myself', reply: accountReply };
 
 const LONGEST_RETRY_AFTER_SECONDS = 5;
 const ANSWERS_TO_ANONYMOUS = [400, 403, 404];
+// When even `/myself` is refused, the first answer said nothing about the issue.
+const NOT_JIRA_AT_ALL = {
+  notFound: 'wrongServer',
+  forbidden: 'signOnPage',
+  refused: 'badReply',
+} as const;
 
 function secondsBeforeRetry({ status, headers }: AxiosResponse): number | null {
   if (status !== 429 && status < 500) return null;
@@ -99,7 +105,7 @@ export function createTransport(options: ClientOptions, network: Network): Trans
       ? request.mayBeAnonymous?.(parsed.value)
       : ANSWERS_TO_ANONYMOUS.includes(reply.status);
     if (isDoubtful && options.account && path !== WHO_AM_I.path && !actingUser(reply)) {
-      await send(WHO_AM_I);
+      await send(WHO_AM_I).catch(renameProblems(NOT_JIRA_AT_ALL));
     }
     if (parsed?.ok) return parsed.value;
     throw new ProblemError(problemInReply(reply, options.token));

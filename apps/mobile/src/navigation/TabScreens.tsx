@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
 import { FavoritesScreen } from '../screens/favorites/FavoritesScreen';
@@ -11,7 +12,7 @@ import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TabStrip } from './TabStrip';
 
 // Phones do this already. On the web it takes the tabs behind out of layout and focus.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 

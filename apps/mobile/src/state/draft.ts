@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { LogDraft } from '../domain/records';
+import type { DayKey, LogDraft } from '../domain/records';
 
 export const EMPTY_DRAFT: LogDraft = {
   issueKey: '',
@@ -17,7 +17,8 @@ export const draft = createSlice({
     draftEdited(state, { payload }: PayloadAction<Partial<LogDraft>>): void {
       Object.assign(state, payload);
     },
-    draftLogged(state): void {
+    draftLogged(state, { payload: today }: PayloadAction<DayKey>): void {
+      if (state.date === today) state.date = null;
       state.timeText = '';
       state.startTime = null;
     },

@@ -10,6 +10,8 @@ export type Archive = Readonly<{
   load: () => Promise<StoredData>;
   /** Takes the data when its turn comes, so a burst of saves ends on the latest. */
   save: (latest: () => StoredData) => Promise<boolean>;
+  /** A save that also removes the rows which could not be read at launch. */
+  startOver: (latest: () => StoredData) => Promise<boolean>;
 }>;
 
 const MONTH_PREFIX = 'worklogs/';
@@ -72,5 +74,6 @@ export function createArchive(store: KeyValueStore): Archive {
     };
   }
 
-  return { load, save: (latest) => rows.replace(() => toRows(latest())) };
+  const save: Archive['save'] = (latest) => rows.replace(() => toRows(latest()));
+  return { load, save, startOver: (latest) => rows.names().then(() => save(latest)) };
 }

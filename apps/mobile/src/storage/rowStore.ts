@@ -15,6 +15,7 @@ export type KeyValueStore = Readonly<{
 export type Row = Readonly<{ name: string; data: unknown; isCache: boolean }>;
 
 export type RowStore = Readonly<{
+  /** Lists every row. The next `replace` removes those that it is not given. */
   names: () => Promise<string[]>;
   /** Undefined where the row is missing or damaged. */
   read: <Data>(name: string, format: RowFormat<Data>) => Promise<Data | undefined>;
@@ -78,8 +79,16 @@ export function createRowStore(store: KeyValueStore): RowStore {
     },
 
     async read(name, format) {
+      const get = (): Promise<string | null> => store.getItem(PREFIX + name);
+      const text = await get()
+        .catch(get)
+        .catch(() => null);
+      if (text === null) {
+        // A row that could not be read may be whole, so a save leaves it alone.
+        held.delete(name);
+        return undefined;
+      }
       try {
-        const text = (await store.getItem(PREFIX + name)) ?? '';
         const row = v.object({ format: v.literal(FORMAT_VERSION), data: format });
         const { data } = row.parse(JSON.parse(text), { mode: 'strip' });
         held.set(name, { data, bytes: byteLength(text) });

@@ -2,6 +2,7 @@ import { useSyncExternalStore } from 'react';
 
 const DEFAULTS = {
   tags: ['en-US'],
+  timeZone: 'Asia/Taipei',
   firstWeekday: null as number | null,
   uses24hourClock: null as boolean | null,
 };
@@ -19,6 +20,8 @@ function subscribe(listener: () => void) {
   return () => void listeners.delete(listener);
 }
 
+export const deviceSettings = () => settings;
+
 export function useDeviceSettings() {
-  return useSyncExternalStore(subscribe, () => settings);
+  return useSyncExternalStore(subscribe, deviceSettings);
 }

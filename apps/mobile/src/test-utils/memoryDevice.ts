@@ -12,6 +12,7 @@ export function memoryDevice(exchange: StandIn['exchange']) {
     /** Characters that storage has room for. */
     capacity: Infinity,
     isKeychainLocked: false,
+    unreadableRow: null as string | null,
     usedCapacity: (rows = device.rows) => [...rows.values()].join('').length,
 
     /** Kills the running app: from here on, nothing that it began reaches anything. */
@@ -28,7 +29,10 @@ export function memoryDevice(exchange: StandIn['exchange']) {
         openJira: jiraOver({ adapter: asAdapter(alive(exchange)), userAgent: 'WorkHours/1' }),
         storage: {
           getAllKeys: alive(() => [...device.rows.keys()]),
-          getItem: alive((key) => device.rows.get(key) ?? null),
+          getItem: alive((key) => {
+            if (key === device.unreadableRow) throw new Error('read failed');
+            return device.rows.get(key) ?? null;
+          }),
           multiRemove: alive((keys) => keys.forEach((key) => device.rows.delete(key))),
           multiSet: alive((pairs) => {
             const rows = new Map([...device.rows, ...pairs]);

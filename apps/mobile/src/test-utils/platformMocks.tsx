@@ -9,11 +9,13 @@ jest.mock(
 jest.mock('@expo/ui/community/bottom-sheet', () => ({
   BottomSheet: ({ children }: any) => children,
 }));
+jest.mock('expo', () => ({ reloadAppAsync: jest.fn() }));
 jest.mock('expo-font', () => ({ isLoaded: () => true }));
 jest.mock('expo-localization', () => {
-  const { useDeviceSettings } = jest.requireActual('./deviceSettings');
+  const { deviceSettings, useDeviceSettings } = jest.requireActual('./deviceSettings');
   return {
     useLocales: () => useDeviceSettings().tags.map((languageTag: string) => ({ languageTag })),
+    getCalendars: () => [deviceSettings()],
     useCalendars: () => [useDeviceSettings()],
   };
 });

@@ -10,6 +10,8 @@ const HAN_DECIMAL =
   /([\d零〇一二两兩三四五六七八九十])[点點](\d+|[零〇一二三四五六七八九]+)(?=[个個]?h)/;
 const HAN_NUMERAL = /[零〇一二两兩三四五六七八九十百]+/g;
 
+const NUMERAL_PAIR = /([\d一二两兩三四五六七八九十]+)([,、])([\d一二两兩三四五六七八九十]+)/;
+
 const NUMBER = String.raw`(\d+(?:\.\d*)?|\.\d+)`;
 const JOINER = '(?:,?and|[,&+:又と])';
 
@@ -53,14 +55,22 @@ const CAUSES: readonly (readonly [RegExp, InputProblem])[] = [
   [/^\d*:\d+h?$/, 'timeColonMinutes'],
 ];
 
+function withShortUnits(text: string): string {
+  return text.replace(HOUR_WORDS, 'h').replace(MINUTE_WORDS, 'm');
+}
+
+/** In Chinese and Japanese, `2、3時間` is "two or three hours" and no decimal. */
+function listsGuesses(text: string): boolean {
+  const [, first = '', mark, second = ''] = NUMERAL_PAIR.exec(text.replace(/\s/g, '')) ?? [];
+  if (!mark) return false;
+  if (mark === '、' || /\D/.test(first + second)) return true;
+  return /分/.test(text) || (/[時时钟鐘]/.test(text) && Number(second) === Number(first) + 1);
+}
+
 /** Brings every spelling down to ASCII digits with `h` and `m`; a bad numeral becomes `~`. */
 function toShortForm(text: string): string {
-  return text
-    .toLowerCase()
-    .replace(/\s/g, '')
+  return withShortUnits(text.replace(/([a-z])\.\s/g, '$1').replace(/\s/g, ''))
     .replace(/、/g, ',')
-    .replace(HOUR_WORDS, 'h')
-    .replace(MINUTE_WORDS, 'm')
     .replace(/([hm半])\.$/, '$1')
     .replace(/h[零〇](?=[\d一二两兩三四五六七八九十])/, 'h')
     .replace(HAN_DECIMAL, (_, last: string, fraction: string) => {
@@ -86,8 +96,12 @@ function toSeconds([hours, minutes]: Amounts): Reading<number> {
 /** Reads a typed length of time as seconds, in whole minutes. */
 export function readDuration(typed: string): Reading<number> {
   if (typed.trim().length > LIMITS.timeText) return refuse('timeTooLong');
-  const short = toShortForm(plainCharacters(typed));
+  const plain = plainCharacters(typed).toLowerCase();
+  const short = toShortForm(plain);
   if (short === '') return refuse('timeMissing');
+  if (listsGuesses(plain)) return refuse('timeInexact');
+  // `20.` is hours with a decimal point, or minutes with a full stop.
+  if (/^[1-9]\d+\.$/.test(short)) return refuse('timeUnreadable');
   if (/[1-9]\d*,\d{3}(?!\d)/.test(short)) return refuse('timeAmbiguousComma');
 
   const text = short.replace(/(^|\d),(?=\d)/g, '$1.');
@@ -100,8 +114,10 @@ export function readDuration(typed: string): Reading<number> {
 
 /** `1 30` is 130 minutes and `1.30` is 78, but `1:30` may have been meant. */
 export function clockFormAlternative(typed: string): { text: string; seconds: number } | null {
-  if (typed.length > LIMITS.timeText) return null;
-  const parts = /^(\d\d?)(?:\s+|\s*[.,、]\s*)([0-5]\d)\s*[hm]?$/i.exec(plainCharacters(typed));
+  if (typed.length > LIMITS.timeText || listsGuesses(plainCharacters(typed))) return null;
+  const parts = /^(\d\d?)(?:\s+|\s*[.,、]\s*)([0-5]\d)\s*[hm]?$/i.exec(
+    withShortUnits(plainCharacters(typed).toLowerCase())
+  );
   if (!parts) return null;
   const text = `${parts[1]}:${parts[2]}`;
   const [meant, read] = [readDuration(text), readDuration(typed)];

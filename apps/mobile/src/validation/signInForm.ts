@@ -4,9 +4,9 @@ import { accept, readFields, refuse, type FormReading, type Reading } from './re
 
 export type SignInForm = Readonly<{ url: string; token: string }>;
 
-// `/issues` and `/projects` alone can be context paths, so they count only with a page after them.
+// `/issues` and `/projects` alone can be context paths, so they count only with more after them.
 const PAGE_PART =
-  /\/(?:(?:browse|secure)(?:\/|$)|rest\/api\/|plugins\/servlet\/|servicedesk\/customer\/|projects\/(?!browse\/|secure\/)\w|issues\/(?:\w+-\d+|\?)|issues\?|[^/?]+\.jspa?(?:\?|$)).*/i;
+  /\/(?:(?:browse|secure)(?:\/|$)|rest\/api\/|plugins\/servlet\/|servicedesk\/customer\/|projects\/(?!browse\/|secure\/)|issues\/(?:\w+-\d+|\?|$)|issues\?|[^/?]+\.jspa?(?:[?;]|$)).*/i;
 
 function parseUrl(text: string): URL | null {
   try {

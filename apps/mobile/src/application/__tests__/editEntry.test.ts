@@ -81,6 +81,13 @@ test('an edit of an entry that is gone says so', async () => {
   expect(phone.total()).toEqual(current(0, 0));
 });
 
+test('an entry that answered 404 once comes back if Jira still has it', async () => {
+  phone.jira.inject({ on: /^PUT/, as: refusal(404, 'Issue Does Not Exist') });
+  await edit({ seconds: 60 });
+  await phone.refresh();
+  expect(phone.total()).toEqual(current(60, 1));
+});
+
 test('a repeated delete that gets 404 has succeeded', async () => {
   phone.jira.inject({ on: /^DELETE/, as: 'timeout', afterSaving: true });
   expect(await phone.run(deleteEntry(entry()))).toMatchObject({ problem: { code: 'offline' } });

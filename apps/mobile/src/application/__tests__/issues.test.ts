@@ -182,6 +182,13 @@ describe('a sub-task', () => {
     expect(await create()).toMatchObject({ problem: { code: 'subtasksDisabled' } });
   });
 
+  test('is not made again when a typo is fixed after a lost reply', async () => {
+    phone.jira.inject({ on: CREATE, as: 'reset', afterSaving: true });
+    await create({ summary: 'Writ notes' });
+    await create();
+    expect([children().length, phone.toast()]).toEqual([1, ['foundSubtask', 'formNotSent']]);
+  });
+
   test('shows refused fields by name', async () => {
     Object.assign(project(), { requiredFields: { customfield_10310: 'Team' }, mayAssign: false });
     expect(await create()).toMatchObject({

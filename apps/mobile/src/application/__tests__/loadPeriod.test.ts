@@ -1,6 +1,6 @@
 import times from 'lodash/times';
 
-import { refusal } from '../../stand-in/http';
+import { html, refusal } from '../../stand-in/http';
 import { DEMO_USER } from '../../stand-in/site';
 import { BAD_GATEWAY, requestLine, SIGN_ON_PAGE } from '../../stand-in/standIn';
 import { selectEntries, selectLoad } from '../../state/periodSelectors';
@@ -88,6 +88,7 @@ test('more issues than the limit are refused after one request', async () => {
 test.each([
   ['500', refusal(500, 'Oops')],
   ['429', refusal(429)],
+  ["a proxy's 404", html(404, 'not found')],
   ['a timeout', 'timeout'],
   ['cut-off JSON', 'cutOff'],
   ['a sign-on page', SIGN_ON_PAGE],

@@ -1,6 +1,6 @@
 import { identicalEntries } from '../../domain/totals';
 import { LANGUAGE_CODES } from '../../i18n/languages';
-import { html, refusal } from '../../stand-in/http';
+import { html, json, refusal } from '../../stand-in/http';
 import { BAD_GATEWAY, SIGN_ON_PAGE, type Fault } from '../../stand-in/standIn';
 import { selectEntries, selectWorkInDoubt } from '../../state/periodSelectors';
 import {
@@ -149,6 +149,38 @@ test.each([
   phone.type(change);
   await phone.tap(tap);
   expect([minutesInJira(), phone.toast()]).toEqual([minutes, toast]);
+});
+
+test.each([
+  html(404, '404 page not found'),
+  json(404, { message: 'no route' }),
+  refusal(403, 'Denied'),
+])("a proxy's $status during the check is not taken for a missing issue", async (as) => {
+  loseReply();
+  await phone.log('30m');
+  const endOutage = phone.jira.inject({ on: /./, as, times: 99 });
+  await phone.tap('retry');
+  endOutage();
+  await phone.tap('retry');
+  expect([minutesInJira(), bodies().length]).toEqual([[30], 1]);
+});
+
+test("naming the lost entry's own date next morning does not double it", async () => {
+  loseReply();
+  await phone.log('2h');
+  jest.setSystemTime(new Date('2026-03-20T09:00:00+08:00'));
+  phone.type({ date: TODAY });
+  await phone.tap();
+  expect(minutesInJira()).toEqual([120]);
+});
+
+test('a refresh that finds the lost entry clears its time, although the comment was corrected', async () => {
+  loseReply();
+  await phone.log('2h');
+  phone.type({ comment: 'typo fixed' });
+  await phone.refresh();
+  await phone.tap();
+  expect(minutesInJira()).toEqual([120]);
 });
 
 test('dismissing the banner does not let the same form double the entry', async () => {

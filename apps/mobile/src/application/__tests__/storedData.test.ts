@@ -8,6 +8,7 @@ import { selectStoredData } from '../../state/root';
 import { asOf, current, MONTH, POST, startPhone, type Phone } from '../../test-utils/phone';
 import { addFavoriteByKey } from '../favorites';
 import { chooseLanguage, clearCache } from '../settings';
+import { signOut } from '../signIn';
 
 let phone: Phone;
 beforeEach(async () => {
@@ -67,6 +68,22 @@ describe.each(['{"format":1,"da', '{"format":1,"data":{"entries":[{"id":7}]}}', 
     );
   }
 );
+
+test('a row that could not be read is still there next time, but not after sign-out', async () => {
+  async function launchWithoutFavorites() {
+    phone.device.unreadableRow = 'work-hours/favorites';
+    await phone.relaunch();
+    phone.device.unreadableRow = null;
+  }
+  await launchWithoutFavorites();
+  await phone.log('15m');
+  await phone.relaunch();
+  expect(kept()).toEqual(['ja', ['PRJ-7']]);
+
+  await launchWithoutFavorites();
+  await phone.run(signOut());
+  expect([...phone.device.rows.keys()]).toEqual(['work-hours/preferences']);
+});
 
 test('when storage is full, caches make room for the note of an entry in doubt', async () => {
   phone.device.capacity = phone.device.usedCapacity();

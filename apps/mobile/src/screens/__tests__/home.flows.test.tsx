@@ -1,14 +1,24 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { reloadAppAsync } from 'expo';
 import { AppState } from 'react-native';
 
 import { entrySaved } from '../../state/worklogs';
+import { setDeviceSettings } from '../../test-utils/deviceSettings';
 import { NOW, POST, SEARCH, startPhone, type Phone } from '../../test-utils/phone';
 import { at, fill, log, press, show, tap, wait } from '../../test-utils/screens';
 
 let phone: Phone;
 beforeEach(async () => {
   phone = await startPhone();
+  jest.mocked(AppState.addEventListener).mockClear();
 });
+
+async function returnToApp() {
+  await act(() =>
+    jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener('active'))
+  );
+  await wait();
+}
 
 test('PRJ-12 and 1h30m give a toast, a new total and an empty time field', async () => {
   await show(phone);
@@ -121,10 +131,7 @@ test('the summary rolls over at midnight and on return to the foreground', async
   expect(at('summary-total')).toHaveTextContent('0h 0m');
 
   jest.setSystemTime(new Date('2026-03-21T09:00+08:00'));
-  await act(() =>
-    jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener('active'))
-  );
-  await wait();
+  await returnToApp();
   expect(at('summary-total')).toHaveTextContent('0h 15m');
 });
 
@@ -143,6 +150,36 @@ test('the button is disabled in flight; a lost reply gives the banner, and Retry
   expect(at('toast')).toHaveTextContent('0h 30m on PRJ-12 was already logged');
   expect([screen.queryByTestId('banner'), phone.jira.own().length]).toEqual([null, 1]);
 });
+
+test('in a new time zone the app restarts, but not over a typed time', async () => {
+  await show(phone);
+  await returnToApp();
+  await fill({ 'log-time': '1h' });
+  await act(() => setDeviceSettings({ timeZone: 'Asia/Tokyo' }));
+  await returnToApp();
+  expect(reloadAppAsync).not.toHaveBeenCalled();
+  await fill({ 'log-time': '' });
+  await returnToApp();
+  expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  [[], 'Log 8h 0m on Thu, Mar 19', '2026-03-19T06:05+08:00'],
+  [['log-date-reset'], 'Log 8h 0m', '2026-03-23T10:00+08:00'],
+])(
+  'days later, an unconfirmed entry logs on the day that the form shows (%#)',
+  async (taps, button, start) => {
+    phone.jira.inject({ on: POST, as: 'reset' });
+    await phone.log('8h');
+    jest.setSystemTime(new Date('2026-03-23T18:00+08:00'));
+    await phone.relaunch();
+    await show(phone);
+    await tap(...taps);
+    await press(button);
+    expect(phone.jira.own()).toMatchObject([{ started: Date.parse(start) }]);
+    expect(phone.state().draft.date).toBeNull();
+  }
+);
 
 test("a refusal shows Jira's reason as it is", async () => {
   await show(phone);

@@ -79,6 +79,17 @@ test('the comment of an entry over 24 hours can be edited', async () => {
   expect(long).toMatchObject({ comment: 'Leave', timeSpentSeconds: 40 * 3600 });
 });
 
+test('the sheet stays until a slow save has ended, so that its failure is seen', async () => {
+  await tap('day-2026-03-19', entry);
+  phone.jira.inject({ on: /^PUT/, as: 'timeout' });
+  await fill({ 'edit-time': '45m' });
+  await tap('edit-save', 'edit-cancel');
+  await wait(15_000);
+  expect(at('banner')).toHaveTextContent(/Connect to company VPN/);
+  await press('Retry');
+  expect(at('day-total')).toHaveTextContent('0h 45m');
+});
+
 test('delete asks first, and shows a refusal inside the sheet', async () => {
   await tap('day-2026-03-19', entry, 'edit-delete', 'confirm-no', 'edit-delete');
   const [worklog] = phone.jira.own();

@@ -76,6 +76,7 @@ export function EntrySheet({ entry, onClose }: Props): ReactElement {
           <View style={layout.row}>
             <ActionButton
               testID="edit-delete"
+              isDisabled={attempt.isBusy}
               look="plainDestructive"
               label={t('action.delete')}
               onPress={() => goTo('delete')}
@@ -83,6 +84,7 @@ export function EntrySheet({ entry, onClose }: Props): ReactElement {
             />
             <ActionButton
               testID="edit-cancel"
+              isDisabled={attempt.isBusy}
               look="plain"
               label={t('action.cancel')}
               onPress={onClose}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { selectDraftAsSent } from '../../application/draftInDoubt';
 import { useAppSelector } from '../../application/hooks';
 import { ActionButton } from '../../components/ActionButton';
 import { useWording } from '../../i18n/WordingProvider';
@@ -8,7 +9,7 @@ import { readDuration } from '../../validation/duration';
 /** Names what a tap will log. */
 export function LogButton({ onPress }: Readonly<{ onPress: () => void }>): ReactElement {
   const { t, format } = useWording();
-  const { timeText, date } = useAppSelector((state) => state.draft);
+  const { timeText, date } = useAppSelector(selectDraftAsSent);
   const today = useAppSelector((state) => state.clock.today);
   const isBusy = useAppSelector((state) => state.writes.running.work);
 

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { selectDraftAsSent } from '../../application/draftInDoubt';
 import { useAppDispatch, useAppSelector } from '../../application/hooks';
 import { ActionButton } from '../../components/ActionButton';
 import { Callout } from '../../components/Callout';
@@ -8,7 +9,7 @@ import { FieldNote } from '../../components/FieldNote';
 import { layout } from '../../components/layout';
 import { PickerField } from '../../components/PickerField';
 import { clockTimeOf } from '../../domain/days';
-import type { LogDraft } from '../../domain/records';
+import type { DayKey, LogDraft } from '../../domain/records';
 import { startOfWork } from '../../domain/workStart';
 import { useWording } from '../../i18n/WordingProvider';
 import { draftEdited } from '../../state/draft';
@@ -22,7 +23,8 @@ import { StartSheet } from './StartSheet';
 export function WhenFields(): ReactElement {
   const { t, format } = useWording();
   const dispatch = useAppDispatch();
-  const draft = useAppSelector((state) => state.draft);
+  const draft = useAppSelector(selectDraftAsSent);
+  const chosenDate = useAppSelector((state) => state.draft.date);
   const { today, minute } = useAppSelector((state) => state.clock);
   const [open, setOpen] = useState<'date' | 'start' | null>(null);
 
@@ -38,6 +40,12 @@ export function WhenFields(): ReactElement {
   function choose(change: Partial<LogDraft>): void {
     dispatch(draftEdited(change));
     close();
+  }
+
+  function chooseDate(chosen: DayKey | null): void {
+    // An automatic date would stay on the day of an unconfirmed entry, so today is then named.
+    const isHeldOver = day !== today && chosenDate === null;
+    choose({ date: chosen ?? (isHeldOver ? today : null) });
   }
 
   return (
@@ -75,19 +83,14 @@ export function WhenFields(): ReactElement {
               testID="log-date-reset"
               look="outlined"
               label={t('home.useToday')}
-              onPress={() => choose({ date: null })}
+              onPress={() => chooseDate(null)}
             />
           }
         />
       )}
       <MidnightWarning start={start} seconds={seconds} />
       {open === 'date' && (
-        <DateSheet
-          value={day}
-          today={today}
-          onChoose={(chosen) => choose({ date: chosen })}
-          onClose={close}
-        />
+        <DateSheet value={day} today={today} onChoose={chooseDate} onClose={close} />
       )}
       {open === 'start' && (
         <StartSheet

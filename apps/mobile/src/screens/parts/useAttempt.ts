@@ -30,6 +30,7 @@ export function useAttempt(): Attempt {
       // A dropped run, such as a second tap on a write, hands back to the one before it.
       if (outcome.status === 'dropped' || inFlight.current.at(-1) !== ticket) {
         inFlight.current = inFlight.current.filter((each) => each !== ticket);
+        if (inFlight.current.length === 0) setState((now) => ({ ...now, isBusy: false }));
         return DROPPED;
       }
       inFlight.current = [];

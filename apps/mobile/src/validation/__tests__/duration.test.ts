@@ -29,7 +29,10 @@ test.each([
   ['1h30m.', 90],
   ['1時間。', 60],
   ['1:30h', 90],
-  ['1、5', 90],
+  ['1，5小时', 90],
+  ['1 hr. 30 min.', 90],
+  ['1時間、30分', 90],
+  ['2.', 120],
   ['0,125h', 8],
   ['\u200b45m\n', 45],
   ['1\u00a0h', 60],
@@ -60,6 +63,12 @@ test.each([
     'timeInexact',
     [
       '1-2h',
+      '2、3時間',
+      '两、三个小时',
+      '20、30分',
+      '十五、六分',
+      '2，3小时',
+      '二，三小时',
       '1〜2時間',
       '两三个小时',
       '約1時間',
@@ -77,7 +86,21 @@ test.each([
   ['timeColonMinutes', ['1:75', '1:300']],
   [
     'timeUnreadable',
-    ['abc', '1h1h', '1²', '①', '1½h', '1.5h30', '1h.5', '1h,5', '半分', '1分半', '1:30m', '1/2h'],
+    [
+      'abc',
+      '1h1h',
+      '20。',
+      '1²',
+      '①',
+      '1½h',
+      '1.5h30',
+      '1h.5',
+      '1h,5',
+      '半分',
+      '1分半',
+      '1:30m',
+      '1/2h',
+    ],
   ],
   ['timeTooLong', ['1'.repeat(61), '9'.repeat(1_000_000)]],
 ])('the cause %s is named', (problem, texts) => {
@@ -90,6 +113,10 @@ test('H:MM is offered only where it may have been meant', () => {
   );
   expect(offered.slice(0, 4)).toEqual(['1:30', '1:30', '1:30', '2:15']);
   expect(offered.slice(4).filter(Boolean)).toEqual([]);
+});
+
+test.each(['1 30min', '1 30分', '1.30hrs', '1.30時間'])('H:MM is offered for "%s" too', (text) => {
+  expect(clockFormAlternative(text)?.text).toBe('1:30');
 });
 
 test('any text gives whole minutes in range or a problem', () => {
