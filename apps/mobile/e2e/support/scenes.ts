@@ -1,3 +1,4 @@
+import { addWorklog } from '../../src/stand-in/site';
 import { expect, type App } from './app';
 
 type Scene = (app: App) => Promise<unknown>;
@@ -25,6 +26,12 @@ const entry: Scene = (app) =>
     .getByTestId(/^entry-/)
     .last()
     .click();
+// 10.5h is the widest text that a calendar cell gets.
+const overtime: Scene = async (app) =>
+  addWorklog(app.jira.site, app.issue('PRJ-7'), {
+    started: Date.parse('2026-02-03T19:00+08:00'),
+    timeSpentSeconds: 9000,
+  });
 const day = ['tab-report', 'day-2026-03-05'];
 const subtask = [found, 'result-subtask-PRJ-3'];
 
@@ -80,7 +87,7 @@ export const SCENES: Record<string, Scene> = {
     offline,
     'issue-save'
   ),
-  report: scene('month-current', 'tab-report', 'month-prev', (app) =>
+  report: scene('month-current', overtime, 'tab-report', 'month-prev', (app) =>
     expect(app.at('month-total')).toHaveText(/\d/)
   ),
   'report-offline': scene('banner', offline, 'tab-report'),
