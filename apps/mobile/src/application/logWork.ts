@@ -1,6 +1,5 @@
 import { dayOf, localStamp } from '../domain/days';
 import type { LogDraft } from '../domain/records';
-
 import { startOfWork } from '../domain/workStart';
 import { draftLogged } from '../state/draft';
 import { toastShown, type Notice } from '../state/toast';
@@ -51,14 +50,15 @@ async function checkThenSend(context: JiraContext, tap: Tap): Promise<boolean> {
   const inDoubt = writes.unconfirmed.work;
   const lastTry = inDoubt ?? writes.dismissed.work;
   const isRepeat = !!lastTry && isSameDraft(lastTry.draft, draft);
-  const earlier = isRepeat ? lastTry : inDoubt;
+  const isSameHours = !!lastTry && hasSameHours(draft, lastTry, dayOf(tappedAt));
+  const earlier = isSameHours ? lastTry : inDoubt;
 
   dispatch(logProblemChanged(null));
   const isFound = !!earlier && (await wasLogged(context, earlier));
   if (!reading.ok || (isFound && isRepeat)) return isFound;
 
   const notices = isFound ? [noticeOf('foundLogged', earlier)] : [];
-  if (isFound && (tap === 'retry' || hasSameHours(draft, earlier, dayOf(tappedAt)))) {
+  if (isFound && (tap === 'retry' || isSameHours)) {
     notices.push({ code: 'formNotSent' });
   } else {
     const started =

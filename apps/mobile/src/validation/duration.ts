@@ -115,7 +115,7 @@ export function readDuration(typed: string): Reading<number> {
 /** `1 30` is 130 minutes and `1.30` is 78, but `1:30` may have been meant. */
 export function clockFormAlternative(typed: string): { text: string; seconds: number } | null {
   if (typed.length > LIMITS.timeText || listsGuesses(plainCharacters(typed))) return null;
-  const parts = /^(\d\d?)(?:\s+|\s*[.,、]\s*)([0-5]\d)\s*[hm]?$/i.exec(
+  const parts = /^(\d\d?)(?:\s+|\s*[.,]\s*)([0-5]\d)\s*[hm]?$/i.exec(
     withShortUnits(plainCharacters(typed).toLowerCase())
   );
   if (!parts) return null;

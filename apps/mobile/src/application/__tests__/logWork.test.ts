@@ -195,6 +195,14 @@ test('dismissing the banner does not let the same form double the entry', async 
   expect(minutesInJira()).toEqual([30, 30]);
 });
 
+test('a dismissed entry is not doubled by a corrected comment either', async () => {
+  loseReply();
+  await phone.log('30m');
+  await phone.run(dismissUnconfirmedWork());
+  await phone.log('30m', { comment: 'typo fixed' });
+  expect([minutesInJira(), phone.toast()]).toEqual([[30], ['foundLogged', 'formNotSent']]);
+});
+
 test('a lost entry on an unknown key does not hold up the corrected one', async () => {
   phone.jira.inject({ on: POST, as: 'reset' });
   await phone.log('30m', { issueKey: 'PRJ-999' });
