@@ -3,7 +3,7 @@ import type { IssueRef, SubtaskDraft } from '../domain/records';
 import { findSentSubtask, type UnconfirmedSubtask } from '../domain/unconfirmed';
 import type { JiraClient, SubtaskTarget } from '../jira/JiraClient';
 import { toastShown, type Notice } from '../state/toast';
-import { unconfirmedChanged } from '../state/writes';
+import { lastTryOf, unconfirmedChanged } from '../state/writes';
 import { sendUnderNote, writeToJira } from './checkedWrite';
 import type { Starrable } from './favorites';
 import { loadIssue } from './issues';
@@ -36,11 +36,11 @@ async function checkThenCreate(
   context: JiraContext,
   draft: SubtaskDraft
 ): Promise<IssueRef | null> {
-  const { unconfirmed, dismissed } = context.getState().writes;
-  const lastTry = unconfirmed.subtask ?? dismissed.subtask;
+  const { writes } = context.getState();
+  const lastTry = lastTryOf(writes, 'subtask');
   const isRepeat =
     lastTry?.draft.parentKey === draft.parentKey && lastTry.draft.summary === draft.summary;
-  const earlier = isRepeat ? lastTry : unconfirmed.subtask;
+  const earlier = isRepeat ? lastTry : writes.unconfirmed.subtask;
   const found = earlier && (await findEarlierTry(context, earlier));
   if (!found) return create(context, draft);
 

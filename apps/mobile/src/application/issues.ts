@@ -1,5 +1,6 @@
 import uniqBy from 'lodash/uniqBy';
 
+import { isOfKind } from '../domain/issueKinds';
 import type { Issue, IssueQuery } from '../domain/records';
 import type { IssuePage } from '../jira/JiraClient';
 import { issuesSynced } from '../state/issues';
@@ -44,8 +45,7 @@ async function findByKey(
 ): Promise<Issue[]> {
   const key = readIssueKey(keyword);
   const issue = key.ok && !manager ? await unlessGone(jira.getIssue(key.value)) : null;
-  const fits = issue && (only === 'stories' ? issue.isStory : only === null || !issue.isSubtask);
-  return fits ? [issue] : [];
+  return issue && isOfKind(issue, only) ? [issue] : [];
 }
 
 export function searchIssues(

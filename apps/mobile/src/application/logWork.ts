@@ -3,7 +3,12 @@ import type { LogDraft } from '../domain/records';
 import { startOfWork } from '../domain/workStart';
 import { draftLogged } from '../state/draft';
 import { toastShown, type Notice } from '../state/toast';
-import { logProblemChanged, unconfirmedDismissed, writeLeftInDoubt } from '../state/writes';
+import {
+  lastTryOf,
+  logProblemChanged,
+  unconfirmedDismissed,
+  writeLeftInDoubt,
+} from '../state/writes';
 import { isSameDraft, readLogDraft, type LogIntent } from '../validation/workForms';
 import { sendUnderNote, writeToJira } from './checkedWrite';
 import { tickClock } from './clock';
@@ -48,7 +53,7 @@ async function checkThenSend(context: JiraContext, tap: Tap): Promise<boolean> {
   const tappedAt = now();
   const reading = readLogDraft(draft, dayOf(tappedAt));
   const inDoubt = writes.unconfirmed.work;
-  const lastTry = inDoubt ?? writes.dismissed.work;
+  const lastTry = lastTryOf(writes, 'work');
   const isRepeat = !!lastTry && isSameDraft(lastTry.draft, draft);
   const isSameHours = !!lastTry && hasSameHours(draft, lastTry, dayOf(tappedAt));
   const earlier = isSameHours ? lastTry : inDoubt;

@@ -9,6 +9,7 @@ import { isMonth, searchDays, spanInAnyZone, type Period } from '../domain/perio
 import { AbandonedError } from '../domain/problems';
 import type { Worklog, WorklogEntry } from '../domain/records';
 import {
+  entriesWithin,
   isNewer,
   toEntry,
   type FinishedRead,
@@ -62,7 +63,7 @@ export async function readPeriod(
 ): Promise<Pick<FinishedRead, 'entries' | 'longLists'>> {
   const { jira, period, cache, isThorough } = request;
   const span = spanInAnyZone(period);
-  const cachedInSpan = Object.values(cache.entries).filter((entry) => startsWithin(entry, span));
+  const cachedInSpan = entriesWithin(cache.entries, span);
   const cachedByIssue = groupBy(cachedInSpan, (entry) => entry.issueId);
   const lastRead = cache.reads[period];
   const busy = isMonth(period) && (isThorough || !lastRead) ? busyIssues(cache) : {};

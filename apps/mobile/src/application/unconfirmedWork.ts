@@ -7,7 +7,7 @@ import { selectKnownSummary } from '../state/issueSelectors';
 import { selectWorkInDoubt } from '../state/periodSelectors';
 import { toastShown, type Notice } from '../state/toast';
 import { entrySaved } from '../state/worklogs';
-import { logProblemChanged, unconfirmedChanged } from '../state/writes';
+import { lastTryOf, logProblemChanged, unconfirmedChanged } from '../state/writes';
 import { hasSameHours } from './draftInDoubt';
 import { unlessGone } from './unlessGone';
 import { withJira, type JiraContext, type UseCase } from './useCase';
@@ -33,9 +33,8 @@ export async function wasLogged(
   note: UnconfirmedWork
 ): Promise<boolean> {
   const ownWorklogs = await unlessGone(jira.listOwnWorklogs(note.issueKey));
-  const { unconfirmed, dismissed } = getState().writes;
   // Another check got there first.
-  if ((unconfirmed.work ?? dismissed.work) !== note) return true;
+  if (lastTryOf(getState().writes, 'work') !== note) return true;
   const found = findSentWork(note, ownWorklogs ?? []);
   if (!found) return false;
 

@@ -7,12 +7,12 @@ import { layout } from './layout';
 import { Touchable } from './Touchable';
 
 type Props = Omit<ComponentProps<typeof Touchable>, 'children' | 'style'> &
-  Readonly<{ children: ReactNode; leading?: ReactNode; trailing?: ReactNode; isFirst?: boolean }>;
+  Readonly<{ children: ReactNode; trailing?: ReactNode; isFirst?: boolean }>;
 
 /** One row of a panel. It can be tapped if it has `onPress`. */
 export function PanelRow({
   children,
-  leading,
+
   trailing,
   isFirst = false,
   ...rest
@@ -24,7 +24,6 @@ export function PanelRow({
       {...rest}
       style={[styles.row, !isFirst && styles.divided, { borderColor: palette.hairline }]}
     >
-      {leading}
       <View style={layout.fill}>{children}</View>
       {trailing}
     </Frame>

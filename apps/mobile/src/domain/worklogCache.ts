@@ -2,7 +2,7 @@ import isEqual from 'lodash/isEqual';
 import keyBy from 'lodash/keyBy';
 import mapValues from 'lodash/mapValues';
 
-import { startsWithin } from './days';
+import { startsWithin, type Span } from './days';
 import { isMonth, spanInAnyZone, type Period } from './periods';
 import type { IssueRef, Worklog, WorklogEntry } from './records';
 
@@ -40,6 +40,10 @@ const REMEMBERED_DELETIONS = 200;
 
 export function toEntry(worklog: Worklog, issue: Omit<IssueRef, 'id'>): WorklogEntry {
   return { ...worklog, issueKey: issue.key, issueSummary: issue.summary };
+}
+
+export function entriesWithin(entries: Entries, span: Span): WorklogEntry[] {
+  return Object.values(entries).filter((entry) => startsWithin(entry, span));
 }
 
 export function isNewer(one: Worklog, other: Worklog): boolean {
@@ -82,9 +86,7 @@ export function withDeletion(cache: WorklogCache, worklog: Worklog): WorklogCach
 export function withRead(cache: WorklogCache, read: FinishedRead): WorklogCache {
   const span = spanInAnyZone(read.period);
   const fromJira = keyBy(read.entries, (entry) => entry.id);
-  const cachedIds = Object.values(cache.entries)
-    .filter((entry) => startsWithin(entry, span))
-    .map((entry) => entry.id);
+  const cachedIds = entriesWithin(cache.entries, span).map((entry) => entry.id);
 
   const entries = { ...cache.entries };
   const changedIssues = new Set<string>();

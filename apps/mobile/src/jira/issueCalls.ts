@@ -1,3 +1,4 @@
+import { isOfKind } from '../domain/issueKinds';
 import { hasProblem, ProblemError } from '../domain/problems';
 import type { IssueQuery } from '../domain/records';
 import type { JiraClient } from './JiraClient';
@@ -40,9 +41,7 @@ export function issueCalls({ send }: Transport): IssueCalls {
       reply: issueTypesReply,
       mayBeAnonymous: (types) => types.length === 0,
     });
-    const wanted = issueTypes.filter((type) =>
-      only === 'stories' ? type.isStory : !type.isSubtask
-    );
+    const wanted = issueTypes.filter((type) => isOfKind(type, only));
     if (wanted.length === 0) throw new ProblemError({ code: 'noStoryType' });
     return wanted.map((type) => type.id);
   }

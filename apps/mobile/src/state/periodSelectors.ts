@@ -2,10 +2,11 @@ import { createSelector } from '@reduxjs/toolkit';
 import max from 'lodash/max';
 import sortBy from 'lodash/sortBy';
 
-import { localSpan, monthOf, startsWithin } from '../domain/days';
+import { localSpan, monthOf } from '../domain/days';
 import { firstAndLastDay, type Period } from '../domain/periods';
 import type { WorklogEntry } from '../domain/records';
 import type { UnconfirmedWork } from '../domain/unconfirmed';
+import { entriesWithin } from '../domain/worklogCache';
 import { NO_LOAD, type Load } from './loads';
 import type { AppState } from './root';
 
@@ -22,8 +23,7 @@ const selectCachedEntries = createSelector(
   ],
   (entries, period, _zoneOffset): readonly WorklogEntry[] => {
     const span = localSpan(...firstAndLastDay(period));
-    const inPeriod = Object.values(entries).filter((entry) => startsWithin(entry, span));
-    return sortBy(inPeriod, (entry) => Date.parse(entry.started));
+    return sortBy(entriesWithin(entries, span), (entry) => Date.parse(entry.started));
   }
 );
 

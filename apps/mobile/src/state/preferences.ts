@@ -1,12 +1,11 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { MonthKey, Preferences } from '../domain/records';
-
-const initialState: Preferences = { language: null, lastMonthViewed: null };
+import type { MonthKey } from '../domain/records';
+import { NO_PREFERENCES } from '../domain/storedData';
 
 export const preferences = createSlice({
   name: 'preferences',
-  initialState,
+  initialState: NO_PREFERENCES,
   reducers: {
     languageChosen(state, { payload }: PayloadAction<string | null>): void {
       state.language = payload;

@@ -1,6 +1,6 @@
 import { combineReducers, createAction, type UnknownAction } from '@reduxjs/toolkit';
 
-import type { StoredData } from '../domain/storedData';
+import { NO_PREFERENCES, type StoredData } from '../domain/storedData';
 import { clock, readClock } from './clock';
 import { draft, EMPTY_DRAFT } from './draft';
 import { favorites } from './favorites';
@@ -33,7 +33,7 @@ export const userDataWiped = createAction('userDataWiped');
 export function rootReducer(state: Partial<AppState> | undefined, action: UnknownAction): AppState {
   if (!userDataWiped.match(action)) return slices(state, action);
   const language = state?.preferences?.language ?? null;
-  return slices({ clock: state?.clock, preferences: { language, lastMonthViewed: null } }, action);
+  return slices({ clock: state?.clock, preferences: { ...NO_PREFERENCES, language } }, action);
 }
 
 export function stateAtLaunch(stored: StoredData, now: number): Partial<AppState> {

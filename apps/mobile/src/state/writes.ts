@@ -25,6 +25,14 @@ export const NO_WRITES: WritesState = {
   logProblem: null,
 };
 
+/** The write that Jira has not confirmed, whether or not its notice was dismissed. */
+export function lastTryOf<Kind extends keyof Unconfirmed>(
+  state: WritesState,
+  kind: Kind
+): Unconfirmed[Kind] {
+  return state.unconfirmed[kind] ?? state.dismissed[kind];
+}
+
 export const writeLeftInDoubt = createAction('writes/leftInDoubt');
 
 export const writes = createSlice({

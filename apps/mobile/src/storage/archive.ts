@@ -1,6 +1,6 @@
 import memoize from 'lodash/memoize';
 
-import type { StoredData } from '../domain/storedData';
+import { NO_PREFERENCES, type StoredData } from '../domain/storedData';
 import { NOTHING_UNCONFIRMED } from '../domain/unconfirmed';
 import { joinMonths, splitByMonth } from './monthRows';
 import * as formats from './rowFormats';
@@ -63,7 +63,7 @@ export function createArchive(store: KeyValueStore): Archive {
     // Without the connection, nobody knows whose hours the other rows hold.
     return {
       connection: connection ?? null,
-      preferences: preferences ?? { language: null, lastMonthViewed: null },
+      preferences: preferences ?? NO_PREFERENCES,
       favorites: favorites ?? [],
       unconfirmed: (connection && unconfirmed) ?? NOTHING_UNCONFIRMED,
       issues: (connection && issues) ?? [],
