@@ -38,9 +38,9 @@ async function checkThenCreate(
 ): Promise<IssueRef | null> {
   const { writes } = context.getState();
   const lastTry = lastTryOf(writes, 'subtask');
-  const isRepeat =
-    lastTry?.draft.parentKey === draft.parentKey && lastTry.draft.summary === draft.summary;
-  const earlier = isRepeat ? lastTry : writes.unconfirmed.subtask;
+  const isSameParent = lastTry?.draft.parentKey === draft.parentKey;
+  const isRepeat = isSameParent && lastTry.draft.summary === draft.summary;
+  const earlier = isSameParent ? lastTry : writes.unconfirmed.subtask;
   const found = earlier && (await findEarlierTry(context, earlier));
   if (!found) return create(context, draft);
 

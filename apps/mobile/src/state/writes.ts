@@ -12,7 +12,7 @@ export type WriteKind = 'signIn' | 'work' | 'entry' | 'summary' | 'subtask';
 export type WritesState = Readonly<{
   running: Readonly<Partial<Record<WriteKind, boolean>>>;
   unconfirmed: Unconfirmed;
-  /** No longer shown or stored, but still checked if the same hours are sent again. */
+  /** No longer shown or stored, but still checked before the like of it is sent. */
   dismissed: Unconfirmed;
   /** Why the last submit on Home failed. */
   logProblem: Problem | null;

@@ -6,6 +6,7 @@ import { refusal } from '../../stand-in/http';
 import { addIssue, TYPE_IDS } from '../../stand-in/site';
 import { selectIssue } from '../../state/issueSelectors';
 import { selectEntries } from '../../state/periodSelectors';
+import { unconfirmedDismissed } from '../../state/writes';
 import { SEARCH, startPhone, TODAY, type Phone } from '../../test-utils/phone';
 import { createSubtask } from '../createSubtask';
 import { addFavorite, addFavoriteByKey, moveFavorite } from '../favorites';
@@ -185,6 +186,14 @@ describe('a sub-task', () => {
   test('is not made again when a typo is fixed after a lost reply', async () => {
     phone.jira.inject({ on: CREATE, as: 'reset', afterSaving: true });
     await create({ summary: 'Writ notes' });
+    await create();
+    expect([children().length, phone.toast()]).toEqual([1, ['foundSubtask', 'formNotSent']]);
+  });
+
+  test('is not made again when the notice is dismissed and a typo is then fixed', async () => {
+    phone.jira.inject({ on: CREATE, as: 'reset', afterSaving: true });
+    await create({ summary: 'Writ notes' });
+    phone.store.dispatch(unconfirmedDismissed('subtask'));
     await create();
     expect([children().length, phone.toast()]).toEqual([1, ['foundSubtask', 'formNotSent']]);
   });
