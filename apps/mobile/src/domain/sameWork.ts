@@ -4,3 +4,7 @@ import type { Work } from './records';
 export function workSignature({ started, timeSpentSeconds, comment }: Work): string {
   return `${Date.parse(started)} ${timeSpentSeconds} ${comment.replace(/\s+/g, ' ').trim()}`;
 }
+
+export function hasChange(work: Work, change: Partial<Work>): boolean {
+  return workSignature(work) === workSignature({ ...work, ...change });
+}

@@ -19,7 +19,8 @@ export function actingUser(reply: AxiosResponse): string | undefined {
 
 /** Jira runs a dead token as the anonymous user, and says so only in a header. */
 export function showsDeadToken(reply: AxiosResponse): boolean {
-  const isErrorPage = reply.status === 404 && typeof reply.data === 'string';
+  const isErrorPage =
+    reply.status >= 500 || (reply.status === 404 && typeof reply.data === 'string');
   return reply.status === 401 || (actingUser(reply) === 'anonymous' && !isErrorPage);
 }
 
@@ -33,7 +34,7 @@ function codeFor(reply: AxiosResponse): ProblemCode {
   if (status === 404) return isFromJira ? 'notFound' : 'wrongServer';
   if (status === 403) return 'forbidden';
   if (status >= 400) return 'refused';
-  return status >= 300 || isPage ? 'signOnPage' : 'badReply';
+  return isPage ? 'signOnPage' : 'badReply';
 }
 
 /** For a reply that is not the expected one. Jira's words are kept, less the token. */

@@ -3,6 +3,7 @@ import { create, isAxiosError, type AxiosRequestConfig, type AxiosResponse } fro
 import { AbandonedError, ProblemError, renameProblems } from '../domain/problems';
 import { actingUser, problemInReply, problemWithoutReply, showsDeadToken } from './failures';
 import type { ClientOptions } from './JiraClient';
+import { isRedirected } from './redirects';
 import { accountReply } from './replies';
 import { parseReply, type Reply as Shape } from './replyShapes';
 
@@ -66,6 +67,8 @@ export function createTransport(options: ClientOptions, network: Network): Trans
 
   http.interceptors.response.use((reply) => {
     if (isClosed) throw new AbandonedError();
+    // Before the token is judged, since iOS drops it on a redirect.
+    if (isRedirected(reply)) throw new ProblemError({ code: 'signOnPage' });
     if (!showsDeadToken(reply)) return reply;
     options.onTokenRejected?.();
     throw new ProblemError({ code: 'tokenRejected' });

@@ -1,6 +1,7 @@
 import { LIMITS } from '../domain/limits';
 import { ProblemError } from '../domain/problems';
 import type { Account, Work, Worklog } from '../domain/records';
+import { hasChange } from '../domain/sameWork';
 import type { JiraClient } from './JiraClient';
 import { workedIssuesJql } from './jql';
 import { readAllPages } from './paging';
@@ -86,6 +87,8 @@ export function worklogCalls({ send }: Transport, account: Account | null): Work
     changeWorklog: (issueKey, id, change, visibility) =>
       send({
         ...SAVED_WORKLOG,
+        // A redirect back to this address turns the PUT into a GET, which answers 200 as well.
+        reply: worklogReply.assert((saved) => hasChange(saved, change)),
         method: 'PUT',
         path: path`/issue/${issueKey}/worklog/${id}`,
         status: 200,
