@@ -9,6 +9,27 @@ function floor(lines, branches) {
   return { lines, branches };
 }
 
+function screensOn(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testEnvironment: '<rootDir>/src/test-utils/phoneEnvironment.js',
+    testMatch: ['**/__tests__/*.test.tsx'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    // Metro takes this one from source too; its compiled form has lost its worklets.
+    moduleNameMapper: {
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable/index.ts',
+    },
+    transform: { '\\.mjs$': 'babel-jest' },
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/src/test-utils/platformMocks.tsx'],
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', `(?!(${MODULE_ONLY_PACKAGES}|`)
+    ),
+  };
+}
+
 module.exports = {
   testTimeout: 180_000,
   projects: [
@@ -18,23 +39,8 @@ module.exports = {
       testEnvironment: '<rootDir>/src/test-utils/zonedEnvironment.js',
       transformIgnorePatterns: [`/node_modules/(?!${MODULE_ONLY_PACKAGES})`],
     },
-    {
-      displayName: 'screens',
-      preset: 'jest-expo',
-      testMatch: ['**/__tests__/*.test.tsx'],
-      resolver: 'react-native-worklets/jest/resolver.js',
-      // Metro takes this one from source too; its compiled form has lost its worklets.
-      moduleNameMapper: {
-        '^react-native-gesture-handler/ReanimatedSwipeable$':
-          'react-native-gesture-handler/src/components/ReanimatedSwipeable/index.ts',
-      },
-      transform: { '\\.mjs$': 'babel-jest' },
-      setupFiles: ['react-native-gesture-handler/jestSetup'],
-      setupFilesAfterEnv: ['<rootDir>/src/test-utils/platformMocks.tsx'],
-      transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-        pattern.replace('(?!(', `(?!(${MODULE_ONLY_PACKAGES}|`)
-      ),
-    },
+    screensOn('ios'),
+    screensOn('android'),
   ],
   collectCoverageFrom: [
     'src/**/*.{ts,tsx}',

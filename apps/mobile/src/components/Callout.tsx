@@ -2,59 +2,70 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACE } from '../theme/metrics';
+import { usePalette } from '../theme/palette';
+import { Announcement } from './Announcement';
 import { Glyph, type GlyphName } from './Glyph';
-import { Label } from './Label';
+import { Label, RawText } from './Label';
 import { layout } from './layout';
-import { Panel } from './Panel';
 
 type Props = Readonly<{
   tone: 'brand' | 'caution' | 'critical';
   glyph: GlyphName;
   message: string;
-  /** Beside the message, or under it where there is no room. */
+  /** More lines of our own. */
+  notes?: readonly string[];
+  /** Lines from Jira or the user. */
+  quotes?: readonly string[];
+  /** Beside the text, or under it where there is no room. */
   action?: ReactNode;
-  children?: ReactNode;
+  /** It is announced when it appears, and again when this changes. */
+  cause?: unknown;
+  scrollsIntoView?: boolean;
   testID?: string;
   messageID?: string;
+  noteID?: string;
 }>;
 
-export function Callout({
-  tone,
-  glyph,
-  message,
-  action,
-  children,
-  testID,
-  messageID,
-}: Props): ReactElement {
+export function Callout(props: Props): ReactElement {
+  const { tone, glyph, message, notes = [], quotes = [], action, scrollsIntoView = false } = props;
+  const palette = usePalette();
   return (
-    <Panel
-      testID={testID}
-      role={tone === 'brand' ? undefined : 'alert'}
-      ground={`${tone}Tint`}
-      style={styles.callout}
+    <Announcement
+      testID={props.testID}
+      message={[message, ...notes, ...quotes].join('\n')}
+      cause={props.cause}
+      scrollsIntoView={scrollsIntoView}
+      style={[layout.wrappingRow, styles.callout, { backgroundColor: palette[`${tone}Tint`] }]}
     >
-      <View style={[layout.wrappingRow, styles.line]}>
-        <View style={[layout.row, styles.message]}>
-          <Glyph name={glyph} tone={tone} size={20} />
-          <Label testID={messageID} type="caption" tone={tone} style={layout.fill}>
+      <View style={[layout.row, styles.text]}>
+        <Glyph name={glyph} tone={tone} size={20} />
+        <View style={layout.fill}>
+          <Label testID={props.messageID} type="caption" tone={tone}>
             {message}
           </Label>
+          {notes.map((note, index) => (
+            <Label key={index} testID={props.noteID} type="note">
+              {note}
+            </Label>
+          ))}
+          {quotes.map((quote, index) => (
+            <RawText key={index} selectable type="note" numberOfLines={6}>
+              {quote}
+            </RawText>
+          ))}
         </View>
-        {action}
       </View>
-      {children}
-    </Panel>
+      {action}
+    </Announcement>
   );
 }
 
 const styles = StyleSheet.create({
   callout: {
-    borderRadius: RADIUS.field,
+    justifyContent: 'flex-end',
+    borderRadius: RADIUS.panel,
     paddingHorizontal: SPACE.gap,
     paddingVertical: SPACE.tight,
-    gap: SPACE.hair,
   },
-  line: { justifyContent: 'flex-end' },
-  message: { flexGrow: 1, flexBasis: 150, minHeight: 28 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 200, minHeight: 28 },
 });

@@ -3,18 +3,28 @@ import type { ReactElement } from 'react';
 import type { InputProblem } from '../domain/problems';
 import { describeProblem } from '../i18n/describeProblem';
 import { useWording } from '../i18n/WordingProvider';
+import { Announcement } from './Announcement';
 import { Label } from './Label';
 
-type Props = Readonly<{ problem: InputProblem | undefined; hint?: string; errorID?: string }>;
+type Props = Readonly<{
+  problem: InputProblem | undefined;
+  /** Changes with each refused submit, so that a repeated problem is announced again. */
+  refusal?: unknown;
+  hint?: string;
+  errorID?: string;
+}>;
 
 /** The line under a field: its problem, or else its hint. */
-export function FieldNote({ problem, hint, errorID }: Props): ReactElement | null {
+export function FieldNote({ problem, refusal, hint, errorID }: Props): ReactElement | null {
   const { t } = useWording();
   if (problem) {
+    const message = describeProblem(t, { code: problem });
     return (
-      <Label testID={errorID} role="alert" type="note" tone="critical">
-        {describeProblem(t, { code: problem })}
-      </Label>
+      <Announcement message={message} cause={refusal ?? problem}>
+        <Label testID={errorID} type="note" tone="critical">
+          {message}
+        </Label>
+      </Announcement>
     );
   }
   return hint ? (

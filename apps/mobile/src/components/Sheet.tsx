@@ -1,52 +1,90 @@
-import { BottomSheet } from '@expo/ui/community/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SPACE } from '../theme/metrics';
+import { useWording } from '../i18n/WordingProvider';
+import { HEIGHT, RADIUS, SPACE } from '../theme/metrics';
 import { usePalette } from '../theme/palette';
-import { AboveAll, SHEET_GUTTER, SheetTitle } from './sheetParts';
+import { GlyphButton } from './GlyphButton';
+import { Label } from './Label';
+import { layout } from './layout';
+import { ScrollArea } from './ScrollArea';
+import { TapShield, useShieldOnChange } from './TapShield';
 
 type Props = Readonly<{
+  isOpen: boolean;
   title: string;
-  onClose: () => void;
-  /** False while a swipe would lose what was typed. */
-  closesOnSwipe?: boolean;
+  /** Android's Back, a tap outside, or the close button. The sheet stays until `isOpen` is false. */
+  onRequestClose: () => void;
+  /** Names what the sheet holds now, where that can change. */
+  step?: string;
+  /** Stays in view while the rest scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
 }>;
 
-/** Open for as long as it is rendered. */
-export function Sheet({ title, onClose, closesOnSwipe = true, children }: Props): ReactElement {
+/** Built on Modal, which is the same on both phones and which the keyboard library follows. */
+export function Sheet(props: Props): ReactElement {
+  const { isOpen, title, onRequestClose, step, footer, children } = props;
+  const { t } = useWording();
   const palette = usePalette();
-  const { height } = useWindowDimensions();
-  const { bottom } = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  const { top, bottom } = useSafeAreaInsets();
+  useShieldOnChange(isOpen && (step ?? true));
+
   return (
-    <AboveAll>
-      <BottomSheet
-        index={0}
-        enablePanDownToClose={closesOnSwipe}
-        onClose={onClose}
-        backgroundStyle={{ backgroundColor: palette.surface }}
-      >
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          style={{ maxHeight: height * 0.85 - keyboardHeight }}
-          contentContainerStyle={[styles.content, { paddingBottom: SPACE.gutter + bottom }]}
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      visible={isOpen}
+      onRequestClose={onRequestClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onRequestClose}
+          style={[layout.fill, { minHeight: top + SPACE.tight }]}
+        />
+        <View
+          onAccessibilityEscape={onRequestClose}
+          style={[styles.sheet, { backgroundColor: palette.surface, paddingBottom: bottom }]}
         >
-          <SheetTitle title={title} />
-          {children}
-        </ScrollView>
-      </BottomSheet>
-    </AboveAll>
+          <View style={styles.heading}>
+            <Label role="heading" type="header" style={layout.fill}>
+              {title}
+            </Label>
+            <GlyphButton
+              testID="sheet-close"
+              glyph="close"
+              tone="inkMuted"
+              label={t('action.close')}
+              onPress={onRequestClose}
+            />
+          </View>
+          <ScrollArea key={step} contentContainerStyle={layout.page}>
+            {children}
+          </ScrollArea>
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </View>
+      </KeyboardAvoidingView>
+      <TapShield startsRaised />
+    </Modal>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {
-    gap: SPACE.gap,
-    paddingTop: SPACE.gap,
-    paddingHorizontal: SHEET_GUTTER,
+  backdrop: { flex: 1, backgroundColor: 'rgba(0, 0, 0, 0.5)' },
+  sheet: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
+  heading: {
+    minHeight: HEIGHT.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACE.gutter,
+    paddingRight: SPACE.hair,
   },
+  footer: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.gap, gap: SPACE.tight },
 });

@@ -1,4 +1,4 @@
-import { useCalendars, useLocales } from 'expo-localization';
+import { useLocales } from 'expo-localization';
 import {
   createContext,
   use,
@@ -16,6 +16,7 @@ import { asLanguage, LANGUAGES, type Language } from './languages';
 import type { Translate } from './messageTypes';
 import { announce, declareLanguage } from './screenReader';
 import { i18n, typedTranslate } from './translator';
+import { usePhoneCalendar } from './usePhoneCalendar';
 
 export type Wording = Readonly<{
   language: Language;
@@ -31,20 +32,19 @@ const WordingContext = createContext<Wording | null>(null);
 /** Text, dates and fonts all come from this one value, so a switch is a single render. */
 export function WordingProvider({ savedChoice, children }: Props): ReactElement {
   const deviceLanguage = detectLanguage(useLocales().map((locale) => locale.languageTag));
-  const [{ firstWeekday, uses24hourClock }] = useCalendars();
+  const { weekStart, uses24Hours } = usePhoneCalendar();
   const language = asLanguage(savedChoice) ?? deviceLanguage;
   const { t: untyped } = useTranslation(undefined, { i18n, lng: language, useSuspense: false });
 
   const wording = useMemo((): Wording => {
     const t = typedTranslate(untyped);
-    const phone = { weekStart: firstWeekday && firstWeekday - 1, uses24Hours: uses24hourClock };
     return {
       language,
       deviceLanguage,
       t,
-      format: createFormatters(t, LANGUAGES[language].dates, phone),
+      format: createFormatters(t, LANGUAGES[language].dates, { weekStart, uses24Hours }),
     };
-  }, [untyped, language, deviceLanguage, firstWeekday, uses24hourClock]);
+  }, [untyped, language, deviceLanguage, weekStart, uses24Hours]);
 
   const announced = useRef(language);
   useLayoutEffect(() => {

@@ -4,5 +4,6 @@ import { AccessibilityInfo } from 'react-native';
 export function declareLanguage(_language: string, _appName: string): void {}
 
 export function announce(message: string): void {
-  AccessibilityInfo.announceForAccessibility(message);
+  // Without the queue, VoiceOver drops an announcement when the next one comes.
+  AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
 }

@@ -2,7 +2,6 @@ import { useSyncExternalStore } from 'react';
 
 const DEFAULTS = {
   tags: ['en-US'],
-  timeZone: 'Asia/Taipei',
   firstWeekday: null as number | null,
   uses24hourClock: null as boolean | null,
 };

@@ -6,17 +6,14 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default
 );
-jest.mock('@expo/ui/community/bottom-sheet', () => ({
-  BottomSheet: ({ children }: any) => children,
-}));
-jest.mock('expo', () => ({ reloadAppAsync: jest.fn() }));
 jest.mock('expo-font', () => ({ isLoaded: () => true }));
 jest.mock('expo-localization', () => {
   const { deviceSettings, useDeviceSettings } = jest.requireActual('./deviceSettings');
   return {
     useLocales: () => useDeviceSettings().tags.map((languageTag: string) => ({ languageTag })),
     getCalendars: () => [deviceSettings()],
-    useCalendars: () => [useDeviceSettings()],
+    // As on Android, which reports no change of the calendar settings.
+    useCalendars: () => jest.requireActual('react').useState([deviceSettings()])[0],
   };
 });
 jest.mock('react-native-reanimated', () => {

@@ -1,10 +1,21 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, AppState } from 'react-native';
 
 import { AppShell } from '../navigation/AppShell';
 import type { SignInForm } from '../validation/signInForm';
 import { setDeviceSettings } from './deviceSettings';
 import type { Phone } from './phone';
 
+const announce = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions);
+const appStateListeners = new Set<(status: 'active') => void>();
+
+beforeEach(() => {
+  announce.mockClear();
+  jest.mocked(AppState.addEventListener).mockImplementation((_, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => void appStateListeners.delete(listener) };
+  });
+});
 afterEach(() => act(() => setDeviceSettings({})));
 
 export const at = (id: string) => screen.getByTestId(id);
@@ -38,4 +49,21 @@ export async function fill(texts: Record<string, string>) {
 export async function log(key: string, time: string) {
   await fill({ 'log-key': key, 'log-time': time });
   await tap('log-submit');
+}
+
+export async function returnToApp() {
+  await act(() => [...appStateListeners].forEach((listener) => listener('active')));
+  await wait();
+}
+
+/** Android's Back button, while a sheet is open. */
+export async function pressBack() {
+  const [sheet] = screen.container.queryAll((node) => node.type === 'Modal');
+  await fireEvent(sheet!, 'requestClose');
+  await wait();
+}
+
+/** What a screen reader has said since this was last asked. */
+export function heard() {
+  return announce.mock.calls.splice(0).map(([message]) => message);
 }

@@ -1,5 +1,5 @@
 export const SPACE = { hair: 4, tight: 8, gap: 12, gutter: 16, wide: 24 } as const;
-export const RADIUS = { field: 12, panel: 16, round: 999 } as const;
+export const RADIUS = { field: 12, panel: 16, sheet: 24, round: 999 } as const;
 export const HEIGHT = { touch: 44, field: 48, row: 58 } as const;
 
 export const TYPE_SCALE = {

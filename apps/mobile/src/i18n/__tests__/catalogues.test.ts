@@ -83,6 +83,7 @@ test('every key is used', () => {
       (file) =>
         /\.tsx?$/.test(file) && !/__tests__|catalogues|stand-in|test-utils|problems\.ts/.test(file)
     )
+    .concat('../app.config.ts')
     .map((file) => readFileSync(join(SRC, file), 'utf8'))
     .join('\n');
   const isUsed = (key: string) => {

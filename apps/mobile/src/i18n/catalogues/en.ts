@@ -20,6 +20,7 @@ export const messages = {
   'app.demoBadge': 'Demo',
   'app.crashed': 'Something went wrong',
   'app.crashedHint': 'The hours you have logged are safe in Jira',
+  'app.localNetwork': "Used to reach your company's Jira Server when it is on the local network",
 
   'action.back': 'Back',
   'action.cancel': 'Cancel',
@@ -30,6 +31,7 @@ export const messages = {
   'action.refresh': 'Refresh',
   'action.retry': 'Retry',
   'action.save': 'Save',
+  'action.close': 'Close',
 
   'common.loading': 'Loading…',
   'common.asOf': 'as of {{time}}',

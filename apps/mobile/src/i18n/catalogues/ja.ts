@@ -23,6 +23,7 @@ export const messages: Messages = {
   'app.demoBadge': 'デモ',
   'app.crashed': '問題が発生しました',
   'app.crashedHint': '記録済みの作業ログはJiraに保存されています',
+  'app.localNetwork': 'ローカルネットワーク上にある会社のJira Serverへの接続に使用します',
 
   'action.back': '戻る',
   'action.cancel': 'キャンセル',
@@ -33,6 +34,7 @@ export const messages: Messages = {
   'action.refresh': '更新',
   'action.retry': '再試行',
   'action.save': '保存',
+  'action.close': '閉じる',
 
   'common.loading': '読み込み中…',
   'common.asOf': '{{time}}時点',

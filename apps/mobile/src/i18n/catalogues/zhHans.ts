@@ -23,6 +23,7 @@ export const messages: Messages = {
   'app.demoBadge': '演示',
   'app.crashed': '出错了',
   'app.crashedHint': '已记录的工时仍保存在 Jira 中',
+  'app.localNetwork': '用于连接本地网络中的公司 Jira Server',
 
   'action.back': '返回',
   'action.cancel': '取消',
@@ -33,6 +34,7 @@ export const messages: Messages = {
   'action.refresh': '刷新',
   'action.retry': '重试',
   'action.save': '保存',
+  'action.close': '关闭',
 
   'common.loading': '正在加载…',
   'common.asOf': '截至 {{time}}',

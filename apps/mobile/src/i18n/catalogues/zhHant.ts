@@ -23,6 +23,7 @@ export const messages: Messages = {
   'app.demoBadge': '示範',
   'app.crashed': '發生錯誤',
   'app.crashedHint': '已記錄的工時仍儲存在 Jira 中',
+  'app.localNetwork': '用於連線至區域網路中的公司 Jira Server',
 
   'action.back': '返回',
   'action.cancel': '取消',
@@ -33,6 +34,7 @@ export const messages: Messages = {
   'action.refresh': '重新整理',
   'action.retry': '再試一次',
   'action.save': '儲存',
+  'action.close': '關閉',
 
   'common.loading': '正在載入…',
   'common.asOf': '截至 {{time}}',

@@ -1,15 +1,14 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import { chooseLanguage } from '../../application/settings';
 import { LANGUAGE_CODES } from '../../i18n/languages';
-import { letterformsFor } from '../../i18n/letterforms';
 import { AppShell } from '../../navigation/AppShell';
 import { languageChosen } from '../../state/preferences';
 import { setDeviceSettings } from '../../test-utils/deviceSettings';
 import { POST, startPhone, type Phone } from '../../test-utils/phone';
-import { at, fill, log, press, show, tap, wait } from '../../test-utils/screens';
+import { at, fill, heard, log, press, show, tap, wait } from '../../test-utils/screens';
 
 let phone: Phone;
 beforeEach(async () => {
@@ -31,9 +30,7 @@ test('the choice is a radio group, and "Device language" says what it resolves t
     at('language-ja'),
     'ja',
   ]);
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-    '表示言語を日本語に変更しました'
-  );
+  expect(heard().at(-1)).toBe('表示言語を日本語に変更しました');
   await tap('language-device');
   expect(storedLanguage()).toBeNull();
 });
@@ -128,11 +125,11 @@ test('the first frame is in the saved language, which outlives sign-out', async 
   await tap('tab-settings', 'language-ja', 'sign-out', 'confirm-yes');
   await screen.unmount();
   await phone.relaunch();
-  jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+  heard();
   await render(<AppShell store={phone.store} demoSignIn={null} />);
   expect(at('setup-submit')).toHaveTextContent('接続');
   // A first frame in another language would have been announced as a switch.
-  expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
+  expect(heard()).toEqual([]);
 });
 
 test.each([
@@ -159,15 +156,12 @@ test("the phone's week start and clock win", async () => {
 test("each language has its own letterforms, and Jira's text keeps the system font", async () => {
   await show(phone);
   await tap('tab-settings', 'language-ja');
-  expect(screen.getByText('言語')).toHaveStyle({ fontFamily: 'Hiragino Sans' });
-  expect(screen.getByText('简体中文')).toHaveStyle({ fontFamily: 'PingFang SC' });
-  expect(screen.getByText('繁體中文')).toHaveStyle({ fontFamily: 'PingFang TC' });
-  expect(screen.getByText(/Demo User/)).not.toHaveStyle({ fontFamily: 'Hiragino Sans' });
-
-  const platform = jest.replaceProperty(Platform, 'OS', 'android');
-  expect(letterformsFor('zh-Hant', true)).toEqual({
-    fontFamily: 'NotoSansTC-700',
-    fontWeight: 'normal',
+  const [ja, hans, hant] = Platform.select({
+    ios: ['Hiragino Sans', 'PingFang SC', 'PingFang TC'],
+    default: ['NotoSansJP-700', 'NotoSansSC-700', 'NotoSansTC-700'],
   });
-  platform.restore();
+  expect(screen.getByText('言語')).toHaveStyle({ fontFamily: ja });
+  expect(screen.getByText('简体中文')).toHaveStyle({ fontFamily: hans });
+  expect(screen.getByText('繁體中文')).toHaveStyle({ fontFamily: hant });
+  expect(screen.getByText(/Demo User/)).not.toHaveStyle({ fontFamily: ja });
 });

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
 
 import { useAppSelector } from '../../application/hooks';
@@ -11,6 +11,7 @@ import { LoadBanner } from '../parts/LoadBanner';
 import { Page } from '../parts/Page';
 import { TotalPanel } from '../parts/TotalPanel';
 import { usePeriodLoader } from '../parts/usePeriodLoader';
+import { useSheet } from '../parts/useSheet';
 import type { StackProps } from '../routes';
 import { EntryCard } from './EntryCard';
 import { EntrySheet } from './EntrySheet';
@@ -22,19 +23,19 @@ export function DayScreen({ route, navigation }: StackProps<'day'>): ReactElemen
   const refresh = usePeriodLoader(month);
   const today = useAppSelector((state) => state.clock.today);
   const entries = useAppSelector((state) => selectEntries(state, day));
-  const [editing, setEditing] = useState<WorklogEntry | null>(null);
+  const editor = useSheet<WorklogEntry>();
 
   return (
     <Page
       holdsList
       title={format.day(day, today)}
       onBack={navigation.goBack}
-      banner={!editing && <LoadBanner period={month} onRetry={refresh} />}
+      banner={!editor.isOpen && <LoadBanner period={month} onRetry={refresh} />}
     >
       <FlatList
         data={entries}
         keyExtractor={(entry) => entry.id}
-        renderItem={({ item }) => <EntryCard entry={item} onPress={setEditing} />}
+        renderItem={({ item }) => <EntryCard entry={item} onPress={editor.open} />}
         contentContainerStyle={layout.page}
         ListHeaderComponent={
           <TotalPanel
@@ -46,7 +47,14 @@ export function DayScreen({ route, navigation }: StackProps<'day'>): ReactElemen
           />
         }
       />
-      {editing && <EntrySheet entry={editing} onClose={() => setEditing(null)} />}
+      {editor.subject && (
+        <EntrySheet
+          key={editor.key}
+          entry={editor.subject}
+          isOpen={editor.isOpen}
+          onClose={editor.close}
+        />
+      )}
     </Page>
   );
 }

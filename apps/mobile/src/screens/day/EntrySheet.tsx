@@ -18,13 +18,18 @@ import { useAttempt } from '../parts/useAttempt';
 import { useRuledForm } from '../parts/useRuledForm';
 import { EntryFields } from './EntryFields';
 
-type Props = Readonly<{ entry: WorklogEntry; onClose: () => void }>;
-type Step = 'edit' | 'start' | 'delete';
+type Props = Readonly<{ entry: WorklogEntry; isOpen: boolean; onClose: () => void }>;
+type Step = 'edit' | 'start' | 'delete' | 'discard';
 
-const TITLES = { edit: 'day.edit', start: 'field.start', delete: 'day.deleteQuestion' } as const;
+const TITLES = {
+  edit: 'day.edit',
+  start: 'field.start',
+  delete: 'day.deleteQuestion',
+  discard: 'common.discardQuestion',
+} as const;
 
 /** The picker and the question take the sheet over, since a second sheet cannot open above it. */
-export function EntrySheet({ entry, onClose }: Props): ReactElement {
+export function EntrySheet({ entry, isOpen, onClose }: Props): ReactElement {
   const { t, format } = useWording();
   const length = format.length(entry.timeSpentSeconds);
   const [initial] = useState({
@@ -56,8 +61,15 @@ export function EntrySheet({ entry, onClose }: Props): ReactElement {
     setStep(next);
   }
 
+  function goBack(): void {
+    if (attempt.isBusy) return;
+    if (step !== 'edit') goTo('edit');
+    else if (isDirty) goTo('discard');
+    else onClose();
+  }
+
   return (
-    <Sheet title={t(TITLES[step])} onClose={onClose} closesOnSwipe={!isDirty && !attempt.isBusy}>
+    <Sheet isOpen={isOpen} title={t(TITLES[step])} step={step} onRequestClose={goBack}>
       <ProblemBanner problem={attempt.problem} onRetry={step === 'delete' ? remove : save} />
       {step === 'edit' && (
         <>
@@ -87,7 +99,7 @@ export function EntrySheet({ entry, onClose }: Props): ReactElement {
               isDisabled={attempt.isBusy}
               look="plain"
               label={t('action.cancel')}
-              onPress={onClose}
+              onPress={goBack}
               style={layout.fill}
             />
           </View>
@@ -110,6 +122,9 @@ export function EntrySheet({ entry, onClose }: Props): ReactElement {
           onConfirm={remove}
           onCancel={() => goTo('edit')}
         />
+      )}
+      {step === 'discard' && (
+        <Confirmation action={t('action.discard')} onConfirm={onClose} onCancel={goBack} />
       )}
     </Sheet>
   );

@@ -10,6 +10,7 @@ import { useWording } from '../../i18n/WordingProvider';
 import { readWorkDate } from '../../validation/workForms';
 
 type Props = Readonly<{
+  isOpen: boolean;
   value: DayKey;
   today: DayKey;
   /** Today is chosen as null, so that the form follows the clock again. */
@@ -17,7 +18,7 @@ type Props = Readonly<{
   onClose: () => void;
 }>;
 
-export function DateSheet({ value, today, onChoose, onClose }: Props): ReactElement {
+export function DateSheet({ isOpen, value, today, onChoose, onClose }: Props): ReactElement {
   const { t } = useWording();
   const [problem, setProblem] = useState<InputProblem>();
 
@@ -28,7 +29,7 @@ export function DateSheet({ value, today, onChoose, onClose }: Props): ReactElem
   }
 
   return (
-    <Sheet title={t('field.date')} onClose={onClose}>
+    <Sheet title={t('field.date')} isOpen={isOpen} onRequestClose={onClose}>
       <DatePicker value={value} today={today} onPick={pick} />
       <FieldNote errorID="pick-error" problem={problem} />
       <ActionButton

@@ -9,17 +9,18 @@ import type { ClockTime } from '../../domain/records';
 import { useWording } from '../../i18n/WordingProvider';
 
 type Props = Readonly<{
+  isOpen: boolean;
   initial: ClockTime;
   /** Null is automatic. */
   onChoose: (time: ClockTime | null) => void;
   onClose: () => void;
 }>;
 
-export function StartSheet({ initial, onChoose, onClose }: Props): ReactElement {
+export function StartSheet({ isOpen, initial, onChoose, onClose }: Props): ReactElement {
   const { t } = useWording();
   const [time, setTime] = useState(initial);
   return (
-    <Sheet title={t('field.start')} onClose={onClose}>
+    <Sheet title={t('field.start')} isOpen={isOpen} onRequestClose={onClose}>
       <ClockPicker value={time} onChange={setTime} />
       <View style={layout.row}>
         <ActionButton

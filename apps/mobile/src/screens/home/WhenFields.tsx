@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { selectDraftAsSent } from '../../application/draftInDoubt';
@@ -16,6 +16,7 @@ import { draftEdited } from '../../state/draft';
 import { readDuration } from '../../validation/duration';
 import { readWorkDate } from '../../validation/workForms';
 import { MidnightWarning } from '../parts/MidnightWarning';
+import { useSheet } from '../parts/useSheet';
 import { DateSheet } from './DateSheet';
 import { StartSheet } from './StartSheet';
 
@@ -26,7 +27,7 @@ export function WhenFields(): ReactElement {
   const draft = useAppSelector(selectDraftAsSent);
   const chosenDate = useAppSelector((state) => state.draft.date);
   const { today, minute } = useAppSelector((state) => state.clock);
-  const [open, setOpen] = useState<'date' | 'start' | null>(null);
+  const sheet = useSheet<'date' | 'start'>();
 
   const reading = readDuration(draft.timeText);
   const seconds = reading.ok ? reading.value : 0;
@@ -35,11 +36,10 @@ export function WhenFields(): ReactElement {
   const date = readWorkDate(draft.date, today);
   const day = draft.date ?? today;
   const dayName = format.day(day, today);
-  const close = (): void => setOpen(null);
 
   function choose(change: Partial<LogDraft>): void {
     dispatch(draftEdited(change));
-    close();
+    sheet.close();
   }
 
   function chooseDate(chosen: DayKey | null): void {
@@ -57,7 +57,7 @@ export function WhenFields(): ReactElement {
           value={day === today ? t('picker.today') : dayName}
           glyph="calendar-blank-outline"
           isMarked={day !== today}
-          onPress={() => setOpen('date')}
+          onPress={() => sheet.open('date')}
           style={layout.fill}
         />
         <PickerField
@@ -67,7 +67,7 @@ export function WhenFields(): ReactElement {
             draft.startTime || reading.ok ? format.clock(clockTimeOf(start)) : t('picker.automatic')
           }
           glyph={draft.startTime ? 'clock-edit-outline' : 'clock-outline'}
-          onPress={() => setOpen('start')}
+          onPress={() => sheet.open('start')}
           style={layout.fill}
         />
       </View>
@@ -89,14 +89,23 @@ export function WhenFields(): ReactElement {
         />
       )}
       <MidnightWarning start={start} seconds={seconds} />
-      {open === 'date' && (
-        <DateSheet value={day} today={today} onChoose={chooseDate} onClose={close} />
+      {sheet.subject === 'date' && (
+        <DateSheet
+          key={sheet.key}
+          isOpen={sheet.isOpen}
+          value={day}
+          today={today}
+          onChoose={chooseDate}
+          onClose={sheet.close}
+        />
       )}
-      {open === 'start' && (
+      {sheet.subject === 'start' && (
         <StartSheet
+          key={sheet.key}
+          isOpen={sheet.isOpen}
           initial={clockTimeOf(start)}
           onChoose={(startTime) => choose({ startTime })}
-          onClose={close}
+          onClose={sheet.close}
         />
       )}
     </>

@@ -66,6 +66,7 @@ export function FormField<Form extends FieldValues, Value>(
       {renderNote?.(value, invalid) ?? (
         <FieldNote
           problem={error?.type as InputProblem | undefined}
+          refusal={error}
           hint={hint}
           errorID={errorID}
         />

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../components/ActionButton';
 import { Callout } from '../../components/Callout';
-import { Label, RawText } from '../../components/Label';
 import { layout } from '../../components/layout';
 import { isWorthRetrying, type Problem } from '../../domain/problems';
 import { describeProblem, jiraReasons } from '../../i18n/describeProblem';
@@ -64,14 +63,11 @@ export function ProblemBanner({
         glyph={problem.code === 'offline' ? 'lan-disconnect' : 'alert-circle-outline'}
         message={describeProblem(t, problem)}
         action={onRetry && (isPassing || retryHint) && <RetryButton onPress={onRetry} />}
-      >
-        {jiraReasons(t, problem).map((reason) => (
-          <RawText key={reason} type="note" numberOfLines={6}>
-            {reason}
-          </RawText>
-        ))}
-        {retryHint && <Label type="note">{retryHint}</Label>}
-      </Callout>
+        notes={retryHint ? [retryHint] : []}
+        quotes={jiraReasons(t, problem)}
+        cause={problem}
+        scrollsIntoView
+      />
     </Spaced>
   );
 }
@@ -93,19 +89,20 @@ export function DoubtBanner({
         tone="caution"
         glyph="lan-disconnect"
         message={problem ? t('problem.offline') : title}
-      >
-        {cause && <Label type="note">{cause}</Label>}
-        <Label type="note">{hint}</Label>
-        <View style={[layout.wrappingRow, styles.actions]}>
-          <ActionButton
-            testID="banner-dismiss"
-            look="plain"
-            label={t('action.dismiss')}
-            onPress={onDismiss}
-          />
-          <RetryButton onPress={onRetry} />
-        </View>
-      </Callout>
+        notes={cause ? [cause, hint] : [hint]}
+        cause={problem}
+        action={
+          <View style={[layout.wrappingRow, styles.actions]}>
+            <ActionButton
+              testID="banner-dismiss"
+              look="plain"
+              label={t('action.dismiss')}
+              onPress={onDismiss}
+            />
+            <RetryButton onPress={onRetry} />
+          </View>
+        }
+      />
     </Spaced>
   );
 }

@@ -3,13 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { useAppDispatch, useAppSelector } from '../../application/hooks';
 import { clearCache } from '../../application/settings';
 import { signOut } from '../../application/signIn';
-import { Confirmation } from '../../components/Confirmation';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Glyph } from '../../components/Glyph';
 import { Label } from '../../components/Label';
 import { Panel } from '../../components/Panel';
 import { PanelRow } from '../../components/PanelRow';
 import { SectionTitle } from '../../components/SectionTitle';
-import { Sheet } from '../../components/Sheet';
 import { useWording } from '../../i18n/WordingProvider';
 import { FactRow } from '../parts/FactRow';
 import { LanguageList } from '../parts/LanguageList';
@@ -59,16 +58,14 @@ export function SettingsScreen(): ReactElement {
         </PanelRow>
       </Panel>
 
-      {isAsking && (
-        <Sheet title={t('settings.signOutQuestion')} onClose={stopAsking}>
-          <Confirmation
-            consequence={t('settings.signOutHint')}
-            action={t('settings.signOut')}
-            onConfirm={() => void dispatch(signOut())}
-            onCancel={stopAsking}
-          />
-        </Sheet>
-      )}
+      <ConfirmSheet
+        isOpen={isAsking}
+        title={t('settings.signOutQuestion')}
+        consequence={t('settings.signOutHint')}
+        action={t('settings.signOut')}
+        onConfirm={() => void dispatch(signOut())}
+        onCancel={stopAsking}
+      />
     </Page>
   );
 }

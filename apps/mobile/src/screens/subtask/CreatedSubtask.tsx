@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { addFavorite, type Starrable } from '../../application/favorites';
 import { useAppDispatch, useAppSelector } from '../../application/hooks';
 import { ActionButton } from '../../components/ActionButton';
+import { Announcement } from '../../components/Announcement';
 import { Glyph } from '../../components/Glyph';
 import { Label, RawText } from '../../components/Label';
 import { layout } from '../../components/layout';
@@ -21,16 +22,18 @@ export function CreatedSubtask({ created }: Readonly<{ created: Starrable }>): R
 
   return (
     <>
-      <Panel role="alert" ground="brandTint" style={styles.centred}>
-        <Glyph name="check-circle-outline" tone="brand" size={36} />
-        <Label type="section" tone="brand" style={layout.centredText}>
-          {t('subtask.created')}
-        </Label>
-        <RawText testID="subtask-created" type="figure">
-          {issue.key}
-        </RawText>
-        <RawText style={layout.centredText}>{issue.summary}</RawText>
-      </Panel>
+      <Announcement message={`${t('subtask.created')}\n${issue.key}`} cause={issue.id}>
+        <Panel ground="brandTint" style={styles.centred}>
+          <Glyph name="check-circle-outline" tone="brand" size={36} />
+          <Label type="section" tone="brand" style={layout.centredText}>
+            {t('subtask.created')}
+          </Label>
+          <RawText testID="subtask-created" type="figure">
+            {issue.key}
+          </RawText>
+          <RawText style={layout.centredText}>{issue.summary}</RawText>
+        </Panel>
+      </Announcement>
       <ActionButton
         testID="subtask-log"
         label={t('subtask.logNow')}

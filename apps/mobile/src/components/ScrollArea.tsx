@@ -1,0 +1,97 @@
+import {
+  createContext,
+  use,
+  useMemo,
+  useRef,
+  type ComponentType,
+  type ReactElement,
+  type RefAttributes,
+  type RefObject,
+} from 'react';
+import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+
+import { SPACE } from '../theme/metrics';
+
+type Scroller = Readonly<{
+  /** Scrolls just far enough. Of several views asked for at once, the highest wins. */
+  reveal: (view: View) => void;
+  moveToTop: (view: View) => void;
+}>;
+
+type Box = Readonly<{ top: number; bottom: number }>;
+
+type Props = ScrollViewProps &
+  Readonly<{
+    as?: ComponentType<ScrollViewProps & RefAttributes<ScrollView>>;
+    scrollRef?: RefObject<ScrollView | null>;
+  }>;
+
+const ScrollerContext = createContext<Scroller | null>(null);
+
+/** The scroll area around the caller, if there is one. */
+export function useScroller(): Scroller | null {
+  return use(ScrollerContext);
+}
+
+function measure(view: View): Promise<Box> {
+  return new Promise((resolve) =>
+    view.measureInWindow((_x, y, _width, height) =>
+      resolve({ top: y - SPACE.tight, bottom: y + height + SPACE.tight })
+    )
+  );
+}
+
+/** A scroll view whose children can ask to be brought into view. */
+export function ScrollArea({ as: Scroll = ScrollView, scrollRef, ...rest }: Props): ReactElement {
+  const frameRef = useRef<View>(null);
+  const ownRef = useRef<ScrollView>(null);
+  const ref = scrollRef ?? ownRef;
+  const offsetRef = useRef(0);
+  const waitingRef = useRef<View[]>([]);
+
+  const scroller = useMemo((): Scroller => {
+    async function scroll(
+      views: View[],
+      distance: (box: Box, frame: Box) => number
+    ): Promise<void> {
+      if (!frameRef.current) return;
+      const [outer, boxes] = await Promise.all([
+        measure(frameRef.current),
+        Promise.all(views.map(measure)),
+      ]);
+      const frame = { top: outer.top + SPACE.tight, bottom: outer.bottom - SPACE.tight };
+      const highest = boxes.reduce((one, other) => (other.top < one.top ? other : one));
+      const by = distance(highest, frame);
+      if (by !== 0) ref.current?.scrollTo({ y: offsetRef.current + by });
+    }
+    return {
+      reveal(view) {
+        if (waitingRef.current.push(view) > 1) return;
+        requestAnimationFrame(() => {
+          void scroll(waitingRef.current.splice(0), (box, frame) =>
+            Math.min(box.top - frame.top, Math.max(0, box.bottom - frame.bottom))
+          );
+        });
+      },
+      moveToTop: (view) => void scroll([view], (box, frame) => box.top - frame.top),
+    };
+  }, [ref]);
+
+  return (
+    <View ref={frameRef} collapsable={false} style={styles.frame}>
+      <ScrollerContext value={scroller}>
+        <Scroll
+          {...rest}
+          ref={ref}
+          keyboardShouldPersistTaps="handled"
+          scrollEventThrottle={16}
+          onScroll={({ nativeEvent }) => (offsetRef.current = nativeEvent.contentOffset.y)}
+        />
+      </ScrollerContext>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flexGrow: 1, flexShrink: 1 },
+});
