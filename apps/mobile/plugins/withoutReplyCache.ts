@@ -8,6 +8,7 @@ const NO_CACHE = `
 /** iOS stores a cached reply with its request, which would put the token on disk. */
 export const withoutReplyCache: ConfigPlugin = (config) =>
   withAppDelegate(config, (mod) => {
+    // This runs at launch, before the scene connects and starts React Native.
     mod.modResults.contents = insertAfter(
       mod.modResults.contents,
       'let delegate = ReactNativeDelegate()',
