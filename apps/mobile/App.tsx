@@ -3,8 +3,8 @@ import { loadAsync } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type ReactElement } from 'react';
 
-import { launch, type AppStore } from './src/application/launch';
-import { ICON_FONT } from './src/components/Glyph';
+import { launch, type AppStore } from './src/application/session/launch';
+import { ICON_FONT } from './src/components/AppIcon';
 import { FONT_FILES } from './src/i18n/fontFiles';
 import { AppShell } from './src/navigation/AppShell';
 import { deviceKeychain } from './src/storage/deviceKeychain';

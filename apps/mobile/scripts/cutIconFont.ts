@@ -1,4 +1,4 @@
-// Cuts Material Design Icons down to those in use, which saves 1.3 MB of font and its glyph map.
+// Cuts Material Design Icons down to those in use, which saves 1.3 MB of font and its icon map.
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
@@ -70,7 +70,7 @@ async function cutIconFont(): Promise<void> {
   });
   writeFileSync(join(APP, 'assets/fonts/MaterialIconsCut.ttf'), font);
   writeFileSync(
-    join(APP, 'src/components/glyphMap.json'),
+    join(APP, 'src/components/iconMap.json'),
     `${JSON.stringify(codePoints, null, 2)}\n`
   );
 }

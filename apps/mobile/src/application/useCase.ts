@@ -2,26 +2,26 @@ import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit
 
 import { AbandonedError, ProblemError, type Problem } from '../domain/problems';
 import type { JiraClient, OpenJira } from '../jira/JiraClient';
-import { selectStoredData, type AppState } from '../state/root';
-import type { Archive } from '../storage/archive';
-import type { TokenVault } from '../storage/tokenVault';
+import { selectStoredData, type RootState } from '../state/root';
+import type { Persistence } from '../storage/persistence';
+import type { TokenStore } from '../storage/tokenStore';
 
 export type Services = Readonly<{
   openJira: OpenJira;
-  archive: Archive;
-  vault: TokenVault;
+  persistence: Persistence;
+  tokenStore: TokenStore;
   now: () => number;
   /** The signed-in client. It holds the token, so it stays out of the state. */
-  signIn: { jira: JiraClient | null };
+  session: { jira: JiraClient | null };
 }>;
 
-export type AppDispatch = ThunkDispatch<AppState, Services, UnknownAction>;
-export type UseCase<Result = void> = ThunkAction<Result, AppState, Services, UnknownAction>;
+export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
+export type UseCase<Result = void> = ThunkAction<Result, RootState, Services, UnknownAction>;
 
 export type JiraContext = Readonly<{
   jira: JiraClient;
   dispatch: AppDispatch;
-  getState: () => AppState;
+  getState: () => RootState;
   now: () => number;
 }>;
 
@@ -46,15 +46,15 @@ export async function outcomeOf<Value>(work: Promise<Value>): Promise<Outcome<Va
 export function withJira<Value>(
   work: (context: JiraContext) => Promise<Value>
 ): UseCase<Promise<Outcome<Value>>> {
-  return async (dispatch, getState, { signIn, now }) => {
-    const { jira } = signIn;
+  return async (dispatch, getState, { session, now }) => {
+    const { jira } = session;
     if (!jira) return DROPPED;
     const outcome = await outcomeOf(work({ jira, dispatch, getState, now }));
-    return signIn.jira === jira ? outcome : DROPPED;
+    return session.jira === jira ? outcome : DROPPED;
   };
 }
 
 /** Resolves once the present state is in storage, to false if it could not be put there. */
 export function persist(): UseCase<Promise<boolean>> {
-  return (_, getState, { archive }) => archive.save(() => selectStoredData(getState()));
+  return (_, getState, { persistence }) => persistence.save(() => selectStoredData(getState()));
 }

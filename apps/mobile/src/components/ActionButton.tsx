@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'r
 
 import { HEIGHT, RADIUS, SPACE } from '../theme/metrics';
 import { usePalette, type Tone } from '../theme/palette';
-import { Glyph, type GlyphName } from './Glyph';
+import { AppIcon, type IconName } from './AppIcon';
 import { Label } from './Label';
 import { Touchable } from './Touchable';
 
@@ -20,7 +20,7 @@ type Props = Readonly<{
   label: string;
   onPress: () => void;
   look?: keyof typeof LOOKS;
-  glyph?: GlyphName;
+  icon?: IconName;
   isBusy?: boolean;
   isDisabled?: boolean;
   testID?: string;
@@ -31,7 +31,7 @@ export function ActionButton({
   label,
   onPress,
   look = 'main',
-  glyph,
+  icon,
   isBusy = false,
   isDisabled = false,
   testID,
@@ -53,7 +53,7 @@ export function ActionButton({
       style={[styles.button, look === 'main' && styles.main, colors, style]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={palette[text]} />}
-      {!isBusy && glyph && <Glyph name={glyph} tone={text} size={20} />}
+      {!isBusy && icon && <AppIcon name={icon} tone={text} size={20} />}
       <Label type="button" tone={text} style={styles.label}>
         {label}
       </Label>

@@ -4,7 +4,7 @@ import { StyleSheet, View, type DimensionValue } from 'react-native';
 
 import { daysIn, weekdayOf } from '../domain/days';
 import type { DayKey, MonthKey } from '../domain/records';
-import { useWording } from '../i18n/WordingProvider';
+import { useI18n } from '../i18n/I18nProvider';
 import { HEIGHT, RADIUS } from '../theme/metrics';
 import { usePalette, type Tone } from '../theme/palette';
 import { Label } from './Label';
@@ -36,7 +36,7 @@ function columns(count: number): DimensionValue {
 
 /** One wrapping row of days, so that another week start moves cells and remounts none. */
 export function CalendarGrid({ month, today, lookOf, onPress, id }: Props): ReactElement {
-  const { t, format } = useWording();
+  const { t, format } = useI18n();
   const palette = usePalette();
   const blanks = (weekdayOf(`${month}-01`) - format.weekStart + 7) % 7;
 

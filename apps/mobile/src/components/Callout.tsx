@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE } from '../theme/metrics';
 import { usePalette } from '../theme/palette';
 import { Announcement } from './Announcement';
-import { Glyph, type GlyphName } from './Glyph';
+import { AppIcon, type IconName } from './AppIcon';
 import { Label, RawText } from './Label';
 import { layout } from './layout';
 
 type Props = Readonly<{
   tone: 'brand' | 'caution' | 'critical';
-  glyph: GlyphName;
+  icon: IconName;
   message: string;
   /** More lines of our own. */
   notes?: readonly string[];
@@ -27,7 +27,7 @@ type Props = Readonly<{
 }>;
 
 export function Callout(props: Props): ReactElement {
-  const { tone, glyph, message, notes = [], quotes = [], action, scrollsIntoView = false } = props;
+  const { tone, icon, message, notes = [], quotes = [], action, scrollsIntoView = false } = props;
   const palette = usePalette();
   return (
     <Announcement
@@ -38,7 +38,7 @@ export function Callout(props: Props): ReactElement {
       style={[layout.wrappingRow, styles.callout, { backgroundColor: palette[`${tone}Tint`] }]}
     >
       <View style={[layout.row, styles.text]}>
-        <Glyph name={glyph} tone={tone} size={20} />
+        <AppIcon name={icon} tone={tone} size={20} />
         <View style={layout.fill}>
           <Label testID={props.messageID} type="caption" tone={tone}>
             {message}

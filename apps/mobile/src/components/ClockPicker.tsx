@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { clockTimeAt, minutesIntoDay } from '../domain/days';
 import type { ClockTime } from '../domain/records';
-import { useWording } from '../i18n/WordingProvider';
+import { useI18n } from '../i18n/I18nProvider';
 import { RADIUS } from '../theme/metrics';
 import { usePalette } from '../theme/palette';
 import { Label } from './Label';
@@ -21,7 +21,7 @@ function Choices({
   value,
   onChange,
 }: Props & Readonly<{ caption?: string; choices: Choice[] }>): ReactElement {
-  const { format } = useWording();
+  const { format } = useI18n();
   const palette = usePalette();
   return (
     <View style={layout.tightStack}>
@@ -55,7 +55,7 @@ function Choices({
 }
 
 export function ClockPicker(props: Props): ReactElement {
-  const { t, format } = useWording();
+  const { t, format } = useI18n();
   const minutes = minutesIntoDay(props.value);
   const hourChoice = (hour: number): Choice => ({
     id: `pick-hour-${hour}`,

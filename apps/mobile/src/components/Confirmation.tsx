@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useWording } from '../i18n/WordingProvider';
+import { useI18n } from '../i18n/I18nProvider';
 import { ActionButton } from './ActionButton';
 import { Label } from './Label';
 
@@ -20,7 +20,7 @@ export function Confirmation({
   onConfirm,
   onCancel,
 }: Props): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   return (
     <>
       {consequence && <Label tone="inkMuted">{consequence}</Label>}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { InputProblem } from '../domain/problems';
 import { describeProblem } from '../i18n/describeProblem';
-import { useWording } from '../i18n/WordingProvider';
+import { useI18n } from '../i18n/I18nProvider';
 import { Announcement } from './Announcement';
 import { Label } from './Label';
 
@@ -16,7 +16,7 @@ type Props = Readonly<{
 
 /** The line under a field: its problem, or else its hint. */
 export function FieldNote({ problem, refusal, hint, errorID }: Props): ReactElement | null {
-  const { t } = useWording();
+  const { t } = useI18n();
   if (problem) {
     const message = describeProblem(t, { code: problem });
     return (

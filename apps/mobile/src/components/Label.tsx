@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import type { Language } from '../i18n/languages';
-import { letterformsFor } from '../i18n/letterforms';
-import { useWording } from '../i18n/WordingProvider';
+import { fontFor } from '../i18n/fonts';
+import { useI18n } from '../i18n/I18nProvider';
 import { TYPE_SCALE, type TypeStyle } from '../theme/metrics';
 import { usePalette, type Tone } from '../theme/palette';
 
@@ -23,15 +23,11 @@ export function Label({
   style,
   ...rest
 }: Props & Readonly<{ language?: Language }>): ReactElement {
-  const wording = useWording();
-  const shown = language ?? wording.language;
+  const i18n = useI18n();
+  const shown = language ?? i18n.language;
   const isBold = TYPE_SCALE[rest.type ?? 'body'].fontWeight !== '400';
   return (
-    <RawText
-      {...rest}
-      accessibilityLanguage={shown}
-      style={[letterformsFor(shown, isBold), style]}
-    />
+    <RawText {...rest} accessibilityLanguage={shown} style={[fontFor(shown, isBold), style]} />
   );
 }
 

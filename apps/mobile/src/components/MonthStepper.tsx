@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 
 import { shiftMonth } from '../domain/days';
 import type { MonthKey } from '../domain/records';
-import { useWording } from '../i18n/WordingProvider';
+import { useI18n } from '../i18n/I18nProvider';
 import { Stepper } from './Stepper';
 
 type Props = Readonly<{ month: MonthKey; onChange: (month: MonthKey) => void; id: string }>;
 
 export function MonthStepper({ month, onChange, id }: Props): ReactElement {
-  const { t, format } = useWording();
+  const { t, format } = useI18n();
   return (
     <Stepper
       id={id}

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Keyboard, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { useWording } from '../i18n/WordingProvider';
+import { useI18n } from '../i18n/I18nProvider';
 import { SPACE } from '../theme/metrics';
 import { FieldFrame } from './FieldFrame';
-import { Glyph, type GlyphName } from './Glyph';
+import { AppIcon, type IconName } from './AppIcon';
 import { Label } from './Label';
 import { layout } from './layout';
 import { Touchable } from './Touchable';
@@ -12,7 +12,7 @@ import { Touchable } from './Touchable';
 type Props = Readonly<{
   label: string;
   value: string;
-  glyph: GlyphName;
+  icon: IconName;
   onPress: () => void;
   isMarked?: boolean;
   testID: string;
@@ -23,13 +23,13 @@ type Props = Readonly<{
 export function PickerField({
   label,
   value,
-  glyph,
+  icon,
   onPress,
   isMarked = false,
   testID,
   style,
 }: Props): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   function open(): void {
     Keyboard.dismiss();
     onPress();
@@ -45,7 +45,7 @@ export function PickerField({
         <Label tone={isMarked ? 'caution' : 'ink'} style={layout.fill}>
           {value}
         </Label>
-        <Glyph name={glyph} size={18} tone={isMarked ? 'caution' : 'inkMuted'} />
+        <AppIcon name={icon} size={18} tone={isMarked ? 'caution' : 'inkMuted'} />
       </Touchable>
     </FieldFrame>
   );

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useWording } from '../i18n/WordingProvider';
+import { useI18n } from '../i18n/I18nProvider';
 import { RADIUS } from '../theme/metrics';
 import { usePalette } from '../theme/palette';
 
 /** Null draws nothing, but keeps the line's room so that nothing jumps. */
 export function ProgressLine({ fraction }: Readonly<{ fraction: number | null }>): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   const palette = usePalette();
   if (fraction === null) return <View style={styles.line} />;
   const percent = Math.round(10 + 90 * fraction);

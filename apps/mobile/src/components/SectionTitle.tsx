@@ -2,16 +2,16 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../theme/metrics';
-import { Glyph, type GlyphName } from './Glyph';
+import { AppIcon, type IconName } from './AppIcon';
 import { Label } from './Label';
 import { layout } from './layout';
 
-type Props = Readonly<{ title: string; glyph: GlyphName }>;
+type Props = Readonly<{ title: string; icon: IconName }>;
 
-export function SectionTitle({ title, glyph }: Props): ReactElement {
+export function SectionTitle({ title, icon }: Props): ReactElement {
   return (
     <View style={[layout.row, styles.title]}>
-      <Glyph name={glyph} tone="brand" />
+      <AppIcon name={icon} tone="brand" />
       <Label role="heading" type="section" style={layout.shrink}>
         {title}
       </Label>

@@ -3,10 +3,10 @@ import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useWording } from '../i18n/WordingProvider';
+import { useI18n } from '../i18n/I18nProvider';
 import { HEIGHT, RADIUS, SPACE } from '../theme/metrics';
 import { usePalette } from '../theme/palette';
-import { GlyphButton } from './GlyphButton';
+import { IconButton } from './IconButton';
 import { Label } from './Label';
 import { layout } from './layout';
 import { ScrollArea } from './ScrollArea';
@@ -27,7 +27,7 @@ type Props = Readonly<{
 /** Built on Modal, which is the same on both phones and which the keyboard library follows. */
 export function Sheet(props: Props): ReactElement {
   const { isOpen, title, onRequestClose, step, footer, children } = props;
-  const { t } = useWording();
+  const { t } = useI18n();
   const palette = usePalette();
   const { top, bottom } = useSafeAreaInsets();
   useShieldOnChange(isOpen && (step ?? true));
@@ -57,9 +57,9 @@ export function Sheet(props: Props): ReactElement {
             <Label role="heading" type="header" style={layout.fill}>
               {title}
             </Label>
-            <GlyphButton
+            <IconButton
               testID="sheet-close"
-              glyph="close"
+              icon="close"
               tone="inkMuted"
               label={t('action.close')}
               onPress={onRequestClose}

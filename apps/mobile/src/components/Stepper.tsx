@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { GlyphButton } from './GlyphButton';
+import { IconButton } from './IconButton';
 import { Label } from './Label';
 import { layout } from './layout';
 
@@ -17,9 +17,9 @@ type Props = Readonly<{
 export function Stepper({ value, previousLabel, nextLabel, onStep, id }: Props): ReactElement {
   return (
     <View style={layout.row}>
-      <GlyphButton
+      <IconButton
         testID={`${id}-prev`}
-        glyph="chevron-left"
+        icon="chevron-left"
         label={previousLabel}
         onPress={() => onStep(-1)}
       />
@@ -31,9 +31,9 @@ export function Stepper({ value, previousLabel, nextLabel, onStep, id }: Props):
       >
         {value}
       </Label>
-      <GlyphButton
+      <IconButton
         testID={`${id}-next`}
-        glyph="chevron-right"
+        icon="chevron-right"
         label={nextLabel}
         onPress={() => onStep(1)}
       />

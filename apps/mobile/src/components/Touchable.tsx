@@ -7,14 +7,14 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { useWording } from '../i18n/WordingProvider';
+import { useI18n } from '../i18n/I18nProvider';
 import { HEIGHT } from '../theme/metrics';
 
 type Props = Omit<PressableProps, 'style'> & Readonly<{ style?: StyleProp<ViewStyle> }>;
 
 /** Anything that can be tapped: high enough for a thumb, and dimmed while pressed. */
 export function Touchable({ style, ...rest }: Props): ReactElement {
-  const { language } = useWording();
+  const { language } = useI18n();
   return (
     <Pressable
       role="button"

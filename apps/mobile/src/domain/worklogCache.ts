@@ -50,7 +50,7 @@ export function isNewer(one: Worklog, other: Worklog): boolean {
   return Date.parse(one.updated) > Date.parse(other.updated);
 }
 
-function distrust(read: PeriodRead, issueIds: ReadonlySet<string>): PeriodRead {
+function invalidate(read: PeriodRead, issueIds: ReadonlySet<string>): PeriodRead {
   if (!Object.keys(read.longLists).some((id) => issueIds.has(id))) return read;
   const longLists = mapValues(read.longLists, (list, id) =>
     issueIds.has(id) ? { ...list, readAtUpdate: null } : list
@@ -58,8 +58,8 @@ function distrust(read: PeriodRead, issueIds: ReadonlySet<string>): PeriodRead {
   return { ...read, longLists };
 }
 
-function distrustEverywhere(cache: WorklogCache, issueIds: Set<string>): WorklogCache['reads'] {
-  return mapValues(cache.reads, (read) => distrust(read, issueIds));
+function invalidateEverywhere(cache: WorklogCache, issueIds: Set<string>): WorklogCache['reads'] {
+  return mapValues(cache.reads, (read) => invalidate(read, issueIds));
 }
 
 export function withEntry(cache: WorklogCache, entry: WorklogEntry): WorklogCache {
@@ -67,13 +67,13 @@ export function withEntry(cache: WorklogCache, entry: WorklogEntry): WorklogCach
   return {
     ...cache,
     entries: { ...cache.entries, [entry.id]: entry },
-    reads: distrustEverywhere(cache, new Set([entry.issueId])),
+    reads: invalidateEverywhere(cache, new Set([entry.issueId])),
   };
 }
 
 export function withoutEntry(cache: WorklogCache, { id, issueId }: Worklog): WorklogCache {
   const { [id]: _removed, ...entries } = cache.entries;
-  return { ...cache, entries, reads: distrustEverywhere(cache, new Set([issueId])) };
+  return { ...cache, entries, reads: invalidateEverywhere(cache, new Set([issueId])) };
 }
 
 /** No later read brings the entry back, so this is only for a deletion that Jira confirmed. */
@@ -106,10 +106,10 @@ export function withRead(cache: WorklogCache, read: FinishedRead): WorklogCache 
   }
 
   // Home reads a new day each day; only the latest one is of use.
-  const keptReads = Object.entries(distrustEverywhere(cache, changedIssues)).filter(
+  const keptReads = Object.entries(invalidateEverywhere(cache, changedIssues)).filter(
     ([period]) => isMonth(period) || isMonth(read.period) || period > read.period
   );
-  const finished = distrust({ readAt: read.readAt, longLists: read.longLists }, overruledIssues);
+  const finished = invalidate({ readAt: read.readAt, longLists: read.longLists }, overruledIssues);
   return {
     ...cache,
     entries: changedIssues.size > 0 ? entries : cache.entries,

@@ -11,8 +11,8 @@ export type PhoneSettings = Readonly<{ weekStart: number | null; uses24Hours: bo
 export type Formatters = Readonly<{
   weekStart: number;
   uses24Hours: boolean;
-  length: (seconds: number) => string;
-  spokenLength: (seconds: number) => string;
+  duration: (seconds: number) => string;
+  spokenDuration: (seconds: number) => string;
   cellHours: (seconds: number) => string;
   /** Names the year only when it is not today's. */
   day: (day: DayKey, today: DayKey) => string;
@@ -58,17 +58,17 @@ export function createFormatters(
     hour,
     clock,
     day,
-    length: (seconds) => t('length.short', hoursAndMinutes(seconds)),
-    spokenLength(seconds) {
+    duration: (seconds) => t('duration.short', hoursAndMinutes(seconds)),
+    spokenDuration(seconds) {
       const { hours, minutes } = hoursAndMinutes(seconds);
-      return t('length.spoken', {
-        hours: t('length.hours', { count: hours }),
-        minutes: t('length.minutes', { count: minutes }),
+      return t('duration.spoken', {
+        hours: t('duration.hours', { count: hours }),
+        minutes: t('duration.minutes', { count: minutes }),
       });
     },
     cellHours(seconds) {
       const tenths = Math.floor(seconds / 360);
-      return t('length.cell', { hours: seconds > 0 && tenths === 0 ? '<0.1' : tenths / 10 });
+      return t('duration.cell', { hours: seconds > 0 && tenths === 0 ? '<0.1' : tenths / 10 });
     },
     fullDate: (date) => write(date, 'fullDate'),
     month: (month) => write(`${month}-01`, 'month'),

@@ -7,9 +7,9 @@ import mapValues from 'lodash/mapValues';
 import { LANGUAGES } from './languages';
 import type { MessageKey, Translate } from './messageTypes';
 
-export const i18n = createInstance();
+export const i18next = createInstance();
 
-void i18n.init({
+void i18next.init({
   resources: mapValues(LANGUAGES, ({ messages }) => ({ translation: messages })),
   lng: 'en',
   fallbackLng: false,

@@ -7,12 +7,12 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { Provider } from 'react-redux';
 
 import { useAppSelector } from '../application/hooks';
-import type { AppStore } from '../application/launch';
+import type { AppStore } from '../application/session/launch';
 import { TapShield } from '../components/TapShield';
-import { WordingProvider } from '../i18n/WordingProvider';
+import { I18nProvider } from '../i18n/I18nProvider';
 import { CrashScreen } from '../screens/CrashScreen';
-import { DemoContext } from '../screens/parts/DemoContext';
-import { Toast } from '../screens/parts/Toast';
+import { DemoContext } from '../screens/DemoContext';
+import { Toast } from '../screens/feedback/Toast';
 import { PaletteProvider } from '../theme/palette';
 import type { SignInForm } from '../validation/signInForm';
 import { ScreenStack } from './ScreenStack';
@@ -24,9 +24,9 @@ function Presentation({ children }: Readonly<{ children: ReactElement }>): React
   const savedChoice = useAppSelector((state) => state.preferences.language);
   useRunningClock();
   return (
-    <WordingProvider savedChoice={savedChoice}>
+    <I18nProvider savedChoice={savedChoice}>
       <PaletteProvider>{children}</PaletteProvider>
-    </WordingProvider>
+    </I18nProvider>
   );
 }
 

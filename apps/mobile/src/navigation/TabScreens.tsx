@@ -9,7 +9,7 @@ import { ReportScreen } from '../screens/report/ReportScreen';
 import type { TabRoutes } from '../screens/routes';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
-import { TabStrip } from './TabStrip';
+import { TabBar } from './TabBar';
 
 // Phones do this already. On the web it takes the tabs behind out of layout and focus.
 if (Platform.OS === 'web') enableScreens();
@@ -20,7 +20,7 @@ export function TabScreens(): ReactElement {
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabStrip {...props} />}
+      tabBar={(props) => <TabBar {...props} />}
     >
       <Tabs.Screen name="home" component={HomeScreen} />
       <Tabs.Screen name="favorites" component={FavoritesScreen} />

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { returnToForeground, tickClock } from '../application/clock';
+import { returnToForeground, tickClock } from '../application/session/clock';
 import { useAppDispatch } from '../application/hooks';
 
 /** Keeps "today" and the automatic start true across midnight, sleep and travel. */

@@ -8,18 +8,18 @@ import type { WorklogEntry } from '../domain/records';
 import type { UnconfirmedWork } from '../domain/unconfirmed';
 import { entriesWithin } from '../domain/worklogCache';
 import { NO_LOAD, type Load } from './loads';
-import type { AppState } from './root';
+import type { RootState } from './root';
 
 /** Null for a period that was never read whole. */
-function selectReadAt({ worklogs: { reads } }: AppState, period: Period): number | null {
+function selectReadAt({ worklogs: { reads } }: RootState, period: Period): number | null {
   return max([reads[period]?.readAt, reads[monthOf(period)]?.readAt]) ?? null;
 }
 
 const selectCachedEntries = createSelector(
   [
-    (state: AppState) => state.worklogs.entries,
-    (_: AppState, period: Period) => period,
-    (state: AppState) => state.clock.zoneOffset,
+    (state: RootState) => state.worklogs.entries,
+    (_: RootState, period: Period) => period,
+    (state: RootState) => state.clock.zoneOffset,
   ],
   (entries, period, _zoneOffset): readonly WorklogEntry[] => {
     const span = localSpan(...firstAndLastDay(period));
@@ -28,22 +28,22 @@ const selectCachedEntries = createSelector(
 );
 
 /** In order of start. Null where the cache may hold only a part of them. */
-export function selectEntries(state: AppState, period: Period): readonly WorklogEntry[] | null {
+export function selectEntries(state: RootState, period: Period): readonly WorklogEntry[] | null {
   return selectReadAt(state, period) === null ? null : selectCachedEntries(state, period);
 }
 
-export function selectLoad(state: AppState, period: Period): Load {
+export function selectLoad(state: RootState, period: Period): Load {
   return state.loads[period] ?? NO_LOAD;
 }
 
 /** An entry whose request is still in flight is not in doubt yet. */
-export function selectWorkInDoubt({ writes }: AppState): UnconfirmedWork | null {
+export function selectWorkInDoubt({ writes }: RootState): UnconfirmedWork | null {
   return writes.running.work ? null : writes.unconfirmed.work;
 }
 
 /** When the total on screen was read, or null if it is current or there is none. */
 export function selectAsOf(
-  state: AppState,
+  state: RootState,
   period: Period,
   loadedWith: Period = period
 ): number | null {

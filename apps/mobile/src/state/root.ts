@@ -25,18 +25,21 @@ const slices = combineReducers({
   writes: writes.reducer,
 });
 
-export type AppState = ReturnType<typeof slices>;
+export type RootState = ReturnType<typeof slices>;
 
 /** Everything goes but the language. */
 export const userDataWiped = createAction('userDataWiped');
 
-export function rootReducer(state: Partial<AppState> | undefined, action: UnknownAction): AppState {
+export function rootReducer(
+  state: Partial<RootState> | undefined,
+  action: UnknownAction
+): RootState {
   if (!userDataWiped.match(action)) return slices(state, action);
   const language = state?.preferences?.language ?? null;
   return slices({ clock: state?.clock, preferences: { ...NO_PREFERENCES, language } }, action);
 }
 
-export function stateAtLaunch(stored: StoredData, now: number): Partial<AppState> {
+export function stateAtLaunch(stored: StoredData, now: number): Partial<RootState> {
   const { connection, unconfirmed, ...rest } = stored;
   return {
     ...rest,
@@ -47,7 +50,7 @@ export function stateAtLaunch(stored: StoredData, now: number): Partial<AppState
   };
 }
 
-export function selectStoredData(state: AppState): StoredData {
+export function selectStoredData(state: RootState): StoredData {
   return {
     connection: state.session.connection,
     preferences: state.preferences,

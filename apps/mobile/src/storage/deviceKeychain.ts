@@ -1,6 +1,6 @@
 import * as SecureStore from 'expo-secure-store';
 
-import type { Keychain } from './tokenVault';
+import type { Keychain } from './tokenStore';
 
 const NAME = 'jira-token';
 const OPTIONS = { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY };

@@ -1,4 +1,4 @@
-import type { Keychain } from './tokenVault';
+import type { Keychain } from './tokenStore';
 
 const NAME = 'jira-token';
 

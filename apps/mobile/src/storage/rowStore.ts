@@ -44,7 +44,7 @@ function withinBudget(rows: readonly SizedRow[]): SizedRow[] {
 }
 
 export function createRowStore(store: KeyValueStore): RowStore {
-  const inTurn = pLimit(1);
+  const enqueue = pLimit(1);
   /** What storage holds; null for a row whose content is not known. */
   const held = new Map<string, Readonly<{ data: unknown; bytes: number }> | null>();
 
@@ -99,7 +99,7 @@ export function createRowStore(store: KeyValueStore): RowStore {
     },
 
     replace: (rows) =>
-      inTurn(async () => {
+      enqueue(async () => {
         const wanted = withinBudget(rows().map(measure));
         try {
           await write(wanted).catch(() => write(wanted.filter((row) => !row.isCache)));

@@ -1,4 +1,4 @@
-import { launch } from '../application/launch';
+import { launch } from '../application/session/launch';
 import { jiraOver } from '../jira/axiosClient';
 import { asAdapter } from '../stand-in/adapter';
 import type { StandIn } from '../stand-in/standIn';

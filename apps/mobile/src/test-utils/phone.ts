@@ -1,6 +1,6 @@
-import { loadPeriod } from '../application/loadPeriod';
-import { logWork, type Tap } from '../application/logWork';
-import { signIn } from '../application/signIn';
+import { loadPeriod } from '../application/totals/loadPeriod';
+import { logWork, type Tap } from '../application/writes/logWork';
+import { signIn } from '../application/session/signIn';
 import type { UseCase } from '../application/useCase';
 import { dayOf } from '../domain/days';
 import type { LogDraft } from '../domain/records';
@@ -97,8 +97,8 @@ export async function startPhone({ now = NOW, signedIn = true } = {}) {
       phone.type({ issueKey: 'PRJ-12', timeText, ...more });
       return phone.tap();
     },
-    refresh: (period = dayOf(Date.now()), isThorough = false) =>
-      phone.run(loadPeriod(period, { isThorough })),
+    refresh: (period = dayOf(Date.now()), force = false) =>
+      phone.run(loadPeriod(period, { force })),
 
     /** What the total's panel shows. Null is the dash. */
     total(period = dayOf(Date.now()), loadedWith = period) {

@@ -2,7 +2,7 @@ import { LIMITS, LONGEST_ENTRY_MINUTES } from '../domain/limits';
 import type { InputProblem } from '../domain/problems';
 import { hanFractionDigits, hanNumberValue } from './hanNumerals';
 import { plainCharacters } from './plainCharacters';
-import { accept, refuse, type Reading } from './reading';
+import { accept, refuse, type ParseResult } from './parseResult';
 
 const HOUR_WORDS = /hours?|hrs?|時間|时间|小[时時]|[钟鐘][头頭]|じかん/g;
 const MINUTE_WORDS = /minutes?|mins?|分[間钟鐘]?|[ふぷ]ん/g;
@@ -85,7 +85,7 @@ function toShortForm(text: string): string {
     .replace(/([\d半])[个個](?=半?h)/, '$1');
 }
 
-function toSeconds([hours, minutes]: Amounts): Reading<number> {
+function toSeconds([hours, minutes]: Amounts): ParseResult<number> {
   const amount = exact(hours) * BigInt(60) + exact(minutes);
   const rounded = Number((amount + ONE / BigInt(2)) / ONE);
   return rounded >= 1 && rounded <= LONGEST_ENTRY_MINUTES
@@ -94,7 +94,7 @@ function toSeconds([hours, minutes]: Amounts): Reading<number> {
 }
 
 /** Reads a typed length of time as seconds, in whole minutes. */
-export function readDuration(typed: string): Reading<number> {
+export function parseDuration(typed: string): ParseResult<number> {
   if (typed.trim().length > LIMITS.timeText) return refuse('timeTooLong');
   const plain = plainCharacters(typed).toLowerCase();
   const short = toShortForm(plain);
@@ -120,7 +120,7 @@ export function clockFormAlternative(typed: string): { text: string; seconds: nu
   );
   if (!parts) return null;
   const text = `${parts[1]}:${parts[2]}`;
-  const [meant, read] = [readDuration(text), readDuration(typed)];
+  const [meant, read] = [parseDuration(text), parseDuration(typed)];
   return meant.ok && !(read.ok && read.value === meant.value)
     ? { text, seconds: meant.value }
     : null;

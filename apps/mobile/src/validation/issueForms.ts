@@ -1,25 +1,25 @@
 import { LIMITS } from '../domain/limits';
 import type { IssueQuery, SubtaskDraft } from '../domain/records';
 import { searchWords } from '../domain/searchWords';
-import { readIssueKey } from './issueKey';
-import { accept, readFields, refuse, type FormReading, type Reading } from './reading';
-import { readAccount, readLongText, readSummary } from './texts';
+import { parseIssueKey } from './issueKey';
+import { accept, parseFields, refuse, type FormResult, type ParseResult } from './parseResult';
+import { parseAccount, parseLongText, parseSummary } from './texts';
 
 export type SearchForm = Readonly<{ keyword: string; manager: string; storiesOnly: boolean }>;
 export type KeyForm = Readonly<{ issueKey: string }>;
 export type SummaryForm = Readonly<{ summary: string }>;
 
-export function readKeyword(typed: string): Reading<string> {
+export function parseKeyword(typed: string): ParseResult<string> {
   const keyword = typed.trim();
   if (keyword.length > LIMITS.keyword) return refuse('keywordTooLong');
   const hasNoWords = keyword !== '' && searchWords(keyword).length === 0;
   return hasNoWords ? refuse('keywordNoWords') : accept(keyword);
 }
 
-export function readSearchForm(form: SearchForm): FormReading<SearchForm, IssueQuery> {
-  const fields = readFields({
-    keyword: readKeyword(form.keyword),
-    manager: readAccount(form.manager),
+export function parseSearchForm(form: SearchForm): FormResult<SearchForm, IssueQuery> {
+  const fields = parseFields({
+    keyword: parseKeyword(form.keyword),
+    manager: parseAccount(form.manager),
   });
   if (!fields.ok) return fields;
   if (fields.value.keyword === '' && fields.value.manager === '') {
@@ -28,19 +28,19 @@ export function readSearchForm(form: SearchForm): FormReading<SearchForm, IssueQ
   return { ok: true, value: { ...fields.value, only: form.storiesOnly ? 'stories' : null } };
 }
 
-export function readKeyForm(form: KeyForm): FormReading<KeyForm, KeyForm> {
-  return readFields({ issueKey: readIssueKey(form.issueKey) });
+export function parseKeyForm(form: KeyForm): FormResult<KeyForm, KeyForm> {
+  return parseFields({ issueKey: parseIssueKey(form.issueKey) });
 }
 
-export function readSummaryForm(form: SummaryForm): FormReading<SummaryForm, SummaryForm> {
-  return readFields({ summary: readSummary(form.summary) });
+export function parseSummaryForm(form: SummaryForm): FormResult<SummaryForm, SummaryForm> {
+  return parseFields({ summary: parseSummary(form.summary) });
 }
 
-export function readSubtaskForm(form: SubtaskDraft): FormReading<SubtaskDraft, SubtaskDraft> {
-  return readFields({
+export function parseSubtaskForm(form: SubtaskDraft): FormResult<SubtaskDraft, SubtaskDraft> {
+  return parseFields({
     parentKey: form.parentKey === '' ? refuse('parentMissing') : accept(form.parentKey),
-    summary: readSummary(form.summary),
-    description: readLongText(form.description),
-    assignee: readAccount(form.assignee),
+    summary: parseSummary(form.summary),
+    description: parseLongText(form.description),
+    assignee: parseAccount(form.assignee),
   });
 }

@@ -1,11 +1,11 @@
 import { LIMITS } from '../domain/limits';
 import { plainCharacters } from './plainCharacters';
-import { accept, refuse, type Reading } from './reading';
+import { accept, refuse, type ParseResult } from './parseResult';
 
 const KEY = /^[A-Z][A-Z0-9_]+-\d+$/;
 const KEY_IN_LINK = /(?:\/BROWSE\/|\/ISSUES\/|[?&]SELECTEDISSUE=)([A-Z0-9_]+-\d+)(?:[/?#&]|$)/;
 
-export function readIssueKey(typed: string): Reading<string> {
+export function parseIssueKey(typed: string): ParseResult<string> {
   if (typed.length > LIMITS.pastedLink) return refuse('keyInvalid');
   const text = plainCharacters(typed).toUpperCase();
   if (text === '') return refuse('keyMissing');
@@ -15,6 +15,6 @@ export function readIssueKey(typed: string): Reading<string> {
 
 /** Text that is no key stays as it was typed. */
 export function tidyIssueKey(typed: string): string {
-  const reading = readIssueKey(typed);
-  return reading.ok ? reading.value : typed;
+  const parsed = parseIssueKey(typed);
+  return parsed.ok ? parsed.value : typed;
 }

@@ -1,6 +1,6 @@
 import { LIMITS } from '../domain/limits';
 import { plainCharacters } from './plainCharacters';
-import { accept, readFields, refuse, type FormReading, type Reading } from './reading';
+import { accept, parseFields, refuse, type FormResult, type ParseResult } from './parseResult';
 
 export type SignInForm = Readonly<{ url: string; token: string }>;
 
@@ -16,7 +16,7 @@ function parseUrl(text: string): URL | null {
   }
 }
 
-export function readServerUrl(typed: string): Reading<string> {
+export function parseServerUrl(typed: string): ParseResult<string> {
   if (typed.length > LIMITS.pastedLink) return refuse('urlInvalid');
   const text = plainCharacters(typed);
   if (text === '') return refuse('urlMissing');
@@ -29,13 +29,13 @@ export function readServerUrl(typed: string): Reading<string> {
   return accept(url.origin + path.replace(/\/+$/, ''));
 }
 
-export function readToken(typed: string): Reading<string> {
+export function parseToken(typed: string): ParseResult<string> {
   if (typed.length > LIMITS.token) return refuse('tokenInvalid');
   const token = plainCharacters(typed).replace(/^Bearer\s+/i, '');
   if (token === '') return refuse('tokenMissing');
   return /^[!-~]+$/.test(token) ? accept(token) : refuse('tokenInvalid');
 }
 
-export function readSignInForm(form: SignInForm): FormReading<SignInForm, SignInForm> {
-  return readFields({ url: readServerUrl(form.url), token: readToken(form.token) });
+export function parseSignInForm(form: SignInForm): FormResult<SignInForm, SignInForm> {
+  return parseFields({ url: parseServerUrl(form.url), token: parseToken(form.token) });
 }

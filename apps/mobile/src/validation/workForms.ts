@@ -1,10 +1,10 @@
 import isEqual from 'lodash/isEqual';
 
 import type { ClockTime, DayKey, LogDraft } from '../domain/records';
-import { readDuration } from './duration';
-import { readIssueKey } from './issueKey';
-import { accept, readFields, refuse, type FormReading, type Reading } from './reading';
-import { readLongText } from './texts';
+import { parseDuration } from './duration';
+import { parseIssueKey } from './issueKey';
+import { accept, parseFields, refuse, type FormResult, type ParseResult } from './parseResult';
+import { parseLongText } from './texts';
 
 export type LogIntent = Omit<LogDraft, 'timeText'> & Readonly<{ seconds: number }>;
 
@@ -12,16 +12,16 @@ export type EntryForm = Readonly<{ timeText: string; startTime: ClockTime; comme
 /** Null seconds leave the length as it is. */
 export type EntryEdit = Omit<EntryForm, 'timeText'> & Readonly<{ seconds: number | null }>;
 
-export function readWorkDate(date: DayKey | null, today: DayKey): Reading<DayKey | null> {
+export function parseWorkDate(date: DayKey | null, today: DayKey): ParseResult<DayKey | null> {
   return date !== null && date > today ? refuse('dateInFuture') : accept(date);
 }
 
-export function readLogDraft(draft: LogDraft, today: DayKey): FormReading<LogDraft, LogIntent> {
-  const fields = readFields({
-    issueKey: readIssueKey(draft.issueKey),
-    timeText: readDuration(draft.timeText),
-    date: readWorkDate(draft.date, today),
-    comment: readLongText(draft.comment),
+export function parseLogDraft(draft: LogDraft, today: DayKey): FormResult<LogDraft, LogIntent> {
+  const fields = parseFields({
+    issueKey: parseIssueKey(draft.issueKey),
+    timeText: parseDuration(draft.timeText),
+    date: parseWorkDate(draft.date, today),
+    comment: parseLongText(draft.comment),
   });
   if (!fields.ok) return fields;
   const { timeText: seconds, ...rest } = fields.value;
@@ -31,18 +31,18 @@ export function readLogDraft(draft: LogDraft, today: DayKey): FormReading<LogDra
 /** Compares meaning, so `90m` typed again as `1h30m` is still the same entry. */
 export function isSameDraft(one: LogDraft, other: LogDraft): boolean {
   const anyDay = '9999-12-31';
-  const reading = readLogDraft(one, anyDay);
-  return reading.ok && isEqual(reading, readLogDraft(other, anyDay));
+  const parsed = parseLogDraft(one, anyDay);
+  return parsed.ok && isEqual(parsed, parseLogDraft(other, anyDay));
 }
 
 /** An untouched length is not read: made elsewhere, it may be over 24 hours or hold odd seconds. */
-export function readEntryForm(
+export function parseEntryForm(
   form: EntryForm,
-  isLengthUntouched: boolean
-): FormReading<EntryForm, EntryEdit> {
-  const fields = readFields({
-    timeText: isLengthUntouched ? accept<number | null>(null) : readDuration(form.timeText),
-    comment: readLongText(form.comment),
+  isDurationUntouched: boolean
+): FormResult<EntryForm, EntryEdit> {
+  const fields = parseFields({
+    timeText: isDurationUntouched ? accept<number | null>(null) : parseDuration(form.timeText),
+    comment: parseLongText(form.comment),
   });
   if (!fields.ok) return fields;
   const { timeText: seconds, comment } = fields.value;

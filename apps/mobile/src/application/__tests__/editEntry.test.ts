@@ -9,7 +9,7 @@ import {
   TODAY,
   type Phone,
 } from '../../test-utils/phone';
-import { changeEntry, changeFor, deleteEntry } from '../editEntry';
+import { changeEntry, changeFor, deleteEntry } from '../writes/editEntry';
 
 const VISIBILITY = { type: 'group', value: 'leads' };
 const UNTOUCHED = { seconds: null, startTime: '09:07', comment: 'Review' };

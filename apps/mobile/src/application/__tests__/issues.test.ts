@@ -8,9 +8,9 @@ import { selectIssue } from '../../state/issueSelectors';
 import { selectEntries } from '../../state/periodSelectors';
 import { unconfirmedDismissed } from '../../state/writes';
 import { SEARCH, startPhone, TODAY, type Phone } from '../../test-utils/phone';
-import { createSubtask } from '../createSubtask';
-import { addFavorite, addFavoriteByKey, moveFavorite } from '../favorites';
-import { loadIssue, saveSummary, searchIssues } from '../issues';
+import { createSubtask } from '../writes/createSubtask';
+import { addFavorite, addFavoriteByKey, moveFavorite } from '../issues/favorites';
+import { loadIssue, saveSummary, searchIssues } from '../issues/issues';
 
 let phone: Phone;
 const add = (key: string, summary: string, more = {}) =>

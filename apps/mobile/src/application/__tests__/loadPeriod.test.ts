@@ -16,10 +16,10 @@ import {
   type Phone,
 } from '../../test-utils/phone';
 import { flyTo } from '../../test-utils/zones';
-import { returnToForeground } from '../clock';
-import { changeEntry, deleteEntry } from '../editEntry';
-import { loadPeriod } from '../loadPeriod';
-import { logWork } from '../logWork';
+import { returnToForeground } from '../session/clock';
+import { changeEntry, deleteEntry } from '../writes/editEntry';
+import { loadPeriod } from '../totals/loadPeriod';
+import { logWork } from '../writes/logWork';
 
 let phone: Phone;
 beforeEach(async () => {
@@ -236,7 +236,7 @@ describe('long lists', () => {
   test('are read beside the search by the refresh button', async () => {
     const release = phone.jira.inject({ on: SEARCH, as: 'held' });
     const sent = await requestsOf(() => {
-      void phone.store.dispatch(loadPeriod(MONTH, { isThorough: true }));
+      void phone.store.dispatch(loadPeriod(MONTH, { force: true }));
       return phone.pause();
     });
     expect(sent.sort()).toEqual([...WITH_LIST].sort());

@@ -15,8 +15,8 @@ import {
   type Phone,
 } from '../../test-utils/phone';
 import { flyTo } from '../../test-utils/zones';
-import { dismissUnconfirmedWork, logWork } from '../logWork';
-import { chooseLanguage } from '../settings';
+import { dismissUnconfirmedWork, logWork } from '../writes/logWork';
+import { chooseLanguage } from '../session/settings';
 
 let phone: Phone;
 beforeEach(async () => {

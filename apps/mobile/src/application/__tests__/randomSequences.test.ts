@@ -16,8 +16,8 @@ import {
   TODAY,
   type Phone,
 } from '../../test-utils/phone';
-import { loadPeriod } from '../loadPeriod';
-import { logWork } from '../logWork';
+import { loadPeriod } from '../totals/loadPeriod';
+import { logWork } from '../writes/logWork';
 
 const key = fc.constantFrom('PRJ-12', 'PRJ-7');
 const fault = fc.record({
@@ -30,7 +30,7 @@ const often = <Value>(arbitrary: fc.Arbitrary<Value>) => ({ arbitrary, weight: 3
 const step = fc.oneof(
   often(fc.record({ log: key, minutes: fc.constantFrom(15, 30) })),
   often(fc.record({ tap: fc.constantFrom('retry' as const, 'submit' as const) })),
-  often(fc.record({ refresh: fc.constantFrom(TODAY, MONTH), isThorough: fc.boolean() })),
+  often(fc.record({ refresh: fc.constantFrom(TODAY, MONTH), force: fc.boolean() })),
   often(fc.record({ fault })),
   often(
     fc.record({

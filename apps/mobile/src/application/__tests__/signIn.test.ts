@@ -11,10 +11,10 @@ import {
   TODAY,
   type Phone,
 } from '../../test-utils/phone';
-import { addFavoriteByKey } from '../favorites';
-import { loadPeriod } from '../loadPeriod';
-import { chooseLanguage } from '../settings';
-import { signOut } from '../signIn';
+import { addFavoriteByKey } from '../issues/favorites';
+import { loadPeriod } from '../totals/loadPeriod';
+import { chooseLanguage } from '../session/settings';
+import { signOut } from '../session/signIn';
 
 let phone: Phone;
 const session = () => phone.state().session;

@@ -6,9 +6,9 @@ import times from 'lodash/times';
 import { shiftMonth } from '../../domain/days';
 import { selectStoredData } from '../../state/root';
 import { asOf, current, MONTH, POST, startPhone, type Phone } from '../../test-utils/phone';
-import { addFavoriteByKey } from '../favorites';
-import { chooseLanguage, clearCache } from '../settings';
-import { signOut } from '../signIn';
+import { addFavoriteByKey } from '../issues/favorites';
+import { chooseLanguage, clearCache } from '../session/settings';
+import { signOut } from '../session/signIn';
 
 let phone: Phone;
 beforeEach(async () => {

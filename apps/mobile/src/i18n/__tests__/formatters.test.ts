@@ -1,14 +1,14 @@
 import range from 'lodash/range';
 
-import { wordingIn } from '../../test-utils/wording';
+import { i18nFor } from '../../test-utils/i18n';
 import { jiraReasons } from '../describeProblem';
 import type { Language } from '../languages';
 
 const DAY = '2026-03-05';
 const ORDER: Language[] = ['en', 'ja', 'zh-Hans', 'zh-Hant'];
-type Wording = ReturnType<typeof wordingIn>;
+type I18n = ReturnType<typeof i18nFor>;
 
-test.each<[string, (wording: Wording) => string, string[]]>([
+test.each<[string, (i18n: I18n) => string, string[]]>([
   [
     'full date',
     ({ format }) => format.fullDate(DAY),
@@ -40,12 +40,12 @@ test.each<[string, (wording: Wording) => string, string[]]>([
   ['clock', ({ format }) => format.clock('14:05'), ['2:05 PM', '14:05', '14:05', '下午2:05']],
   [
     'length',
-    ({ format }) => format.length(5459),
+    ({ format }) => format.duration(5459),
     ['1h 30m', '1時間30分', '1 小时 30 分钟', '1 小時 30 分鐘'],
   ],
   [
     'spoken length',
-    ({ format }) => format.spokenLength(5400),
+    ({ format }) => format.spokenDuration(5400),
     ['1 hour 30 minutes', '1時間30分', '1 小时 30 分钟', '1 小時 30 分鐘'],
   ],
   [
@@ -54,26 +54,26 @@ test.each<[string, (wording: Wording) => string, string[]]>([
     ['as of 2:05 PM', '14:05時点', '截至 14:05', '截至 下午2:05'],
   ],
 ])('%s', (_, write, expected) => {
-  expect(ORDER.map((language) => write(wordingIn(language)))).toEqual(expected);
+  expect(ORDER.map((language) => write(i18nFor(language)))).toEqual(expected);
 });
 
 test("the phone's clock and week start win over the language's", () => {
   const twelveHour = (time: string) =>
-    ORDER.map((language) => wordingIn(language, { uses24Hours: false }).format.clock(time));
+    ORDER.map((language) => i18nFor(language, { uses24Hours: false }).format.clock(time));
   expect(twelveHour('12:15')).toEqual(['12:15 PM', '午後0:15', '下午12:15', '下午12:15']);
   expect(twelveHour('00:30')).toEqual(['12:30 AM', '午前0:30', '上午12:30', '上午12:30']);
-  expect(wordingIn('en', { uses24Hours: true }).format.clock('14:05')).toBe('14:05');
-  expect(wordingIn('zh-Hans', { weekStart: 0 }).format.weekStart).toBe(0);
+  expect(i18nFor('en', { uses24Hours: true }).format.clock('14:05')).toBe('14:05');
+  expect(i18nFor('zh-Hans', { weekStart: 0 }).format.weekStart).toBe(0);
 });
 
 test('"as of" names the day when it is not today', () => {
-  expect(wordingIn('en').format.asOf(Date.parse('2026-03-04T09:00+08:00'), DAY)).toBe(
+  expect(i18nFor('en').format.asOf(Date.parse('2026-03-04T09:00+08:00'), DAY)).toBe(
     'as of Wed, Mar 4, 9:00 AM'
   );
 });
 
 test('a calendar cell rounds down, but never to nothing', () => {
-  expect([0, 60, 27000, 28740].map(wordingIn('ja').format.cellHours)).toEqual([
+  expect([0, 60, 27000, 28740].map(i18nFor('ja').format.cellHours)).toEqual([
     '0h',
     '<0.1h',
     '7.5h',
@@ -85,6 +85,6 @@ test.each(['{{value}}', '{{label}} {{x}}', '$t(app.name)', '<b>&amp;</b>', "$& $
   '"%s" from Jira stays text',
   (text) => {
     const problem = { code: 'refused', fields: [{ id: 'x', name: text, message: text }] } as const;
-    expect(jiraReasons(wordingIn('en').t, problem)).toEqual([`${text}: ${text}`]);
+    expect(jiraReasons(i18nFor('en').t, problem)).toEqual([`${text}: ${text}`]);
   }
 );

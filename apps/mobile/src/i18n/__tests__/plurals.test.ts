@@ -1,8 +1,8 @@
 test('plurals hold on an engine with no Intl.PluralRules', () => {
   Reflect.deleteProperty(Intl, 'PluralRules');
-  const { wordingIn } = jest.requireActual('../../test-utils/wording');
+  const { i18nFor } = jest.requireActual('../../test-utils/i18n');
   const counts = (language: string) =>
-    [1, 3].map((count) => wordingIn(language).t('common.entries', { count }));
+    [1, 3].map((count) => i18nFor(language).t('common.entries', { count }));
 
   expect(counts('en')).toEqual(['1 entry', '3 entries']);
   expect(counts('ja')).toEqual(['1件', '3件']);

@@ -44,11 +44,11 @@ export const messages: Messages = {
   'common.labelled': '{{label}}：{{value}}',
   'common.discardQuestion': '入力内容を破棄しますか？',
 
-  'length.short': '{{hours}}時間{{minutes}}分',
-  'length.spoken': '{{hours}}{{minutes}}',
-  'length.hours_other': '{{count}}時間',
-  'length.minutes_other': '{{count}}分',
-  'length.cell': '{{hours}}h',
+  'duration.short': '{{hours}}時間{{minutes}}分',
+  'duration.spoken': '{{hours}}{{minutes}}',
+  'duration.hours_other': '{{count}}時間',
+  'duration.minutes_other': '{{count}}分',
+  'duration.cell': '{{hours}}h',
 
   'clock.morning': '午前',
   'clock.afternoon': '午後',
@@ -75,8 +75,8 @@ export const messages: Messages = {
   'field.parent': '親課題',
   'field.keyExample': '例：PRJ-12',
   'field.timeHint': '入力例：1h30m、90分、1.5、1:30',
-  'field.timeReading': '{{length}}として記録します',
-  'field.timeAlternative': '{{length}}のことですか？',
+  'field.timeReading': '{{duration}}として記録します',
+  'field.timeAlternative': '{{duration}}のことですか？',
   'field.afterMidnight': '終了が午前0時を過ぎます。開始日の作業として集計されます。',
 
   'picker.today': '今日',
@@ -100,13 +100,13 @@ export const messages: Messages = {
   'home.total': '今日の合計',
   'home.identical': '{{issueKey}}に同じ作業ログが{{count}}件あります。レポートで確認してください。',
   'home.log': '作業を記録',
-  'home.logLength': '{{length}}を記録',
-  'home.logLengthOn': '{{day}}に{{length}}を記録',
+  'home.logDuration': '{{duration}}を記録',
+  'home.logDurationOn': '{{day}}に{{duration}}を記録',
   'home.notToday': '今日ではなく{{day}}に記録します',
   'home.useToday': '今日に戻す',
   'home.unconfirmed': '未確認の作業ログがあります',
   'home.unconfirmedHint':
-    '{{issueKey}}の{{length}}が記録されたか確認できていません。再試行では、送信前にJiraを確認します。',
+    '{{issueKey}}の{{duration}}が記録されたか確認できていません。再試行では、送信前にJiraを確認します。',
 
   'favorites.empty': '検索結果でスターを付けるか、課題キーで追加してください',
   'favorites.add': '追加',
@@ -159,7 +159,7 @@ export const messages: Messages = {
   'day.total': 'この日の合計',
   'day.edit': '作業ログの編集',
   'day.deleteQuestion': 'この作業ログを削除しますか？',
-  'day.deleteHint': '{{issueKey}}の{{length}}がJiraから削除されます',
+  'day.deleteHint': '{{issueKey}}の{{duration}}がJiraから削除されます',
 
   'settings.language': '言語',
   'settings.deviceLanguage': '端末の言語',
@@ -174,10 +174,10 @@ export const messages: Messages = {
   'settings.signOutHint':
     'トークン、お気に入り、キャッシュをこの端末から削除します。Jiraの作業ログは残ります。',
 
-  'notice.logged': '{{issueKey}}に{{length}}を記録しました',
-  'notice.loggedOn': '{{issueKey}}に{{day}}の{{length}}を記録しました',
-  'notice.foundLogged': '{{issueKey}}の{{length}}はすでに記録されていました',
-  'notice.foundLoggedOn': '{{issueKey}}の{{length}}は{{day}}にすでに記録されていました',
+  'notice.logged': '{{issueKey}}に{{duration}}を記録しました',
+  'notice.loggedOn': '{{issueKey}}に{{day}}の{{duration}}を記録しました',
+  'notice.foundLogged': '{{issueKey}}の{{duration}}はすでに記録されていました',
+  'notice.foundLoggedOn': '{{issueKey}}の{{duration}}は{{day}}にすでに記録されていました',
   'notice.formNotSent': '現在の入力内容は送信していません',
   'notice.foundSubtask': '{{issueKey}}はすでに作成されていました',
   'notice.favoriteAdded': '{{issueKey}}をお気に入りに追加しました',

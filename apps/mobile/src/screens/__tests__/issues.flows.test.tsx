@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import times from 'lodash/times';
 
-import { addFavoriteByKey } from '../../application/favorites';
+import { addFavoriteByKey } from '../../application/issues/favorites';
 import { addIssue, TYPE_IDS } from '../../stand-in/site';
 import { SEARCH, startPhone, type Phone } from '../../test-utils/phone';
 import { at, fill, press, show, tap, wait } from '../../test-utils/screens';

@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { Platform } from 'react-native';
 
-import { chooseLanguage } from '../../application/settings';
+import { chooseLanguage } from '../../application/session/settings';
 import { LANGUAGE_CODES } from '../../i18n/languages';
 import { AppShell } from '../../navigation/AppShell';
 import { languageChosen } from '../../state/preferences';

@@ -5,19 +5,19 @@ import { useAppSelector } from '../../application/hooks';
 import { layout } from '../../components/layout';
 import { monthOf } from '../../domain/days';
 import type { WorklogEntry } from '../../domain/records';
-import { useWording } from '../../i18n/WordingProvider';
+import { useI18n } from '../../i18n/I18nProvider';
 import { selectEntries } from '../../state/periodSelectors';
-import { LoadBanner } from '../parts/LoadBanner';
-import { Page } from '../parts/Page';
-import { TotalPanel } from '../parts/TotalPanel';
-import { usePeriodLoader } from '../parts/usePeriodLoader';
-import { useSheet } from '../parts/useSheet';
+import { LoadBanner } from '../feedback/LoadBanner';
+import { Page } from '../layout/Page';
+import { TotalPanel } from '../totals/TotalPanel';
+import { usePeriodLoader } from '../totals/usePeriodLoader';
+import { useSheet } from '../hooks/useSheet';
 import type { StackProps } from '../routes';
 import { EntryCard } from './EntryCard';
 import { EntrySheet } from './EntrySheet';
 
 export function DayScreen({ route, navigation }: StackProps<'day'>): ReactElement {
-  const { t, format } = useWording();
+  const { t, format } = useI18n();
   const { day } = route.params;
   const month = monthOf(day);
   const refresh = usePeriodLoader(month);

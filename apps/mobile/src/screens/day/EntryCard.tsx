@@ -1,20 +1,20 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Glyph } from '../../components/Glyph';
+import { AppIcon } from '../../components/AppIcon';
 import { Label, RawText } from '../../components/Label';
 import { layout } from '../../components/layout';
 import { Panel } from '../../components/Panel';
 import { Touchable } from '../../components/Touchable';
 import { clockTimeOf } from '../../domain/days';
 import type { WorklogEntry } from '../../domain/records';
-import { useWording } from '../../i18n/WordingProvider';
-import { IssueHeading } from '../parts/IssueHeading';
+import { useI18n } from '../../i18n/I18nProvider';
+import { IssueHeading } from '../layout/IssueHeading';
 
 type Props = Readonly<{ entry: WorklogEntry; onPress: (entry: WorklogEntry) => void }>;
 
 export const EntryCard = memo(function EntryCard({ entry, onPress }: Props): ReactElement {
-  const { format } = useWording();
+  const { format } = useI18n();
   return (
     <Touchable testID={`entry-${entry.id}`} onPress={() => onPress(entry)}>
       <Panel style={layout.row}>
@@ -22,7 +22,7 @@ export const EntryCard = memo(function EntryCard({ entry, onPress }: Props): Rea
           <IssueHeading issue={{ key: entry.issueKey, summary: entry.issueSummary }} />
           <View style={[layout.wrappingRow, styles.times]}>
             <Label tone="inkMuted">{format.clock(clockTimeOf(entry.started))}</Label>
-            <Label type="button">{format.length(entry.timeSpentSeconds)}</Label>
+            <Label type="button">{format.duration(entry.timeSpentSeconds)}</Label>
           </View>
           {entry.comment !== '' && (
             <RawText type="note" tone="inkMuted" numberOfLines={6}>
@@ -30,7 +30,7 @@ export const EntryCard = memo(function EntryCard({ entry, onPress }: Props): Rea
             </RawText>
           )}
         </View>
-        <Glyph name="pencil-outline" size={20} />
+        <AppIcon name="pencil-outline" size={20} />
       </Panel>
     </Touchable>
   );

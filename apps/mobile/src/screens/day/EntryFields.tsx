@@ -4,13 +4,13 @@ import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { PickerField } from '../../components/PickerField';
 import { dayOf, instantAt } from '../../domain/days';
 import type { WorklogEntry } from '../../domain/records';
-import { useWording } from '../../i18n/WordingProvider';
-import { readDuration } from '../../validation/duration';
+import { useI18n } from '../../i18n/I18nProvider';
+import { parseDuration } from '../../validation/duration';
 import type { EntryEdit, EntryForm } from '../../validation/workForms';
-import { FormField } from '../parts/FormField';
-import { IssueHeading } from '../parts/IssueHeading';
-import { MidnightWarning } from '../parts/MidnightWarning';
-import { TimeField } from '../parts/TimeField';
+import { FormField } from '../forms/FormField';
+import { IssueHeading } from '../layout/IssueHeading';
+import { MidnightWarning } from '../forms/MidnightWarning';
+import { TimeField } from '../forms/TimeField';
 
 type Props = Readonly<{
   entry: WorklogEntry;
@@ -20,12 +20,12 @@ type Props = Readonly<{
 }>;
 
 export function EntryFields({ entry, form, onPickStart, onSubmit }: Props): ReactElement {
-  const { t, format } = useWording();
+  const { t, format } = useI18n();
   const [timeText, startTime] = useWatch({
     control: form.control,
     name: ['timeText', 'startTime'],
   });
-  const reading = readDuration(timeText);
+  const parsed = parseDuration(timeText);
   return (
     <>
       <IssueHeading issue={{ key: entry.issueKey, summary: entry.issueSummary }} />
@@ -40,12 +40,12 @@ export function EntryFields({ entry, form, onPickStart, onSubmit }: Props): Reac
         testID="edit-start"
         label={t('field.start')}
         value={format.clock(startTime)}
-        glyph="clock-outline"
+        icon="clock-outline"
         onPress={onPickStart}
       />
       <MidnightWarning
         start={instantAt(dayOf(entry.started), startTime)}
-        seconds={reading.ok ? reading.value : 0}
+        seconds={parsed.ok ? parsed.value : 0}
       />
       <FormField
         multiline

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { changeEntry, changeFor, deleteEntry } from '../../application/editEntry';
+import { changeEntry, changeFor, deleteEntry } from '../../application/writes/editEntry';
 import type { Outcome, UseCase } from '../../application/useCase';
 import { ActionButton } from '../../components/ActionButton';
 import { ClockPicker } from '../../components/ClockPicker';
@@ -11,11 +11,11 @@ import { layout } from '../../components/layout';
 import { Sheet } from '../../components/Sheet';
 import { clockTimeOf } from '../../domain/days';
 import type { Work, WorklogEntry } from '../../domain/records';
-import { useWording } from '../../i18n/WordingProvider';
-import { readEntryForm } from '../../validation/workForms';
-import { ProblemBanner } from '../parts/ProblemBanner';
-import { useAttempt } from '../parts/useAttempt';
-import { useRuledForm } from '../parts/useRuledForm';
+import { useI18n } from '../../i18n/I18nProvider';
+import { parseEntryForm } from '../../validation/workForms';
+import { ProblemBanner } from '../feedback/ProblemBanner';
+import { useRequest } from '../hooks/useRequest';
+import { useValidatedForm } from '../forms/useValidatedForm';
 import { EntryFields } from './EntryFields';
 
 type Props = Readonly<{ entry: WorklogEntry; isOpen: boolean; onClose: () => void }>;
@@ -30,24 +30,24 @@ const TITLES = {
 
 /** The picker and the question take the sheet over, since a second sheet cannot open above it. */
 export function EntrySheet({ entry, isOpen, onClose }: Props): ReactElement {
-  const { t, format } = useWording();
-  const length = format.length(entry.timeSpentSeconds);
+  const { t, format } = useI18n();
+  const duration = format.duration(entry.timeSpentSeconds);
   const [initial] = useState({
-    timeText: length,
+    timeText: duration,
     startTime: clockTimeOf(entry.started),
     comment: entry.comment,
   });
-  const form = useRuledForm(initial, (values) =>
-    readEntryForm(values, values.timeText === initial.timeText)
+  const form = useValidatedForm(initial, (values) =>
+    parseEntryForm(values, values.timeText === initial.timeText)
   );
   const { isDirty } = useFormState({ control: form.control });
   const startTime = useWatch({ control: form.control, name: 'startTime' });
-  const attempt = useAttempt();
+  const request = useRequest();
   const [step, setStep] = useState<Step>('edit');
   const [tried, setTried] = useState<Partial<Work>>({});
 
   async function closeAfter(write: UseCase<Promise<Outcome<void>>>): Promise<void> {
-    if ((await attempt.run(write)).status === 'done') onClose();
+    if ((await request.run(write)).status === 'done') onClose();
   }
   const remove = (): void => void closeAfter(deleteEntry(entry));
   const save = form.handleSubmit(async (edit) => {
@@ -57,12 +57,12 @@ export function EntrySheet({ entry, isOpen, onClose }: Props): ReactElement {
   });
 
   function goTo(next: Step): void {
-    attempt.forget();
+    request.forget();
     setStep(next);
   }
 
   function goBack(): void {
-    if (attempt.isBusy) return;
+    if (request.isBusy) return;
     if (step !== 'edit') goTo('edit');
     else if (isDirty) goTo('discard');
     else onClose();
@@ -70,7 +70,7 @@ export function EntrySheet({ entry, isOpen, onClose }: Props): ReactElement {
 
   return (
     <Sheet isOpen={isOpen} title={t(TITLES[step])} step={step} onRequestClose={goBack}>
-      <ProblemBanner problem={attempt.problem} onRetry={step === 'delete' ? remove : save} />
+      <ProblemBanner problem={request.problem} onRetry={step === 'delete' ? remove : save} />
       {step === 'edit' && (
         <>
           <EntryFields
@@ -82,13 +82,13 @@ export function EntrySheet({ entry, isOpen, onClose }: Props): ReactElement {
           <ActionButton
             testID="edit-save"
             label={t('action.save')}
-            isBusy={attempt.isBusy}
+            isBusy={request.isBusy}
             onPress={save}
           />
           <View style={layout.row}>
             <ActionButton
               testID="edit-delete"
-              isDisabled={attempt.isBusy}
+              isDisabled={request.isBusy}
               look="plainDestructive"
               label={t('action.delete')}
               onPress={() => goTo('delete')}
@@ -96,7 +96,7 @@ export function EntrySheet({ entry, isOpen, onClose }: Props): ReactElement {
             />
             <ActionButton
               testID="edit-cancel"
-              isDisabled={attempt.isBusy}
+              isDisabled={request.isBusy}
               look="plain"
               label={t('action.cancel')}
               onPress={goBack}
@@ -116,9 +116,9 @@ export function EntrySheet({ entry, isOpen, onClose }: Props): ReactElement {
       )}
       {step === 'delete' && (
         <Confirmation
-          consequence={t('day.deleteHint', { issueKey: entry.issueKey, length })}
+          consequence={t('day.deleteHint', { issueKey: entry.issueKey, duration })}
           action={t('action.delete')}
-          isBusy={attempt.isBusy}
+          isBusy={request.isBusy}
           onConfirm={remove}
           onCancel={() => goTo('edit')}
         />

@@ -2,13 +2,13 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import Animated, { useAnimatedRef, type AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
-import { moveFavorite } from '../../application/favorites';
+import { moveFavorite } from '../../application/issues/favorites';
 import { useAppDispatch, useAppSelector } from '../../application/hooks';
-import { BlankState } from '../../components/BlankState';
+import { EmptyState } from '../../components/EmptyState';
 import { Label } from '../../components/Label';
 import { layout } from '../../components/layout';
 import type { Favorite } from '../../domain/records';
-import { useWording } from '../../i18n/WordingProvider';
+import { useI18n } from '../../i18n/I18nProvider';
 import { HEIGHT, SPACE } from '../../theme/metrics';
 import { FavoriteRow } from './FavoriteRow';
 import { useGrowingCount } from './useGrowingCount';
@@ -48,7 +48,7 @@ const SortableRows = memo(function SortableRows({
 
 /** The children stand above the list and scroll with it. */
 export function FavoriteList({ children }: Readonly<{ children: ReactNode }>): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   const favorites = useAppSelector((state) => state.favorites);
   const scroller = useAnimatedRef<Animated.ScrollView>();
   const [count, onScroll] = useGrowingCount(favorites.length);
@@ -63,7 +63,7 @@ export function FavoriteList({ children }: Readonly<{ children: ReactNode }>): R
     >
       {children}
       {favorites.length === 0 ? (
-        <BlankState glyph="star-outline" message={t('favorites.empty')} />
+        <EmptyState icon="star-outline" message={t('favorites.empty')} />
       ) : (
         <>
           <Label type="note" tone="inkMuted">

@@ -3,16 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Sortable from 'react-native-sortables';
 
-import { moveFavorite, removeFavorite } from '../../application/favorites';
+import { moveFavorite, removeFavorite } from '../../application/issues/favorites';
 import { useAppDispatch } from '../../application/hooks';
-import { Glyph } from '../../components/Glyph';
+import { AppIcon } from '../../components/AppIcon';
 import { Panel } from '../../components/Panel';
 import { Touchable } from '../../components/Touchable';
 import type { Favorite } from '../../domain/records';
-import { useWording } from '../../i18n/WordingProvider';
+import { useI18n } from '../../i18n/I18nProvider';
 import { HEIGHT, RADIUS, SPACE } from '../../theme/metrics';
-import { IssueHeading } from '../parts/IssueHeading';
-import { useLogOn } from '../parts/useLogOn';
+import { IssueHeading } from '../layout/IssueHeading';
+import { useLogOn } from '../hooks/useLogOn';
 import { useStack } from '../routes';
 
 type Props = Readonly<{ favorite: Favorite }>;
@@ -22,7 +22,7 @@ const SWIPE_TO_DELETE = 96;
 function renderBackdrop(): ReactElement {
   return (
     <Panel ground="critical" style={styles.backdrop}>
-      <Glyph name="trash-can-outline" tone="onCritical" />
+      <AppIcon name="trash-can-outline" tone="onCritical" />
     </Panel>
   );
 }
@@ -32,7 +32,7 @@ function FavoriteButton({
   favorite,
   swipedRef,
 }: Props & Readonly<{ swipedRef: RefObject<boolean> }>): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   const dispatch = useAppDispatch();
   const stack = useStack();
   const logOn = useLogOn();
@@ -82,7 +82,7 @@ export const FavoriteRow = memo(function FavoriteRow({ favorite }: Props): React
         <FavoriteButton favorite={favorite} swipedRef={swipedRef} />
         <Sortable.Handle>
           <View testID={`drag-${favorite.key}`} style={styles.handle}>
-            <Glyph name="drag-horizontal-variant" />
+            <AppIcon name="drag-horizontal-variant" />
           </View>
         </Sortable.Handle>
       </Panel>

@@ -1,34 +1,34 @@
 import type { ReactElement } from 'react';
 
-import { addFavoriteByKey } from '../../application/favorites';
+import { addFavoriteByKey } from '../../application/issues/favorites';
 import { ActionButton } from '../../components/ActionButton';
 import { Panel } from '../../components/Panel';
-import { useWording } from '../../i18n/WordingProvider';
-import { readKeyForm } from '../../validation/issueForms';
+import { useI18n } from '../../i18n/I18nProvider';
+import { parseKeyForm } from '../../validation/issueForms';
 import { tidyIssueKey } from '../../validation/issueKey';
-import { KeyField } from '../parts/KeyField';
-import { Page } from '../parts/Page';
-import { ProblemBanner } from '../parts/ProblemBanner';
-import { useAttempt } from '../parts/useAttempt';
-import { useRuledForm } from '../parts/useRuledForm';
+import { KeyField } from '../forms/KeyField';
+import { Page } from '../layout/Page';
+import { ProblemBanner } from '../feedback/ProblemBanner';
+import { useRequest } from '../hooks/useRequest';
+import { useValidatedForm } from '../forms/useValidatedForm';
 import { FavoriteList } from './FavoriteList';
 
 export function FavoritesScreen(): ReactElement {
-  const { t } = useWording();
-  const form = useRuledForm({ issueKey: '' }, readKeyForm);
-  const attempt = useAttempt();
+  const { t } = useI18n();
+  const form = useValidatedForm({ issueKey: '' }, parseKeyForm);
+  const request = useRequest();
 
   const add = form.handleSubmit(async ({ issueKey }) => {
-    const outcome = await attempt.run(addFavoriteByKey(issueKey));
+    const outcome = await request.run(addFavoriteByKey(issueKey));
     const isStillTyped = tidyIssueKey(form.getValues('issueKey')) === issueKey;
     if (outcome.status === 'done' && outcome.value && isStillTyped) form.setValue('issueKey', '');
-  }, attempt.forget);
+  }, request.forget);
 
   return (
     <Page
       holdsList
       title={t('tab.favorites')}
-      banner={<ProblemBanner problem={attempt.problem} onRetry={add} />}
+      banner={<ProblemBanner problem={request.problem} onRetry={add} />}
     >
       <FavoriteList>
         <Panel>
@@ -42,7 +42,7 @@ export function FavoritesScreen(): ReactElement {
               <ActionButton
                 testID="favorite-add-submit"
                 label={t('favorites.add')}
-                isBusy={attempt.isBusy}
+                isBusy={request.isBusy}
                 onPress={add}
               />
             }

@@ -6,8 +6,8 @@ import { FieldNote } from '../../components/FieldNote';
 import { Sheet } from '../../components/Sheet';
 import type { InputProblem } from '../../domain/problems';
 import type { DayKey } from '../../domain/records';
-import { useWording } from '../../i18n/WordingProvider';
-import { readWorkDate } from '../../validation/workForms';
+import { useI18n } from '../../i18n/I18nProvider';
+import { parseWorkDate } from '../../validation/workForms';
 
 type Props = Readonly<{
   isOpen: boolean;
@@ -19,13 +19,13 @@ type Props = Readonly<{
 }>;
 
 export function DateSheet({ isOpen, value, today, onChoose, onClose }: Props): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   const [problem, setProblem] = useState<InputProblem>();
 
   function pick(day: DayKey): void {
-    const reading = readWorkDate(day, today);
-    if (reading.ok) onChoose(day === today ? null : day);
-    else setProblem(reading.problem);
+    const parsed = parseWorkDate(day, today);
+    if (parsed.ok) onChoose(day === today ? null : day);
+    else setProblem(parsed.problem);
   }
 
   return (

@@ -2,12 +2,12 @@ import { memo, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '../../application/hooks';
-import { Glyph } from '../../components/Glyph';
+import { AppIcon } from '../../components/AppIcon';
 import { Label, RawText } from '../../components/Label';
 import { layout } from '../../components/layout';
 import { Touchable } from '../../components/Touchable';
 import type { Favorite } from '../../domain/records';
-import { useWording } from '../../i18n/WordingProvider';
+import { useI18n } from '../../i18n/I18nProvider';
 import { draftEdited } from '../../state/draft';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
@@ -44,12 +44,12 @@ const FavoriteChip = memo(function FavoriteChip({
 });
 
 export function FavoriteChips({ onFilled }: Props): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   const favorites = useAppSelector((state) => state.favorites);
   if (favorites.length === 0) {
     return (
       <View style={layout.row}>
-        <Glyph name="star-outline" size={18} />
+        <AppIcon name="star-outline" size={18} />
         <Label type="note" tone="inkMuted" style={layout.fill}>
           {t('favorites.empty')}
         </Label>

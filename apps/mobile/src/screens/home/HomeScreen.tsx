@@ -2,13 +2,13 @@ import { use, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '../../application/hooks';
-import { logWork, type Tap } from '../../application/logWork';
+import { logWork, type Tap } from '../../application/writes/logWork';
 import { Label } from '../../components/Label';
-import { useWording } from '../../i18n/WordingProvider';
-import { DemoContext } from '../parts/DemoContext';
-import { Page } from '../parts/Page';
-import { TotalPanel } from '../parts/TotalPanel';
-import { usePeriodLoader } from '../parts/usePeriodLoader';
+import { useI18n } from '../../i18n/I18nProvider';
+import { DemoContext } from '../DemoContext';
+import { Page } from '../layout/Page';
+import { TotalPanel } from '../totals/TotalPanel';
+import { usePeriodLoader } from '../totals/usePeriodLoader';
 import { FavoriteChips } from './FavoriteChips';
 import { HomeBanner } from './HomeBanner';
 import { IdenticalWarning } from './IdenticalWarning';
@@ -17,7 +17,7 @@ import { LogFields } from './LogFields';
 import { useDraftForm } from './useDraftForm';
 
 export function HomeScreen(): ReactElement {
-  const { t, format } = useWording();
+  const { t, format } = useI18n();
   const dispatch = useAppDispatch();
   const isDemo = use(DemoContext) !== null;
   const today = useAppSelector((state) => state.clock.today);

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 
 import { Panel } from '../../components/Panel';
-import { useWording } from '../../i18n/WordingProvider';
-import { FormField } from '../parts/FormField';
-import { KeyField } from '../parts/KeyField';
-import { TimeField } from '../parts/TimeField';
+import { useI18n } from '../../i18n/I18nProvider';
+import { FormField } from '../forms/FormField';
+import { KeyField } from '../forms/KeyField';
+import { TimeField } from '../forms/TimeField';
 import type { DraftForm } from './useDraftForm';
 import { WhenFields } from './WhenFields';
 
 type Props = Readonly<{ form: DraftForm; onSubmit: () => void }>;
 
 export function LogFields({ form, onSubmit }: Props): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   return (
     <Panel>
       <KeyField

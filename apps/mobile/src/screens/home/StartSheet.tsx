@@ -6,7 +6,7 @@ import { ClockPicker } from '../../components/ClockPicker';
 import { layout } from '../../components/layout';
 import { Sheet } from '../../components/Sheet';
 import type { ClockTime } from '../../domain/records';
-import { useWording } from '../../i18n/WordingProvider';
+import { useI18n } from '../../i18n/I18nProvider';
 
 type Props = Readonly<{
   isOpen: boolean;
@@ -17,7 +17,7 @@ type Props = Readonly<{
 }>;
 
 export function StartSheet({ isOpen, initial, onChoose, onClose }: Props): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   const [time, setTime] = useState(initial);
   return (
     <Sheet title={t('field.start')} isOpen={isOpen} onRequestClose={onClose}>

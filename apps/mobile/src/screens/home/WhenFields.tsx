@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { selectDraftAsSent } from '../../application/draftInDoubt';
+import { selectDraftAsSent } from '../../application/writes/pendingDraft';
 import { useAppDispatch, useAppSelector } from '../../application/hooks';
 import { ActionButton } from '../../components/ActionButton';
 import { Callout } from '../../components/Callout';
@@ -11,29 +11,29 @@ import { PickerField } from '../../components/PickerField';
 import { clockTimeOf } from '../../domain/days';
 import type { DayKey, LogDraft } from '../../domain/records';
 import { startOfWork } from '../../domain/workStart';
-import { useWording } from '../../i18n/WordingProvider';
+import { useI18n } from '../../i18n/I18nProvider';
 import { draftEdited } from '../../state/draft';
-import { readDuration } from '../../validation/duration';
-import { readWorkDate } from '../../validation/workForms';
-import { MidnightWarning } from '../parts/MidnightWarning';
-import { useSheet } from '../parts/useSheet';
+import { parseDuration } from '../../validation/duration';
+import { parseWorkDate } from '../../validation/workForms';
+import { MidnightWarning } from '../forms/MidnightWarning';
+import { useSheet } from '../hooks/useSheet';
 import { DateSheet } from './DateSheet';
 import { StartSheet } from './StartSheet';
 
 /** The draft's date and start, with what the user should know about them. */
 export function WhenFields(): ReactElement {
-  const { t, format } = useWording();
+  const { t, format } = useI18n();
   const dispatch = useAppDispatch();
   const draft = useAppSelector(selectDraftAsSent);
   const chosenDate = useAppSelector((state) => state.draft.date);
   const { today, minute } = useAppSelector((state) => state.clock);
   const sheet = useSheet<'date' | 'start'>();
 
-  const reading = readDuration(draft.timeText);
-  const seconds = reading.ok ? reading.value : 0;
+  const parsed = parseDuration(draft.timeText);
+  const seconds = parsed.ok ? parsed.value : 0;
   const start = startOfWork(draft, seconds, minute);
   // A chosen date can fall into the future when the user flies west.
-  const date = readWorkDate(draft.date, today);
+  const date = parseWorkDate(draft.date, today);
   const day = draft.date ?? today;
   const dayName = format.day(day, today);
 
@@ -55,7 +55,7 @@ export function WhenFields(): ReactElement {
           testID="log-date"
           label={t('field.date')}
           value={day === today ? t('picker.today') : dayName}
-          glyph="calendar-blank-outline"
+          icon="calendar-blank-outline"
           isMarked={day !== today}
           onPress={() => sheet.open('date')}
           style={layout.fill}
@@ -64,9 +64,9 @@ export function WhenFields(): ReactElement {
           testID="log-start"
           label={t('field.start')}
           value={
-            draft.startTime || reading.ok ? format.clock(clockTimeOf(start)) : t('picker.automatic')
+            draft.startTime || parsed.ok ? format.clock(clockTimeOf(start)) : t('picker.automatic')
           }
-          glyph={draft.startTime ? 'clock-edit-outline' : 'clock-outline'}
+          icon={draft.startTime ? 'clock-edit-outline' : 'clock-outline'}
           onPress={() => sheet.open('start')}
           style={layout.fill}
         />
@@ -76,7 +76,7 @@ export function WhenFields(): ReactElement {
         <Callout
           testID="log-not-today"
           tone="caution"
-          glyph="calendar-alert-outline"
+          icon="calendar-alert-outline"
           message={t('home.notToday', { day: dayName })}
           action={
             <ActionButton

@@ -4,16 +4,16 @@ import type { UseFormReturn } from 'react-hook-form';
 import { useAppStore } from '../../application/hooks';
 import type { LogDraft } from '../../domain/records';
 import { draftEdited } from '../../state/draft';
-import { readLogDraft, type LogIntent } from '../../validation/workForms';
-import { useRuledForm } from '../parts/useRuledForm';
+import { parseLogDraft, type LogIntent } from '../../validation/workForms';
+import { useValidatedForm } from '../forms/useValidatedForm';
 
 export type DraftForm = UseFormReturn<LogDraft, unknown, LogIntent>;
 
 /** The log form, kept equal to the store's draft, which other screens and use cases also change. */
 export function useDraftForm(): DraftForm {
   const store = useAppStore();
-  const form = useRuledForm(store.getState().draft, (draft) =>
-    readLogDraft(draft, store.getState().clock.today)
+  const form = useValidatedForm(store.getState().draft, (draft) =>
+    parseLogDraft(draft, store.getState().clock.today)
   );
 
   useEffect(() => {

@@ -2,20 +2,20 @@ import { useEffect, useRef, useState, type ReactElement, type ReactNode } from '
 import { useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
-import { saveSummary } from '../../application/issues';
+import { saveSummary } from '../../application/issues/issues';
 import { ActionButton } from '../../components/ActionButton';
 import { Panel } from '../../components/Panel';
 import type { SyncedIssue } from '../../domain/records';
-import { useWording } from '../../i18n/WordingProvider';
-import { readSummaryForm } from '../../validation/issueForms';
-import { AsOfNote } from '../parts/AsOfNote';
-import { DiscardGuard } from '../parts/DiscardGuard';
-import { FactRow } from '../parts/FactRow';
-import { FormField } from '../parts/FormField';
-import { Page } from '../parts/Page';
-import { ProblemBanner } from '../parts/ProblemBanner';
-import { useAttempt } from '../parts/useAttempt';
-import { useRuledForm } from '../parts/useRuledForm';
+import { useI18n } from '../../i18n/I18nProvider';
+import { parseSummaryForm } from '../../validation/issueForms';
+import { AsOfNote } from '../feedback/AsOfNote';
+import { DiscardGuard } from '../forms/DiscardGuard';
+import { FactRow } from '../layout/FactRow';
+import { FormField } from '../forms/FormField';
+import { Page } from '../layout/Page';
+import { ProblemBanner } from '../feedback/ProblemBanner';
+import { useRequest } from '../hooks/useRequest';
+import { useValidatedForm } from '../forms/useValidatedForm';
 
 type Props = Readonly<{
   issue: SyncedIssue;
@@ -25,14 +25,14 @@ type Props = Readonly<{
 }>;
 
 export function IssueEditor({ issue, isStale, loadBanner, onBack }: Props): ReactElement {
-  const { t } = useWording();
-  const form = useRuledForm({ summary: issue.summary }, readSummaryForm);
+  const { t } = useI18n();
+  const form = useValidatedForm({ summary: issue.summary }, parseSummaryForm);
   const isEdited = useWatch({
     control: form.control,
     name: 'summary',
     compute: (typed) => typed !== issue.summary,
   });
-  const attempt = useAttempt();
+  const request = useRequest();
   const [lastTried, setLastTried] = useState('');
 
   // A fresher title from Jira replaces the field's only if the user has not touched it.
@@ -46,7 +46,7 @@ export function IssueEditor({ issue, isStale, loadBanner, onBack }: Props): Reac
     Keyboard.dismiss();
     setLastTried(summary);
     const typed = form.getValues('summary');
-    const { status } = await attempt.run(saveSummary(issue, summary));
+    const { status } = await request.run(saveSummary(issue, summary));
     if (status === 'dropped' || form.getValues('summary') !== typed) return;
     form.setValue('summary', status === 'done' ? summary : knownSummary.current);
   }
@@ -57,9 +57,9 @@ export function IssueEditor({ issue, isStale, loadBanner, onBack }: Props): Reac
       title={t('issue.title')}
       onBack={onBack}
       banner={
-        attempt.problem ? (
+        request.problem ? (
           <ProblemBanner
-            problem={attempt.problem}
+            problem={request.problem}
             retryHint={t('issue.restored')}
             onRetry={() => save(lastTried)}
           />
@@ -71,7 +71,7 @@ export function IssueEditor({ issue, isStale, loadBanner, onBack }: Props): Reac
         <ActionButton
           testID="issue-save"
           label={t('action.save')}
-          isBusy={attempt.isBusy}
+          isBusy={request.isBusy}
           onPress={submit}
         />
       }

@@ -1,23 +1,23 @@
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 
 import { useAppSelector } from '../../application/hooks';
-import { loadIssue } from '../../application/issues';
-import { BlankState } from '../../components/BlankState';
-import { useWording } from '../../i18n/WordingProvider';
+import { loadIssue } from '../../application/issues/issues';
+import { EmptyState } from '../../components/EmptyState';
+import { useI18n } from '../../i18n/I18nProvider';
 import { selectIssue } from '../../state/issueSelectors';
-import { Page } from '../parts/Page';
-import { ProblemBanner } from '../parts/ProblemBanner';
-import { useAttempt } from '../parts/useAttempt';
+import { Page } from '../layout/Page';
+import { ProblemBanner } from '../feedback/ProblemBanner';
+import { useRequest } from '../hooks/useRequest';
 import type { StackProps } from '../routes';
 import { IssueEditor } from './IssueEditor';
 
 export function IssueScreen({ route, navigation }: StackProps<'issue'>): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   const { issueKey } = route.params;
   // A moved issue answers under a new key, so it is followed by its id.
   const [id, setId] = useState<string>();
   const issue = useAppSelector((state) => selectIssue(state, id ?? issueKey));
-  const { run, problem } = useAttempt();
+  const { run, problem } = useRequest();
 
   const load = useCallback((): void => {
     void run(loadIssue(issueKey)).then(
@@ -38,8 +38,8 @@ export function IssueScreen({ route, navigation }: StackProps<'issue'>): ReactEl
     );
   return (
     <Page title={t('issue.title')} onBack={navigation.goBack} banner={loadBanner}>
-      <BlankState
-        glyph="file-document-outline"
+      <EmptyState
+        icon="file-document-outline"
         isLoading={!problem}
         message={t('common.notLoaded')}
       />

@@ -7,11 +7,11 @@ import { Label } from '../../components/Label';
 import { layout } from '../../components/layout';
 import type { DayKey, MonthKey } from '../../domain/records';
 import { secondsByDay, shadeFor, type DayShade } from '../../domain/totals';
-import { useWording } from '../../i18n/WordingProvider';
+import { useI18n } from '../../i18n/I18nProvider';
 import { selectEntries } from '../../state/periodSelectors';
 import { SPACE } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
-import { UNKNOWN } from '../parts/TotalPanel';
+import { UNKNOWN } from '../totals/TotalPanel';
 import { useStack } from '../routes';
 
 const SHADES: Record<DayShade, DayLook> = {
@@ -23,7 +23,7 @@ const SHADES: Record<DayShade, DayLook> = {
 type Props = Readonly<{ month: MonthKey; today: DayKey }>;
 
 export function MonthCalendar({ month, today }: Props): ReactElement {
-  const { t, format } = useWording();
+  const { t, format } = useI18n();
   const palette = usePalette();
   const stack = useStack();
   const entries = useAppSelector((state) => selectEntries(state, month));
@@ -41,7 +41,7 @@ export function MonthCalendar({ month, today }: Props): ReactElement {
     return {
       ...SHADES[shadeFor(seconds)],
       note: format.cellHours(seconds),
-      spokenNote: format.spokenLength(seconds),
+      spokenNote: format.spokenDuration(seconds),
     };
   }
 

@@ -6,13 +6,13 @@ import { MonthStepper } from '../../components/MonthStepper';
 import { ProgressLine } from '../../components/ProgressLine';
 import { monthOf } from '../../domain/days';
 import type { MonthKey } from '../../domain/records';
-import { useWording } from '../../i18n/WordingProvider';
+import { useI18n } from '../../i18n/I18nProvider';
 import { selectLoad } from '../../state/periodSelectors';
 import { monthViewed } from '../../state/preferences';
-import { LoadBanner } from '../parts/LoadBanner';
-import { Page } from '../parts/Page';
-import { TotalPanel } from '../parts/TotalPanel';
-import { usePeriodLoader } from '../parts/usePeriodLoader';
+import { LoadBanner } from '../feedback/LoadBanner';
+import { Page } from '../layout/Page';
+import { TotalPanel } from '../totals/TotalPanel';
+import { usePeriodLoader } from '../totals/usePeriodLoader';
 import { MonthCalendar } from './MonthCalendar';
 
 function MonthProgress({ month }: Readonly<{ month: MonthKey }>): ReactElement {
@@ -21,7 +21,7 @@ function MonthProgress({ month }: Readonly<{ month: MonthKey }>): ReactElement {
 }
 
 export function ReportScreen(): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   const dispatch = useAppDispatch();
   const today = useAppSelector((state) => state.clock.today);
   const month = useAppSelector((state) => state.preferences.lastMonthViewed) ?? monthOf(today);

@@ -1,26 +1,26 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { addFavorite, removeFavorite } from '../../application/favorites';
+import { addFavorite, removeFavorite } from '../../application/issues/favorites';
 import { useAppDispatch, useAppSelector } from '../../application/hooks';
 import { ActionButton } from '../../components/ActionButton';
-import { GlyphButton } from '../../components/GlyphButton';
+import { IconButton } from '../../components/IconButton';
 import { Label, RawText } from '../../components/Label';
 import { layout } from '../../components/layout';
 import { Panel } from '../../components/Panel';
 import { Touchable } from '../../components/Touchable';
 import type { Issue } from '../../domain/records';
-import { useWording } from '../../i18n/WordingProvider';
+import { useI18n } from '../../i18n/I18nProvider';
 import { selectIsFavorite, selectIssue } from '../../state/issueSelectors';
 import { SPACE } from '../../theme/metrics';
-import { IssueHeading } from '../parts/IssueHeading';
-import { useLogOn } from '../parts/useLogOn';
+import { IssueHeading } from '../layout/IssueHeading';
+import { useLogOn } from '../hooks/useLogOn';
 import { useStack } from '../routes';
 
 export const ResultCard = memo(function ResultCard({
   found,
 }: Readonly<{ found: Issue }>): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   const dispatch = useAppDispatch();
   const stack = useStack();
   const logOn = useLogOn();
@@ -47,9 +47,9 @@ export const ResultCard = memo(function ResultCard({
             )}
           </RawText>
         </Touchable>
-        <GlyphButton
+        <IconButton
           testID={`result-star-${issueKey}`}
-          glyph={isFavorite ? 'star' : 'star-outline'}
+          icon={isFavorite ? 'star' : 'star-outline'}
           tone={isFavorite ? 'brand' : 'inkMuted'}
           label={t(isFavorite ? 'search.unstar' : 'search.star', { issueKey })}
           onPress={() =>
@@ -61,7 +61,7 @@ export const ResultCard = memo(function ResultCard({
         <ActionButton
           testID={`result-log-${issueKey}`}
           look="tinted"
-          glyph="clock-plus-outline"
+          icon="clock-plus-outline"
           label={t('search.log')}
           onPress={() => logOn(issueKey)}
         />

@@ -5,9 +5,9 @@ import { ActionButton } from '../../components/ActionButton';
 import { Label } from '../../components/Label';
 import { layout } from '../../components/layout';
 import { LIMITS } from '../../domain/limits';
-import { useWording } from '../../i18n/WordingProvider';
-import { AsOfNote } from '../parts/AsOfNote';
-import type { SearchResults } from '../parts/useIssueSearch';
+import { useI18n } from '../../i18n/I18nProvider';
+import { AsOfNote } from '../feedback/AsOfNote';
+import type { SearchResults } from '../hooks/useIssueSearch';
 
 type Props = Readonly<{ results: SearchResults }>;
 
@@ -15,7 +15,7 @@ export function ResultCount({
   results,
   isStale,
 }: Props & Readonly<{ isStale: boolean }>): ReactElement | null {
-  const { t } = useWording();
+  const { t } = useI18n();
   if (results.issues.length === 0) return null;
   return (
     <View style={layout.wrappingRow}>
@@ -32,7 +32,7 @@ export function MoreResults({
   isBusy,
   onPress,
 }: Props & Readonly<{ isBusy: boolean; onPress: () => void }>): ReactElement | null {
-  const { t } = useWording();
+  const { t } = useI18n();
   if (results.nextAt === null) return null;
   if (results.nextAt >= LIMITS.searchResults) {
     return (

@@ -3,25 +3,25 @@ import { useController } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../components/ActionButton';
-import { Glyph } from '../../components/Glyph';
+import { AppIcon } from '../../components/AppIcon';
 import { Label } from '../../components/Label';
 import { layout } from '../../components/layout';
 import { Panel } from '../../components/Panel';
 import { VERBATIM } from '../../components/TextField';
 import { Touchable } from '../../components/Touchable';
 import type { IssueQuery } from '../../domain/records';
-import { useWording } from '../../i18n/WordingProvider';
-import { readSearchForm, type SearchForm } from '../../validation/issueForms';
-import { FormField } from '../parts/FormField';
-import { useRuledForm } from '../parts/useRuledForm';
+import { useI18n } from '../../i18n/I18nProvider';
+import { parseSearchForm, type SearchForm } from '../../validation/issueForms';
+import { FormField } from '../forms/FormField';
+import { useValidatedForm } from '../forms/useValidatedForm';
 
 const BLANK: SearchForm = { keyword: '', manager: '', storiesOnly: false };
 
 export function SearchFields({
   onSearch,
 }: Readonly<{ onSearch: (query: IssueQuery) => void }>): ReactElement {
-  const { t } = useWording();
-  const form = useRuledForm(BLANK, readSearchForm);
+  const { t } = useI18n();
+  const form = useValidatedForm(BLANK, parseSearchForm);
   const { field: storiesOnly } = useController({ control: form.control, name: 'storiesOnly' });
   const submit = form.handleSubmit((query) => {
     Keyboard.dismiss();
@@ -58,7 +58,7 @@ export function SearchFields({
           onPress={() => storiesOnly.onChange(!storiesOnly.value)}
           style={[layout.row, styles.grow]}
         >
-          <Glyph
+          <AppIcon
             name={storiesOnly.value ? 'checkbox-marked' : 'checkbox-blank-outline'}
             tone={storiesOnly.value ? 'brand' : 'outline'}
           />
@@ -66,7 +66,7 @@ export function SearchFields({
         </Touchable>
         <ActionButton
           testID="search-submit"
-          glyph="magnify"
+          icon="magnify"
           label={t('search.submit')}
           onPress={submit}
           style={styles.grow}

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
 
-import { BlankState } from '../../components/BlankState';
-import { GlyphButton } from '../../components/GlyphButton';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
 import { layout } from '../../components/layout';
 import type { Issue } from '../../domain/records';
-import { useWording } from '../../i18n/WordingProvider';
-import { Page } from '../parts/Page';
-import { ProblemBanner } from '../parts/ProblemBanner';
-import { useIssueSearch } from '../parts/useIssueSearch';
+import { useI18n } from '../../i18n/I18nProvider';
+import { Page } from '../layout/Page';
+import { ProblemBanner } from '../feedback/ProblemBanner';
+import { useIssueSearch } from '../hooks/useIssueSearch';
 import { useStack } from '../routes';
 import { ResultCard } from './ResultCard';
 import { MoreResults, ResultCount } from './ResultEdges';
@@ -19,7 +19,7 @@ function renderResult({ item }: Readonly<{ item: Issue }>): ReactElement {
 }
 
 export function SearchScreen(): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   const stack = useStack();
   const { results, isBusy, problem, search, retry } = useIssueSearch();
 
@@ -28,9 +28,9 @@ export function SearchScreen(): ReactElement {
       holdsList
       title={t('search.title')}
       action={
-        <GlyphButton
+        <IconButton
           testID="search-new-subtask"
-          glyph="plus"
+          icon="plus"
           label={t('subtask.title')}
           onPress={() => stack.navigate('subtask', {})}
         />
@@ -54,8 +54,8 @@ export function SearchScreen(): ReactElement {
         }
         ListEmptyComponent={
           problem ? null : (
-            <BlankState
-              glyph="magnify"
+            <EmptyState
+              icon="magnify"
               isLoading={isBusy}
               message={t(results ? 'search.empty' : 'search.prompt')}
             />

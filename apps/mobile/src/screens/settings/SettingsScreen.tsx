@@ -1,21 +1,21 @@
 import { useState, type ReactElement } from 'react';
 
 import { useAppDispatch, useAppSelector } from '../../application/hooks';
-import { clearCache } from '../../application/settings';
-import { signOut } from '../../application/signIn';
+import { clearCache } from '../../application/session/settings';
+import { signOut } from '../../application/session/signIn';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { Glyph } from '../../components/Glyph';
+import { AppIcon } from '../../components/AppIcon';
 import { Label } from '../../components/Label';
 import { Panel } from '../../components/Panel';
 import { PanelRow } from '../../components/PanelRow';
 import { SectionTitle } from '../../components/SectionTitle';
-import { useWording } from '../../i18n/WordingProvider';
-import { FactRow } from '../parts/FactRow';
-import { LanguageList } from '../parts/LanguageList';
-import { Page } from '../parts/Page';
+import { useI18n } from '../../i18n/I18nProvider';
+import { FactRow } from '../layout/FactRow';
+import { LanguageList } from './LanguageList';
+import { Page } from '../layout/Page';
 
 export function SettingsScreen(): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   const dispatch = useAppDispatch();
   const connection = useAppSelector((state) => state.session.connection);
   const [isAsking, setIsAsking] = useState(false);
@@ -25,7 +25,7 @@ export function SettingsScreen(): ReactElement {
     <Page title={t('tab.settings')}>
       <LanguageList />
 
-      <SectionTitle glyph="account-outline" title={t('settings.account')} />
+      <SectionTitle icon="account-outline" title={t('settings.account')} />
       <Panel holdsRows>
         <FactRow isFirst name={t('settings.server')} value={connection?.baseUrl} />
         <FactRow
@@ -35,7 +35,7 @@ export function SettingsScreen(): ReactElement {
         <PanelRow
           testID="sign-out"
           onPress={() => setIsAsking(true)}
-          trailing={<Glyph name="logout" tone="critical" />}
+          trailing={<AppIcon name="logout" tone="critical" />}
         >
           <Label type="row" tone="critical">
             {t('settings.signOut')}
@@ -43,13 +43,13 @@ export function SettingsScreen(): ReactElement {
         </PanelRow>
       </Panel>
 
-      <SectionTitle glyph="database-outline" title={t('settings.data')} />
+      <SectionTitle icon="database-outline" title={t('settings.data')} />
       <Panel holdsRows>
         <PanelRow
           isFirst
           testID="clear-cache"
           onPress={() => dispatch(clearCache())}
-          trailing={<Glyph name="broom" />}
+          trailing={<AppIcon name="broom" />}
         >
           <Label type="row">{t('settings.clearCache')}</Label>
           <Label type="note" tone="inkMuted">

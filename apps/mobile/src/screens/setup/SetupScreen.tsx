@@ -3,49 +3,49 @@ import { useFormState } from 'react-hook-form';
 import { Keyboard, Linking } from 'react-native';
 
 import { useAppSelector } from '../../application/hooks';
-import { signIn } from '../../application/signIn';
+import { signIn } from '../../application/session/signIn';
 import { ActionButton } from '../../components/ActionButton';
 import { Callout } from '../../components/Callout';
 import { Label } from '../../components/Label';
 import { Panel } from '../../components/Panel';
 import { VERBATIM } from '../../components/TextField';
 import type { Problem } from '../../domain/problems';
-import { useWording } from '../../i18n/WordingProvider';
-import { readServerUrl, readSignInForm } from '../../validation/signInForm';
-import { DemoContext } from '../parts/DemoContext';
-import { FormField } from '../parts/FormField';
-import { LanguageList } from '../parts/LanguageList';
-import { Page } from '../parts/Page';
-import { ProblemBanner } from '../parts/ProblemBanner';
-import { useAttempt } from '../parts/useAttempt';
-import { useRuledForm } from '../parts/useRuledForm';
+import { useI18n } from '../../i18n/I18nProvider';
+import { parseServerUrl, parseSignInForm } from '../../validation/signInForm';
+import { DemoContext } from '../DemoContext';
+import { FormField } from '../forms/FormField';
+import { LanguageList } from '../settings/LanguageList';
+import { Page } from '../layout/Page';
+import { ProblemBanner } from '../feedback/ProblemBanner';
+import { useRequest } from '../hooks/useRequest';
+import { useValidatedForm } from '../forms/useValidatedForm';
 
 const TOKEN_PAGE =
   '/secure/ViewProfile.jspa?selectedTab=com.atlassian.pats.pats-plugin:jira-user-personal-access-tokens';
 
 export function SetupScreen(): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   const demo = use(DemoContext);
   const { connection, status } = useAppSelector((state) => state.session);
-  const form = useRuledForm(
+  const form = useValidatedForm(
     { url: connection?.baseUrl ?? demo?.url ?? '', token: demo?.token ?? '' },
-    readSignInForm
+    parseSignInForm
   );
   const { submitCount, errors } = useFormState({ control: form.control });
-  const attempt = useAttempt();
+  const request = useRequest();
   const isJustRejected =
-    status === 'tokenRejected' && submitCount === 0 && !attempt.isBusy && !errors.url;
-  const problem: Problem | null = isJustRejected ? { code: 'tokenRejected' } : attempt.problem;
+    status === 'tokenRejected' && submitCount === 0 && !request.isBusy && !errors.url;
+  const problem: Problem | null = isJustRejected ? { code: 'tokenRejected' } : request.problem;
 
   const connect = form.handleSubmit(async (values) => {
     Keyboard.dismiss();
-    await attempt.run(signIn(values));
-  }, attempt.forget);
+    await request.run(signIn(values));
+  }, request.forget);
 
   function openTokenPage(): void {
-    const url = readServerUrl(form.getValues('url'));
+    const url = parseServerUrl(form.getValues('url'));
     if (url.ok) return void Linking.openURL(url.value + TOKEN_PAGE);
-    attempt.forget();
+    request.forget();
     form.setError('url', { type: url.problem });
   }
 
@@ -57,13 +57,13 @@ export function SetupScreen(): ReactElement {
         <ActionButton
           testID="setup-submit"
           label={t('setup.connect')}
-          isBusy={attempt.isBusy}
+          isBusy={request.isBusy}
           onPress={connect}
         />
       }
     >
       {demo ? (
-        <Callout tone="brand" glyph="flask-outline" message={t('app.demo')} />
+        <Callout tone="brand" icon="flask-outline" message={t('app.demo')} />
       ) : (
         <Label tone="inkMuted">{t('setup.intro')}</Label>
       )}
@@ -95,7 +95,7 @@ export function SetupScreen(): ReactElement {
         />
         <ActionButton
           look="plain"
-          glyph="open-in-new"
+          icon="open-in-new"
           label={t('setup.createToken')}
           onPress={openTokenPage}
         />

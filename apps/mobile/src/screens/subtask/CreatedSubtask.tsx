@@ -1,20 +1,20 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { addFavorite, type Starrable } from '../../application/favorites';
+import { addFavorite, type Starrable } from '../../application/issues/favorites';
 import { useAppDispatch, useAppSelector } from '../../application/hooks';
 import { ActionButton } from '../../components/ActionButton';
 import { Announcement } from '../../components/Announcement';
-import { Glyph } from '../../components/Glyph';
+import { AppIcon } from '../../components/AppIcon';
 import { Label, RawText } from '../../components/Label';
 import { layout } from '../../components/layout';
 import { Panel } from '../../components/Panel';
-import { useWording } from '../../i18n/WordingProvider';
+import { useI18n } from '../../i18n/I18nProvider';
 import { selectIsFavorite, selectIssue } from '../../state/issueSelectors';
-import { useLogOn } from '../parts/useLogOn';
+import { useLogOn } from '../hooks/useLogOn';
 
 export function CreatedSubtask({ created }: Readonly<{ created: Starrable }>): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   const dispatch = useAppDispatch();
   const logOn = useLogOn();
   const issue: Starrable = useAppSelector((state) => selectIssue(state, created.id)) ?? created;
@@ -24,7 +24,7 @@ export function CreatedSubtask({ created }: Readonly<{ created: Starrable }>): R
     <>
       <Announcement message={`${t('subtask.created')}\n${issue.key}`} cause={issue.id}>
         <Panel ground="brandTint" style={styles.centred}>
-          <Glyph name="check-circle-outline" tone="brand" size={36} />
+          <AppIcon name="check-circle-outline" tone="brand" size={36} />
           <Label type="section" tone="brand" style={layout.centredText}>
             {t('subtask.created')}
           </Label>
@@ -43,7 +43,7 @@ export function CreatedSubtask({ created }: Readonly<{ created: Starrable }>): R
         <ActionButton
           testID="subtask-favorite"
           look="outlined"
-          glyph="star-outline"
+          icon="star-outline"
           label={t('subtask.addFavorite')}
           onPress={() => dispatch(addFavorite(issue))}
         />

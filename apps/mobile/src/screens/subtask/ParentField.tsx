@@ -6,15 +6,15 @@ import { ActionButton } from '../../components/ActionButton';
 import { Label } from '../../components/Label';
 import { layout } from '../../components/layout';
 import { Panel } from '../../components/Panel';
-import { useWording } from '../../i18n/WordingProvider';
+import { useI18n } from '../../i18n/I18nProvider';
 import { selectKnownSummary } from '../../state/issueSelectors';
-import { IssueHeading } from '../parts/IssueHeading';
+import { IssueHeading } from '../layout/IssueHeading';
 import { ParentSearch } from './ParentSearch';
 
 type Props = Readonly<{ parentKey: string; onChange: (parentKey: string) => void }>;
 
 export function ParentField({ parentKey, onChange }: Props): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   const summary = useAppSelector((state) => selectKnownSummary(state, parentKey) ?? '');
   if (parentKey === '') return <ParentSearch onPick={onChange} />;
   return (

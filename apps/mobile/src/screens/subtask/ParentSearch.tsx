@@ -2,19 +2,19 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useAppSelector } from '../../application/hooks';
-import { BlankState } from '../../components/BlankState';
+import { EmptyState } from '../../components/EmptyState';
 import { FieldNote } from '../../components/FieldNote';
 import { Panel } from '../../components/Panel';
 import { PanelRow } from '../../components/PanelRow';
 import { TextField, VERBATIM } from '../../components/TextField';
 import { parentsMatching } from '../../domain/parents';
-import { useWording } from '../../i18n/WordingProvider';
-import { readKeyword } from '../../validation/issueForms';
+import { useI18n } from '../../i18n/I18nProvider';
+import { parseKeyword } from '../../validation/issueForms';
 import { tidyIssueKey } from '../../validation/issueKey';
-import { IssueHeading } from '../parts/IssueHeading';
-import { ProblemBanner } from '../parts/ProblemBanner';
-import { useIssueSearch } from '../parts/useIssueSearch';
-import { useSettled } from '../parts/useSettled';
+import { IssueHeading } from '../layout/IssueHeading';
+import { ProblemBanner } from '../feedback/ProblemBanner';
+import { useIssueSearch } from '../hooks/useIssueSearch';
+import { useTypingPause } from '../hooks/useTypingPause';
 
 const SHOWN_PARENTS = 8;
 
@@ -22,19 +22,19 @@ const SHOWN_PARENTS = 8;
 export function ParentSearch({
   onPick,
 }: Readonly<{ onPick: (parentKey: string) => void }>): ReactElement {
-  const { t } = useWording();
+  const { t } = useI18n();
   const [typed, setTyped] = useState('');
   const synced = useAppSelector((state) => state.issues);
   const { results, problem, search, retry } = useIssueSearch();
 
-  const reading = readKeyword(typed);
-  const keyword = reading.ok ? reading.value : '';
-  const known = reading.ok ? parentsMatching(synced, keyword, tidyIssueKey(keyword)) : [];
+  const parsed = parseKeyword(typed);
+  const keyword = parsed.ok ? parsed.value : '';
+  const known = parsed.ok ? parentsMatching(synced, keyword, tidyIssueKey(keyword)) : [];
   const needsJira = keyword !== '' && known.length === 0;
-  const isSettled = useSettled(keyword);
+  const hasPaused = useTypingPause(keyword);
   useEffect(() => {
-    if (needsJira && isSettled) void search({ keyword, manager: '', only: 'parents' });
-  }, [needsJira, isSettled, keyword, search]);
+    if (needsJira && hasPaused) void search({ keyword, manager: '', only: 'parents' });
+  }, [needsJira, hasPaused, keyword, search]);
 
   const answer = results?.query.keyword === keyword ? results.issues : null;
   const parents = (needsJira ? (answer ?? []) : known).slice(0, SHOWN_PARENTS);
@@ -48,15 +48,12 @@ export function ParentSearch({
         value={typed}
         onChangeText={setTyped}
       />
-      <FieldNote
-        problem={reading.ok ? undefined : reading.problem}
-        hint={t('subtask.parentHint')}
-      />
+      <FieldNote problem={parsed.ok ? undefined : parsed.problem} hint={t('subtask.parentHint')} />
       {needsJira && (
         <ProblemBanner testID="subtask-parent-problem" problem={problem} onRetry={retry} />
       )}
       {needsJira && !problem && parents.length === 0 && (
-        <BlankState glyph="magnify" isLoading={!answer} message={t('search.empty')} />
+        <EmptyState icon="magnify" isLoading={!answer} message={t('search.empty')} />
       )}
       {parents.length > 0 && (
         <View>

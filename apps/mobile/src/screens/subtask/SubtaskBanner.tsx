@@ -1,29 +1,29 @@
 import type { ReactElement } from 'react';
 
 import { useAppDispatch, useAppSelector } from '../../application/hooks';
-import { useWording } from '../../i18n/WordingProvider';
+import { useI18n } from '../../i18n/I18nProvider';
 import { unconfirmedDismissed } from '../../state/writes';
-import { DoubtBanner, ProblemBanner } from '../parts/ProblemBanner';
-import type { Attempt } from '../parts/useAttempt';
+import { DoubtBanner, ProblemBanner } from '../feedback/ProblemBanner';
+import type { RequestState } from '../hooks/useRequest';
 
-type Props = Readonly<{ attempt: Attempt; onRetry: () => void }>;
+type Props = Readonly<{ request: RequestState; onRetry: () => void }>;
 
-export function SubtaskBanner({ attempt, onRetry }: Props): ReactElement {
-  const { t } = useWording();
+export function SubtaskBanner({ request, onRetry }: Props): ReactElement {
+  const { t } = useI18n();
   const dispatch = useAppDispatch();
   const inDoubt = useAppSelector(({ writes }) =>
     writes.running.subtask ? null : writes.unconfirmed.subtask
   );
-  if (!inDoubt) return <ProblemBanner problem={attempt.problem} onRetry={onRetry} />;
+  if (!inDoubt) return <ProblemBanner problem={request.problem} onRetry={onRetry} />;
   return (
     <DoubtBanner
       title={t('subtask.unconfirmed')}
       hint={t('subtask.unconfirmedHint', { issueKey: inDoubt.draft.parentKey })}
-      problem={attempt.problem}
+      problem={request.problem}
       onRetry={onRetry}
       onDismiss={() => {
         dispatch(unconfirmedDismissed('subtask'));
-        attempt.forget();
+        request.forget();
       }}
     />
   );

@@ -2,29 +2,29 @@ import { useState, type ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
-import { createSubtask } from '../../application/createSubtask';
-import type { Starrable } from '../../application/favorites';
+import { createSubtask } from '../../application/writes/createSubtask';
+import type { Starrable } from '../../application/issues/favorites';
 import { useAppStore } from '../../application/hooks';
 import { ActionButton } from '../../components/ActionButton';
 import { FieldNote } from '../../components/FieldNote';
 import { Panel } from '../../components/Panel';
 import { VERBATIM } from '../../components/TextField';
 import type { SubtaskDraft } from '../../domain/records';
-import { useWording } from '../../i18n/WordingProvider';
-import type { AppState } from '../../state/root';
-import { readSubtaskForm } from '../../validation/issueForms';
-import { DiscardGuard } from '../parts/DiscardGuard';
-import { FormField } from '../parts/FormField';
-import { Page } from '../parts/Page';
-import { useAttempt } from '../parts/useAttempt';
-import { useRuledForm } from '../parts/useRuledForm';
+import { useI18n } from '../../i18n/I18nProvider';
+import type { RootState } from '../../state/root';
+import { parseSubtaskForm } from '../../validation/issueForms';
+import { DiscardGuard } from '../forms/DiscardGuard';
+import { FormField } from '../forms/FormField';
+import { Page } from '../layout/Page';
+import { useRequest } from '../hooks/useRequest';
+import { useValidatedForm } from '../forms/useValidatedForm';
 import type { StackProps } from '../routes';
 import { CreatedSubtask } from './CreatedSubtask';
 import { ParentField } from './ParentField';
 import { SubtaskBanner } from './SubtaskBanner';
 
 /** An unconfirmed sub-task comes back into the form, so that Retry means that one. */
-function firstDraft({ writes, session }: AppState, parentKey: string | undefined): SubtaskDraft {
+function firstDraft({ writes, session }: RootState, parentKey: string | undefined): SubtaskDraft {
   const earlier = writes.unconfirmed.subtask?.draft;
   if (earlier && (!parentKey || parentKey === earlier.parentKey)) return earlier;
   return {
@@ -36,13 +36,13 @@ function firstDraft({ writes, session }: AppState, parentKey: string | undefined
 }
 
 export function SubtaskScreen({ route, navigation }: StackProps<'subtask'>): ReactElement {
-  const { t } = useWording();
-  const form = useRuledForm(
+  const { t } = useI18n();
+  const form = useValidatedForm(
     firstDraft(useAppStore().getState(), route.params.parentKey),
-    readSubtaskForm
+    parseSubtaskForm
   );
   const { errors } = useFormState({ control: form.control, name: 'parentKey' });
-  const attempt = useAttempt();
+  const request = useRequest();
   const [created, setCreated] = useState<Starrable | null>(null);
   const parentKey = useWatch({ control: form.control, name: 'parentKey' });
   const hasText = useWatch({
@@ -52,7 +52,7 @@ export function SubtaskScreen({ route, navigation }: StackProps<'subtask'>): Rea
 
   const create = form.handleSubmit(async (draft) => {
     Keyboard.dismiss();
-    const outcome = await attempt.run(createSubtask(draft));
+    const outcome = await request.run(createSubtask(draft));
     if (outcome.status === 'done') setCreated(outcome.value);
   });
 
@@ -72,12 +72,12 @@ export function SubtaskScreen({ route, navigation }: StackProps<'subtask'>): Rea
   return (
     <Page
       {...frame}
-      banner={<SubtaskBanner attempt={attempt} onRetry={create} />}
+      banner={<SubtaskBanner request={request} onRetry={create} />}
       footer={
         <ActionButton
           testID="subtask-submit"
           label={t('subtask.create')}
-          isBusy={attempt.isBusy}
+          isBusy={request.isBusy}
           onPress={create}
         />
       }

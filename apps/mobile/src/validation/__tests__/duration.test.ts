@@ -5,12 +5,12 @@ import range from 'lodash/range';
 
 import { LANGUAGE_CODES } from '../../i18n/languages';
 import { readCases } from '../../test-utils/cases';
-import { wordingIn } from '../../test-utils/wording';
-import { clockFormAlternative, readDuration } from '../duration';
+import { i18nFor } from '../../test-utils/i18n';
+import { clockFormAlternative, parseDuration } from '../duration';
 
 function read(text: string) {
-  const reading = readDuration(text);
-  return reading.ok ? reading.value : reading.problem;
+  const parsed = parseDuration(text);
+  return parsed.ok ? parsed.value : parsed.problem;
 }
 
 const CASES = readCases(join(__dirname, 'durations.tsv'));
@@ -133,8 +133,8 @@ test('any text gives whole minutes in range or a problem', () => {
 });
 
 test.each(LANGUAGE_CODES)('every length, as shown and spoken in %s, reads back', (language) => {
-  const { format } = wordingIn(language);
+  const { format } = i18nFor(language);
   const lengths = range(60, 86400 + 1, 60);
-  expect(lengths.map(format.length).map(read)).toEqual(lengths);
-  expect(lengths.map(format.spokenLength).map(read)).toEqual(lengths);
+  expect(lengths.map(format.duration).map(read)).toEqual(lengths);
+  expect(lengths.map(format.spokenDuration).map(read)).toEqual(lengths);
 });

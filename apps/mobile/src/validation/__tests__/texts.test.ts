@@ -1,11 +1,11 @@
-import { readSearchForm } from '../issueForms';
-import { readIssueKey, tidyIssueKey } from '../issueKey';
-import type { Reading } from '../reading';
-import { readServerUrl, readToken } from '../signInForm';
-import { readAccount, readLongText, readSummary } from '../texts';
+import { parseSearchForm } from '../issueForms';
+import { parseIssueKey, tidyIssueKey } from '../issueKey';
+import type { ParseResult } from '../parseResult';
+import { parseServerUrl, parseToken } from '../signInForm';
+import { parseAccount, parseLongText, parseSummary } from '../texts';
 
-function result(reading: Reading<string>) {
-  return reading.ok ? reading.value : reading.problem;
+function result(parsed: ParseResult<string>) {
+  return parsed.ok ? parsed.value : parsed.problem;
 }
 
 test.each([
@@ -23,7 +23,7 @@ test.each([
   ['PRJ-1²', 'keyInvalid'],
   ['PRJ-12/../x', 'keyInvalid'],
   [`PRJ-${'1'.repeat(3000)}`, 'keyInvalid'],
-])('issue key %#', (typed, expected) => expect(result(readIssueKey(typed))).toBe(expected));
+])('issue key %#', (typed, expected) => expect(result(parseIssueKey(typed))).toBe(expected));
 
 test('tidying leaves text that is no key alone', () => expect(tidyIssueKey('ぷろ')).toBe('ぷろ'));
 
@@ -51,7 +51,7 @@ test.each([
   ['https:/jira.example.com', 'urlInvalid'],
   ['my jira', 'urlInvalid'],
   ['javascript:alert(1)', 'urlInvalid'],
-])('server URL "%s"', (typed, expected) => expect(result(readServerUrl(typed))).toBe(expected));
+])('server URL "%s"', (typed, expected) => expect(result(parseServerUrl(typed))).toBe(expected));
 
 test.each([
   [' abc+/=\n', 'abc+/='],
@@ -60,23 +60,23 @@ test.each([
   ['', 'tokenMissing'],
   ['abc\r\nX-Header: 1', 'tokenInvalid'],
   ['トークン', 'tokenInvalid'],
-])('token %#', (typed, expected) => expect(result(readToken(typed))).toBe(expected));
+])('token %#', (typed, expected) => expect(result(parseToken(typed))).toBe(expected));
 
 test('a summary is 1 to 255 characters on one line', () => {
-  expect(result(readSummary(' one \r\n two '))).toBe('one two');
-  expect(result(readSummary('あ'.repeat(255)))).toHaveLength(255);
-  expect(result(readSummary('あ'.repeat(256)))).toBe('summaryLength');
-  expect(result(readSummary(' \n'))).toBe('summaryLength');
+  expect(result(parseSummary(' one \r\n two '))).toBe('one two');
+  expect(result(parseSummary('あ'.repeat(255)))).toHaveLength(255);
+  expect(result(parseSummary('あ'.repeat(256)))).toBe('summaryLength');
+  expect(result(parseSummary(' \n'))).toBe('summaryLength');
 });
 
 test('long text stops at the limit of Jira', () => {
-  expect(result(readLongText('x'.repeat(32767)))).toHaveLength(32767);
-  expect(result(readLongText('x'.repeat(32768)))).toBe('textTooLong');
+  expect(result(parseLongText('x'.repeat(32767)))).toHaveLength(32767);
+  expect(result(parseLongText('x'.repeat(32768)))).toBe('textTooLong');
 });
 
 test('an account may be pasted as a mention', () => {
   const typed = ['@mei', '[~mei]', 'ｍｅｉ ', 'a.b@example.com', 'ピーター'];
-  expect(typed.map(readAccount).map(result)).toEqual([
+  expect(typed.map(parseAccount).map(result)).toEqual([
     'mei',
     'mei',
     'mei',
@@ -90,7 +90,7 @@ test.each([
   ['***', 'keywordNoWords'],
   ['x'.repeat(201), 'keywordTooLong'],
 ])('search keyword %#', (keyword, problem) => {
-  expect(readSearchForm({ keyword, manager: '', storiesOnly: true })).toEqual({
+  expect(parseSearchForm({ keyword, manager: '', storiesOnly: true })).toEqual({
     ok: false,
     problems: { keyword: problem },
   });

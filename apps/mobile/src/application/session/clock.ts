@@ -1,0 +1,20 @@
+import { refreshTimeZone } from '../../domain/timeZone';
+import { cameToForeground, clockTicked, readClock } from '../../state/clock';
+import type { UseCase } from '../useCase';
+
+/** Reads the phone's clock and zone. Gives the milliseconds until the next tick is due. */
+export function tickClock(): UseCase<number> {
+  return (dispatch, _, { now }) => {
+    refreshTimeZone();
+    const reading = readClock(now());
+    dispatch(clockTicked(reading));
+    return reading.minute + 60_000 - now();
+  };
+}
+
+export function returnToForeground(): UseCase {
+  return (dispatch) => {
+    dispatch(tickClock());
+    dispatch(cameToForeground());
+  };
+}

@@ -1,0 +1,54 @@
+import { configureStore, type Store } from '@reduxjs/toolkit';
+
+import type { OpenJira } from '../../jira/JiraClient';
+import { rootReducer, selectStoredData, stateAtLaunch, type RootState } from '../../state/root';
+import { createPersistence } from '../../storage/persistence';
+import type { KeyValueStore } from '../../storage/rowStore';
+import { createTokenStore, type Keychain } from '../../storage/tokenStore';
+import { resumeSignIn } from './signIn';
+import { persist, type AppDispatch, type Services } from '../useCase';
+
+export type Device = Readonly<{
+  openJira: OpenJira;
+  storage: KeyValueStore;
+  keychain: Keychain;
+  now: () => number;
+}>;
+
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+
+function keepStored(store: AppStore): void {
+  const storedParts = (): unknown[] => Object.values(selectStoredData(store.getState()));
+  let before = storedParts();
+  store.subscribe(() => {
+    const after = storedParts();
+    if (after.every((part, index) => part === before[index])) return;
+    before = after;
+    void store.dispatch(persist());
+  });
+}
+
+/** Builds the store from what the phone holds. It makes no request. */
+export async function launch({ openJira, storage, keychain, now }: Device): Promise<AppStore> {
+  const persistence = createPersistence(storage);
+  const tokenStore = createTokenStore(keychain);
+  const stored = await persistence.load();
+  const token = await tokenStore.tokenFor(stored.connection);
+
+  const services: Services = { openJira, persistence, tokenStore, now, session: { jira: null } };
+  const store = configureStore({
+    reducer: rootReducer,
+    preloadedState: stateAtLaunch(stored, now()),
+    devTools: false,
+    // Both checks walk the whole cache on every keystroke.
+    middleware: (defaults) =>
+      defaults({
+        thunk: { extraArgument: services },
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
+  });
+  if (stored.connection && token) store.dispatch(resumeSignIn(stored.connection, token));
+  keepStored(store);
+  return store;
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { HEIGHT } from '../theme/metrics';
+import { usePalette, type Tone } from '../theme/palette';
+import { AppIcon, type IconName } from './AppIcon';
+import { Touchable } from './Touchable';
+
+type Props = Readonly<{
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  tone?: Tone;
+  /** Shows a spinner, and can still be tapped. */
+  isBusy?: boolean;
+  testID?: string;
+}>;
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  tone = 'ink',
+  isBusy = false,
+  testID,
+}: Props): ReactElement {
+  const palette = usePalette();
+  return (
+    <Touchable
+      testID={testID}
+      aria-label={label}
+      aria-busy={isBusy}
+      onPress={() => void onPress()}
+      style={styles.button}
+    >
+      {isBusy ? (
+        <ActivityIndicator aria-hidden color={palette[tone]} />
+      ) : (
+        <AppIcon name={icon} tone={tone} size={24} />
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { width: HEIGHT.touch, alignItems: 'center', justifyContent: 'center' },
+});

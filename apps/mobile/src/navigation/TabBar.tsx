@@ -1,0 +1,75 @@
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import { use, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppIcon, type IconName } from '../components/AppIcon';
+import { Label } from '../components/Label';
+import { Touchable } from '../components/Touchable';
+import { useI18n } from '../i18n/I18nProvider';
+import type { TabRoutes } from '../screens/routes';
+import { RADIUS, SPACE } from '../theme/metrics';
+import { usePalette } from '../theme/palette';
+
+const ICONS: Record<keyof TabRoutes, IconName> = {
+  home: 'clock-plus-outline',
+  favorites: 'star-outline',
+  search: 'magnify',
+  report: 'calendar-month-outline',
+  settings: 'cog-outline',
+};
+
+/** Our own bar: its labels have each language's letterforms, and a long one takes more room. */
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { t } = useI18n();
+  const palette = usePalette();
+  const reportHeight = use(BottomTabBarHeightCallbackContext);
+  const look = {
+    backgroundColor: palette.surface,
+    borderColor: palette.hairline,
+    paddingBottom: insets.bottom,
+  };
+
+  return (
+    <View
+      role="tablist"
+      style={[styles.strip, look]}
+      onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
+    >
+      {state.routes.map((route, index) => {
+        const name = route.name as keyof TabRoutes;
+        const isCurrent = index === state.index;
+        return (
+          <Touchable
+            key={name}
+            testID={`tab-${name}`}
+            role="tab"
+            aria-selected={isCurrent}
+            onPress={() => navigation.navigate(name)}
+            style={styles.tab}
+          >
+            <View
+              style={[
+                styles.mark,
+                { backgroundColor: palette[isCurrent ? 'brandTint' : 'surface'] },
+              ]}
+            >
+              <AppIcon name={ICONS[name]} tone={isCurrent ? 'brand' : 'inkMuted'} />
+            </View>
+            <Label type="tiny" tone={isCurrent ? 'brand' : 'inkMuted'} maxFontSizeMultiplier={1.3}>
+              {t(`tab.${name}`)}
+            </Label>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexDirection: 'row', borderTopWidth: 1 },
+  tab: { flexGrow: 1, minWidth: '16%', alignItems: 'center', gap: 2, paddingVertical: 6 },
+  mark: { paddingHorizontal: SPACE.gap, paddingVertical: 3, borderRadius: RADIUS.round },
+});
