@@ -3,7 +3,7 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 process.env.TZ = 'Asia/Taipei';
 
 const MODULE_ONLY_PACKAGES =
-  '@badrap|p-limit|yocto-queue|react-redux|@reduxjs|immer|react-error-boundary';
+  '@badrap|p-limit|yocto-queue|react-redux|@reduxjs|immer|react-error-boundary|linebreak|unicode-trie';
 
 function floor(lines, branches) {
   return { lines, branches };

@@ -60,7 +60,7 @@ for (const [name, pointerFor] of Object.entries(POINTERS)) {
 
     test("a drag reorders, and Home's chips follow after a relaunch", async ({ app, page }) => {
       await drag(app, 'drag-PRJ-3', { x: 0, y: 160 });
-      await expect.poll(app.stored).toMatch(/PRJ-3[^}]+position\\":2/);
+      await expect.poll(app.stored).toMatch(/position\\":2[^}]+PRJ-3/);
       await page.reload();
       await expect(page.getByTestId(/^chip-/)).toHaveText([/PRJ-7/, /PRJ-12/, /PRJ-3/]);
     });

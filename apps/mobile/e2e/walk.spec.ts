@@ -1,14 +1,26 @@
 import { LANGUAGE_CODES } from '../src/i18n/languages';
+import { LOCKED } from '../src/stand-in/http';
 import { expect, JIRA_URL, test, type App } from './support/app';
-import { inspectTexts, seriousAccessibilityFaults, withTextScaled } from './support/inspect';
+import {
+  brokenValues,
+  inspectTexts,
+  lengthenWords,
+  scaleText,
+  seriousAccessibilityFaults,
+} from './support/inspect';
 import { SCENES } from './support/scenes';
 
-const NEVER_TRANSLATED = /Jira( Server)?|VPN|URL|English|[A-Z]+-\d+|jira\.example\.com|\d[hm]/g;
+const NEVER_TRANSLATED =
+  /Jira( Server)?|VPN|URL|English|[A-Z][A-Z\d_]+-\d+|jira\.example\.com|\d[hm]/g;
+
+const SMALLEST = { width: 320, height: 568 };
 
 /** Jira's text is shown as it is, in every language. */
 function jiraTexts({ jira: { site } }: App) {
   const texts = [
     JIRA_URL,
+    JSON.parse(LOCKED.body).errorMessages[0],
+    "Field 'summary' cannot be set. It is not on the appropriate screen, or unknown.",
     ...site.types.map(({ name }) => name),
     ...site.users.flatMap(({ name, displayName }) => [name, displayName]),
     ...site.issues.flatMap(({ summary, status, worklogs }) => [
@@ -32,28 +44,71 @@ for (const [name, show] of Object.entries(SCENES)) {
       expect.soft(await seriousAccessibilityFaults(page), colorScheme).toEqual([]);
     }
 
-    for (const width of [390, 320]) {
-      await page.setViewportSize({ width, height: width === 320 ? 568 : 844 });
+    const cutTexts = async () =>
+      (await inspectTexts(page)).filter(({ text, isCut }) => isCut && ours(text));
+    const isEnglish = (text: string) => /[a-z]{2}/i.test(ours(text).replace(NEVER_TRANSLATED, ''));
+
+    for (const size of [page.viewportSize()!, SMALLEST]) {
+      await page.setViewportSize(size);
       for (const language of LANGUAGE_CODES) {
         await app.setDeviceLanguage(language);
         await expect(page.locator('html')).toHaveAttribute('lang', language);
-        for (const scale of [1, 1.3]) {
-          const texts = await withTextScaled(page, scale, () => inspectTexts(page));
-          const isEnglish = (text: string) =>
-            /[a-z]{2}/i.test(ours(text).replace(NEVER_TRANSLATED, ''));
-          const faults = texts.filter(
-            ({ text, isCut }) => (isCut && ours(text)) || (language !== 'en' && isEnglish(text))
-          );
-          expect(texts.length).toBeGreaterThan(3);
-          expect.soft(faults, `${language}, ${width} wide, text at ${scale}`).toEqual([]);
+        const texts = (await inspectTexts(page)).map(({ text }) => text);
+        expect(texts.length).toBeGreaterThan(3);
+        if (language !== 'en') expect.soft(texts.filter(isEnglish), language).toEqual([]);
+        for (const scale of [2, 1]) {
+          await scaleText(page, scale);
+          const faults = [...(await cutTexts()), ...(await brokenValues(page))];
+          expect.soft(faults, `${language}, ${size.width} wide, text at ${scale}`).toEqual([]);
         }
       }
     }
+
+    await app.setDeviceLanguage('en');
+    await expect(page.locator('html')).toHaveAttribute('lang', 'en');
+    await lengthenWords(page);
+    // A placeholder, or a title from Jira, may end in an ellipsis.
+    const cut = (await inspectTexts(page)).filter(({ isCut, mayBeCut }) => isCut && !mayBeCut);
+    expect.soft(cut, 'words 40% longer').toEqual([]);
   });
+
+  const { error } = show;
+  for (const language of error ? LANGUAGE_CODES : []) {
+    test(`${name} shows its error on the smallest phone, in large ${language}`, async ({
+      app,
+      page,
+    }) => {
+      await page.setViewportSize(SMALLEST);
+      await app.setDeviceLanguage(language);
+      await scaleText(page, 2);
+      await show(app);
+      await expect(
+        app
+          .at(error!)
+          .getByText(/./)
+          .or(app.at(error!))
+          .filter({ hasNot: page.locator('div') })
+          .filter({ hasText: /\p{L}/u })
+          .first()
+      ).toBeInViewport({ ratio: 0.9 });
+    });
+  }
 }
 
-test('the walk notices text that does not fit', async ({ app, page }) => {
+test('the walk notices text that does not fit, and a break inside a duration', async ({
+  app,
+  page,
+}) => {
   await app.signIn();
-  const texts = await withTextScaled(page, 3, () => inspectTexts(page));
-  expect(texts).toContainEqual({ text: 'Settings', isCut: true });
+  await app.log('PRJ-12', '1h30m');
+  await expect(app.at('toast')).toBeVisible();
+  await scaleText(page, 3, { obeysLimits: false });
+  expect(await inspectTexts(page)).toContainEqual(
+    expect.objectContaining({ text: 'Settings', isCut: true })
+  );
+  await page.addStyleTag({
+    content:
+      '[data-testid=toast] span { white-space: normal !important; display: block; width: 0 }',
+  });
+  expect(await brokenValues(page)).toContain('1h 30m');
 });

@@ -1,8 +1,9 @@
-// Pictures every scene in every language, light and dark, and Home for the README.
+// Pictures every scene in every language, light, dark and at twice the text size, and Home for the README.
 import { join } from 'node:path';
 
 import { LANGUAGE_CODES } from '../../src/i18n/languages';
 import { expect, test } from '../support/app';
+import { scaleText } from '../support/inspect';
 import { SCENES } from '../support/scenes';
 
 const ALL_PICTURES = join(__dirname, '../../dist/pictures');
@@ -11,8 +12,10 @@ const README_PICTURES = join(__dirname, '../../../../docs/images');
 for (const [name, show] of Object.entries(SCENES)) {
   test(name, async ({ app, page }) => {
     await show(app);
-    await expect(app.at('toast')).toBeHidden({ timeout: 15_000 });
-    await page.evaluate(() => (document.activeElement as HTMLElement).blur());
+    if (!name.endsWith('logged')) await expect(app.at('toast')).toBeHidden({ timeout: 15_000 });
+    // A sheet is still fading in.
+    await page.waitForTimeout(400);
+    await page.mouse.move(0, 0);
     for (const language of LANGUAGE_CODES) {
       await app.setDeviceLanguage(language);
       for (const colorScheme of ['dark', 'light'] as const) {
@@ -22,6 +25,16 @@ for (const [name, show] of Object.entries(SCENES)) {
       }
       if (name === 'home')
         await page.screenshot({ path: join(README_PICTURES, `home-${language}.png`) });
+    }
+    await page.setViewportSize({ width: 320, height: 568 });
+    await scaleText(page, 2);
+    for (const language of LANGUAGE_CODES) {
+      await app.setDeviceLanguage(language);
+      await page.waitForTimeout(100);
+      await page.screenshot({
+        path: join(ALL_PICTURES, `${name}.large.${language}.png`),
+        scale: 'css',
+      });
     }
   });
 }

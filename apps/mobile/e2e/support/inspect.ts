@@ -1,31 +1,70 @@
 import type { Page } from '@playwright/test';
+import range from 'lodash/range';
 
-/** Runs the work with all text enlarged, as the phone's setting would. Icons do not follow it. */
-export async function withTextScaled<Result>(
-  page: Page,
-  factor: number,
-  work: () => Promise<Result>
-) {
-  const sheet = await page.evaluateHandle((scale) => {
-    const rules = new Set<string>();
-    for (const node of document.querySelectorAll<HTMLElement>(
-      '[dir=auto], span, input, textarea'
-    )) {
-      const { fontSize, lineHeight, fontFamily } = getComputedStyle(node);
-      if (fontFamily.includes('material')) continue;
-      node.dataset.size = `${fontSize} ${lineHeight}`;
-      const height = lineHeight === 'normal' ? lineHeight : `${parseFloat(lineHeight) * scale}px`;
-      rules.add(
-        `[data-size="${node.dataset.size}"] { font-size: ${parseFloat(fontSize) * scale}px !important; line-height: ${height} !important }`
+import { MAX_SCALE } from '../../src/theme/metrics';
+
+/** Enlarges text as the phone's setting would: not icons, and no text past its own limit. */
+export function scaleText(page: Page, scale: number, { obeysLimits = true } = {}) {
+  const limits = obeysLimits ? Object.values(MAX_SCALE).filter((limit) => limit < scale) : [];
+  const rules = [null, ...limits].flatMap((limit) =>
+    ['font-size', 'line-height'].flatMap((name) =>
+      range(10, 50).map((px) => {
+        const text = `[style*="${name}: ${px}px"]:not([style*="material"])`;
+        const selector = limit ? `${text}[data-max-scale="${limit}"]` : text;
+        return `${selector} { ${name}: ${px * (limit ?? scale)}px !important }`;
+      })
+    )
+  );
+  return page.evaluate(
+    (css) => {
+      const sheet = document.getElementById('scale') ?? document.createElement('style');
+      document.head.append(Object.assign(sheet, { id: 'scale', textContent: css }));
+    },
+    scale === 1 ? '' : rules.join('\n')
+  );
+}
+
+/** Makes each word on the screen 40% longer, as another language might. */
+export function lengthenWords(page: Page) {
+  return page.evaluate(() => {
+    const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    while (walker.nextNode()) {
+      const node = walker.currentNode;
+      if (node.parentElement!.matches('span, textarea, script, style')) continue;
+      node.textContent = node.textContent!.replace(
+        /\b[A-Z]?[a-z]{2,}\b/g,
+        (word) => word + 'e'.repeat(Math.round(word.length * 0.4))
       );
     }
-    const style = document.head.appendChild(document.createElement('style'));
-    style.textContent = [...rules].join('\n');
-    return style;
-  }, factor);
-  const result = await work();
-  await sheet.evaluate((style) => style.remove());
-  return result;
+  });
+}
+
+/** The durations, dates and times of day that a line break runs through. */
+export function brokenValues(page: Page) {
+  return page.evaluate(() => {
+    // Written apart from the catalogues' own patterns, so that a gap in those shows.
+    const VALUE =
+      /(?:\d+ ?(?:[hm]\b|[年月日]|時間|小[时時]|分[钟鐘]?) ?)+(?:[周週].|\(.\))?(?<! )|(?:[上下]午|午[前後])?\d+:\d\d(?: [AP]M)?|\w{3}, \w{3} \d+(?:, \d{4})?/g;
+    return [...document.querySelectorAll('[dir=auto]:not(input, textarea)')].flatMap((element) => {
+      const walker = document.createTreeWalker(element, NodeFilter.SHOW_TEXT);
+      const boxes: DOMRect[] = [];
+      while (walker.nextNode()) {
+        for (let index = 0; index < walker.currentNode.textContent!.length; index += 1) {
+          const character = document.createRange();
+          character.setStart(walker.currentNode, index);
+          character.setEnd(walker.currentNode, index + 1);
+          boxes.push(character.getBoundingClientRect());
+        }
+      }
+      return [...element.textContent!.matchAll(VALUE)]
+        .filter(
+          ({ index, 0: value }) =>
+            boxes[index + value.length - 1]!.top > boxes[index]!.bottom - 8 &&
+            boxes[index]!.width > 0
+        )
+        .map(([value]) => value);
+    });
+  });
 }
 
 /** The texts of the front screen and its sheet, and whether each is cut off or sticks out. */
@@ -53,7 +92,7 @@ export function inspectTexts(page: Page) {
       return false;
     }
 
-    const found: { text: string; isCut: boolean }[] = [];
+    const found: { text: string; isCut: boolean; mayBeCut?: boolean }[] = [];
     const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
     while (walker.nextNode()) {
       const holder = walker.currentNode.parentElement!;
@@ -67,9 +106,12 @@ export function inspectTexts(page: Page) {
         range.setEnd(walker.currentNode, index + word.length);
         return range.getBoundingClientRect();
       });
-      found.push({ text, isCut: boxes.some((box) => sticksOut(box, holder)) });
+      const { textOverflow } = getComputedStyle(holder);
+      const isCut = boxes.some((box) => sticksOut(box, holder));
+      found.push({ text, isCut, mayBeCut: textOverflow === 'ellipsis' });
     }
     for (const node of document.querySelectorAll('[aria-label], [placeholder]')) {
+      if (!node.checkVisibility()) continue;
       found.push({
         text: `${node.ariaLabel ?? ''} ${node.getAttribute('placeholder') ?? ''}`,
         isCut: false,

@@ -2,9 +2,12 @@ import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit
 
 import { AbandonedError, ProblemError, type Problem } from '../domain/problems';
 import type { JiraClient, OpenJira } from '../jira/JiraClient';
-import { selectStoredData, type RootState } from '../state/root';
+import { selectDataToStore, type RootState } from '../state/root';
 import type { Persistence } from '../storage/persistence';
 import type { TokenStore } from '../storage/tokenStore';
+
+/** Work in flight that a second caller joins, by name. */
+export type Running = Map<string, Promise<unknown>>;
 
 export type Services = Readonly<{
   openJira: OpenJira;
@@ -12,7 +15,7 @@ export type Services = Readonly<{
   tokenStore: TokenStore;
   now: () => number;
   /** The signed-in client. It holds the token, so it stays out of the state. */
-  session: { jira: JiraClient | null };
+  session: { jira: JiraClient | null; running: Running };
 }>;
 
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
@@ -23,9 +26,10 @@ export type JiraContext = Readonly<{
   dispatch: AppDispatch;
   getState: () => RootState;
   now: () => number;
+  running: Running;
 }>;
 
-/** `dropped`: the sign-in ended, or the same write was already running. */
+/** `dropped`: the sign-in ended, or a later request took over. */
 export type Outcome<Value> =
   | Readonly<{ status: 'done'; value: Value }>
   | Readonly<{ status: 'failed'; problem: Problem }>
@@ -43,18 +47,36 @@ export async function outcomeOf<Value>(work: Promise<Value>): Promise<Outcome<Va
   }
 }
 
+/** Once its sign-in has ended, the work can no longer change the state. */
 export function withJira<Value>(
   work: (context: JiraContext) => Promise<Value>
 ): UseCase<Promise<Outcome<Value>>> {
-  return async (dispatch, getState, { session, now }) => {
-    const { jira } = session;
+  return async (anyDispatch, getState, { session, now }) => {
+    const { jira, running } = session;
     if (!jira) return DROPPED;
-    const outcome = await outcomeOf(work({ jira, dispatch, getState, now }));
+    const dispatch = ((action: UnknownAction) => {
+      if (session.jira !== jira) throw new AbandonedError();
+      return anyDispatch(action);
+    }) as AppDispatch;
+    const outcome = await outcomeOf(work({ jira, dispatch, getState, now, running }));
     return session.jira === jira ? outcome : DROPPED;
   };
 }
 
+/** Starts the work, unless work of this name is in flight: then both callers get its result. */
+export function shared<Value>(
+  running: Running,
+  name: string,
+  start: () => Promise<Value>
+): Promise<Value> {
+  const work =
+    (running.get(name) as Promise<Value> | undefined) ??
+    start().finally(() => running.delete(name));
+  running.set(name, work);
+  return work;
+}
+
 /** Resolves once the present state is in storage, to false if it could not be put there. */
 export function persist(): UseCase<Promise<boolean>> {
-  return (_, getState, { persistence }) => persistence.save(() => selectStoredData(getState()));
+  return (_, getState, { persistence }) => persistence.save(() => selectDataToStore(getState()));
 }

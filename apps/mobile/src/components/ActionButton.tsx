@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { HEIGHT, RADIUS, SPACE } from '../theme/metrics';
+import { HEIGHT, MAX_SCALE, RADIUS, SPACE } from '../theme/metrics';
 import { usePalette, type Tone } from '../theme/palette';
 import { AppIcon, type IconName } from './AppIcon';
 import { Label } from './Label';
@@ -13,6 +13,7 @@ const LOOKS = {
   outlined: { ground: null, text: 'ink', border: 'outline' },
   plain: { ground: null, text: 'brand', border: null },
   destructive: { ground: 'critical', text: 'onCritical', border: 'critical' },
+  onInk: { ground: null, text: 'brandOnInk', border: null },
   plainDestructive: { ground: null, text: 'critical', border: null },
 } satisfies Record<string, Record<string, Tone | null>>;
 
@@ -22,6 +23,8 @@ type Props = Readonly<{
   look?: keyof typeof LOOKS;
   icon?: IconName;
   isBusy?: boolean;
+  /** Shows the spinner, and can still be tapped. */
+  isWorking?: boolean;
   isDisabled?: boolean;
   testID?: string;
   style?: StyleProp<ViewStyle>;
@@ -33,6 +36,7 @@ export function ActionButton({
   look = 'main',
   icon,
   isBusy = false,
+  isWorking = isBusy,
   isDisabled = false,
   testID,
   style,
@@ -49,12 +53,12 @@ export function ActionButton({
       onPress={() => void onPress()}
       disabled={isBusy || isDisabled}
       aria-label={label}
-      aria-busy={isBusy}
+      aria-busy={isWorking}
       style={[styles.button, look === 'main' && styles.main, colors, style]}
     >
-      {isBusy && <ActivityIndicator aria-hidden color={palette[text]} />}
-      {!isBusy && icon && <AppIcon name={icon} tone={text} size={20} />}
-      <Label type="button" tone={text} style={styles.label}>
+      {isWorking && <ActivityIndicator aria-hidden color={palette[text]} />}
+      {!isWorking && icon && <AppIcon name={icon} tone={text} size={20} />}
+      <Label type="button" maxFontSizeMultiplier={MAX_SCALE.wide} tone={text} style={styles.label}>
         {label}
       </Label>
     </Touchable>

@@ -5,7 +5,7 @@ import { StyleSheet, View, type DimensionValue } from 'react-native';
 import { daysIn, weekdayOf } from '../domain/days';
 import type { DayKey, MonthKey } from '../domain/records';
 import { useI18n } from '../i18n/I18nProvider';
-import { HEIGHT, RADIUS } from '../theme/metrics';
+import { HEIGHT, MAX_SCALE, RADIUS, SPACE } from '../theme/metrics';
 import { usePalette, type Tone } from '../theme/palette';
 import { Label } from './Label';
 import { layout } from './layout';
@@ -16,6 +16,7 @@ export type DayLook = Readonly<{
   text: Tone;
   note?: string;
   spokenNote?: string;
+  isChosen?: boolean;
 }>;
 
 type Props = Readonly<{
@@ -23,6 +24,7 @@ type Props = Readonly<{
   today: DayKey;
   lookOf: (day: DayKey) => DayLook;
   onPress: (day: DayKey) => void;
+  hasTallCells?: boolean;
   /** Each cell is `<id>-<YYYY-MM-DD>`. */
   id: string;
 }>;
@@ -35,7 +37,14 @@ function columns(count: number): DimensionValue {
 }
 
 /** One wrapping row of days, so that another week start moves cells and remounts none. */
-export function CalendarGrid({ month, today, lookOf, onPress, id }: Props): ReactElement {
+export function CalendarGrid({
+  month,
+  today,
+  lookOf,
+  onPress,
+  hasTallCells,
+  id,
+}: Props): ReactElement {
   const { t, format } = useI18n();
   const palette = usePalette();
   const blanks = (weekdayOf(`${month}-01`) - format.weekStart + 7) % 7;
@@ -47,6 +56,7 @@ export function CalendarGrid({ month, today, lookOf, onPress, id }: Props): Reac
           key={column}
           aria-hidden
           type="caption"
+          maxFontSizeMultiplier={MAX_SCALE.tight}
           tone="inkMuted"
           style={[styles.cell, layout.centredText]}
         >
@@ -55,37 +65,39 @@ export function CalendarGrid({ month, today, lookOf, onPress, id }: Props): Reac
       ))}
       <View style={{ width: columns(blanks) }} />
       {daysIn(month).map((day, index) => {
-        const { ground, text, note, spokenNote } = lookOf(day);
+        const { ground, text, note, spokenNote, isChosen } = lookOf(day);
         const date = format.fullDate(day);
         // The name starts with what the cell prints, so that voice control can find it.
         const name =
           note && spokenNote
             ? t('picker.dayWithNote', { number: index + 1, note, date, spokenNote })
             : date;
-        const borderColor = day === today ? palette.ink : palette[ground];
+        const borderColor = day === today || isChosen ? palette.ink : palette[ground];
         return (
           <Touchable
             key={day}
             testID={`${id}-${day}`}
             aria-label={name}
+            accessibilityState={{ selected: isChosen }}
             onPress={() => onPress(day)}
             style={styles.cell}
           >
             <View
               style={[
                 styles.day,
-                !!note && styles.tall,
+                hasTallCells && styles.tall,
+                isChosen && styles.chosen,
                 { backgroundColor: palette[ground], borderColor },
               ]}
             >
-              <Label type="row" tone={text} maxFontSizeMultiplier={1.3}>
+              <Label type="row" tone={text} maxFontSizeMultiplier={MAX_SCALE.tight}>
                 {index + 1}
               </Label>
               {note && (
                 <Label
                   type="tiny"
                   tone={text}
-                  maxFontSizeMultiplier={1.3}
+                  maxFontSizeMultiplier={MAX_SCALE.tight}
                   numberOfLines={1}
                   style={styles.note}
                 >
@@ -110,6 +122,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.field,
     borderWidth: 1,
   },
-  tall: { minHeight: HEIGHT.row },
+  chosen: { borderWidth: 3 },
+  tall: { minHeight: HEIGHT.row, justifyContent: 'flex-start', paddingTop: SPACE.tight },
   note: { letterSpacing: -0.5 },
 });

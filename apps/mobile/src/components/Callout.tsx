@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RADIUS, SPACE } from '../theme/metrics';
+import { MAX_SCALE, RADIUS, SPACE } from '../theme/metrics';
 import { usePalette } from '../theme/palette';
 import { Announcement } from './Announcement';
 import { AppIcon, type IconName } from './AppIcon';
@@ -40,11 +40,21 @@ export function Callout(props: Props): ReactElement {
       <View style={[layout.row, styles.text]}>
         <AppIcon name={icon} tone={tone} size={20} />
         <View style={layout.fill}>
-          <Label testID={props.messageID} type="caption" tone={tone}>
+          <Label
+            testID={props.messageID}
+            maxFontSizeMultiplier={MAX_SCALE.wide}
+            type="caption"
+            tone={tone}
+          >
             {message}
           </Label>
           {notes.map((note, index) => (
-            <Label key={index} testID={props.noteID} type="note">
+            <Label
+              key={index}
+              testID={props.noteID}
+              maxFontSizeMultiplier={MAX_SCALE.wide}
+              type="note"
+            >
               {note}
             </Label>
           ))}
@@ -67,5 +77,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.gap,
     paddingVertical: SPACE.tight,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 200, minHeight: 28 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 210, minHeight: 28 },
 });

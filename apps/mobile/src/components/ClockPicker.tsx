@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { clockTimeAt, minutesIntoDay } from '../domain/days';
 import type { ClockTime } from '../domain/records';
 import { useI18n } from '../i18n/I18nProvider';
-import { RADIUS } from '../theme/metrics';
+import { MAX_SCALE, RADIUS } from '../theme/metrics';
 import { usePalette } from '../theme/palette';
 import { Label } from './Label';
 import { layout } from './layout';
@@ -13,12 +13,11 @@ import { Stepper } from './Stepper';
 import { Touchable } from './Touchable';
 
 type Props = Readonly<{ value: ClockTime; onChange: (time: ClockTime) => void }>;
-type Choice = Readonly<{ id: string; text: string; time: ClockTime }>;
+type Choice = Readonly<{ id: string; text: string; time: ClockTime; isChosen: boolean }>;
 
 function Choices({
   caption,
   choices,
-  value,
   onChange,
 }: Props & Readonly<{ caption?: string; choices: Choice[] }>): ReactElement {
   const { format } = useI18n();
@@ -31,20 +30,21 @@ function Choices({
         </Label>
       )}
       <View style={styles.grid}>
-        {choices.map(({ id, text, time }) => (
+        {choices.map(({ id, text, time, isChosen }) => (
           <Touchable
             key={id}
             testID={id}
             role="radio"
-            aria-checked={time === value}
+            aria-checked={isChosen}
             aria-label={format.clock(time)}
             onPress={() => onChange(time)}
-            style={[
-              styles.choice,
-              { backgroundColor: palette[time === value ? 'brand' : 'field'] },
-            ]}
+            style={[styles.choice, { backgroundColor: palette[isChosen ? 'brand' : 'field'] }]}
           >
-            <Label type="row" tone={time === value ? 'onBrand' : 'ink'}>
+            <Label
+              type="row"
+              maxFontSizeMultiplier={MAX_SCALE.wide}
+              tone={isChosen ? 'onBrand' : 'ink'}
+            >
               {text}
             </Label>
           </Touchable>
@@ -60,12 +60,14 @@ export function ClockPicker(props: Props): ReactElement {
   const hourChoice = (hour: number): Choice => ({
     id: `pick-hour-${hour}`,
     text: format.hour(hour),
-    time: clockTimeAt(hour * 60 + (minutes % 60)),
+    time: clockTimeAt(hour * 60),
+    isChosen: hour === Math.floor(minutes / 60),
   });
   const minuteChoice = (minute: number): Choice => ({
     id: `pick-minute-${minute}`,
     text: String(minute).padStart(2, '0'),
     time: clockTimeAt(minutes - (minutes % 60) + minute),
+    isChosen: minute === minutes % 60,
   });
 
   return (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { useI18n } from '../i18n/I18nProvider';
 import { ActionButton } from './ActionButton';
@@ -7,6 +7,9 @@ import { Label } from './Label';
 type Props = Readonly<{
   consequence?: string;
   action: string;
+  isDestructive?: boolean;
+  /** What the question is about. */
+  children?: ReactNode;
   isBusy?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
@@ -16,6 +19,8 @@ type Props = Readonly<{
 export function Confirmation({
   consequence,
   action,
+  isDestructive = true,
+  children,
   isBusy,
   onConfirm,
   onCancel,
@@ -23,10 +28,11 @@ export function Confirmation({
   const { t } = useI18n();
   return (
     <>
+      {children}
       {consequence && <Label tone="inkMuted">{consequence}</Label>}
       <ActionButton
         testID="confirm-yes"
-        look="destructive"
+        look={isDestructive ? 'destructive' : 'main'}
         label={action}
         isBusy={isBusy}
         onPress={onConfirm}

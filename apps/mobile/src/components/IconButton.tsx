@@ -13,6 +13,7 @@ type Props = Readonly<{
   tone?: Tone;
   /** Shows a spinner, and can still be tapped. */
   isBusy?: boolean;
+  isDisabled?: boolean;
   testID?: string;
 }>;
 
@@ -22,6 +23,7 @@ export function IconButton({
   onPress,
   tone = 'ink',
   isBusy = false,
+  isDisabled,
   testID,
 }: Props): ReactElement {
   const palette = usePalette();
@@ -29,6 +31,7 @@ export function IconButton({
     <Touchable
       testID={testID}
       aria-label={label}
+      disabled={isDisabled}
       aria-busy={isBusy}
       onPress={() => void onPress()}
       style={styles.button}

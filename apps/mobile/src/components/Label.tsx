@@ -4,16 +4,24 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { Language } from '../i18n/languages';
 import { fontFor } from '../i18n/fonts';
 import { useI18n } from '../i18n/I18nProvider';
+import { splitUnbreakable } from '../i18n/unbreakable';
 import { TYPE_SCALE, type TypeStyle } from '../theme/metrics';
 import { usePalette, type Tone } from '../theme/palette';
+import { keepTogether } from './keepTogether';
 
 type Props = TextProps & Readonly<{ type?: TypeStyle; tone?: Tone }>;
 
 /** Text from Jira or the user. It keeps the system font, which has every character. */
 export function RawText({ type = 'body', tone = 'ink', style, ...rest }: Props): ReactElement {
   const palette = usePalette();
+  // A browser ignores the limit, so it is told in markup to whatever enlarges the text there.
+  const limit = rest.maxFontSizeMultiplier && { dataSet: { maxScale: rest.maxFontSizeMultiplier } };
   return (
-    <Text {...rest} style={[styles.text, TYPE_SCALE[type], { color: palette[tone] }, style]} />
+    <Text
+      {...rest}
+      {...limit}
+      style={[styles.text, TYPE_SCALE[type], { color: palette[tone] }, style]}
+    />
   );
 }
 
@@ -21,16 +29,23 @@ export function RawText({ type = 'body', tone = 'ink', style, ...rest }: Props):
 export function Label({
   language,
   style,
+  children,
   ...rest
 }: Props & Readonly<{ language?: Language }>): ReactElement {
   const i18n = useI18n();
   const shown = language ?? i18n.language;
   const isBold = TYPE_SCALE[rest.type ?? 'body'].fontWeight !== '400';
+  const pieces = typeof children === 'string' ? splitUnbreakable(children, shown) : [];
   return (
-    <RawText {...rest} accessibilityLanguage={shown} style={[fontFor(shown, isBold), style]} />
+    <RawText
+      {...(pieces.length > 1 ? keepTogether(pieces) : { children })}
+      {...rest}
+      accessibilityLanguage={shown}
+      style={[fontFor(shown, isBold), style]}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  text: { includeFontPadding: false },
+  text: { includeFontPadding: false, minWidth: 0 },
 });

@@ -10,13 +10,7 @@ type Props = Omit<ComponentProps<typeof Touchable>, 'children' | 'style'> &
   Readonly<{ children: ReactNode; trailing?: ReactNode; isFirst?: boolean }>;
 
 /** One row of a panel. It can be tapped if it has `onPress`. */
-export function PanelRow({
-  children,
-
-  trailing,
-  isFirst = false,
-  ...rest
-}: Props): ReactElement {
+export function PanelRow({ children, trailing, isFirst = false, ...rest }: Props): ReactElement {
   const palette = usePalette();
   const Frame = rest.onPress ? Touchable : View;
   return (

@@ -1,14 +1,6 @@
-import {
-  createContext,
-  use,
-  useMemo,
-  useRef,
-  type ComponentType,
-  type ReactElement,
-  type RefAttributes,
-  type RefObject,
-} from 'react';
+import { createContext, use, useMemo, useRef, type ReactElement, type RefObject } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { SPACE } from '../theme/metrics';
 
@@ -22,7 +14,8 @@ type Box = Readonly<{ top: number; bottom: number }>;
 
 type Props = ScrollViewProps &
   Readonly<{
-    as?: ComponentType<ScrollViewProps & RefAttributes<ScrollView>>;
+    /** Keeps the focused input this far above the keyboard. A sheet moves as a whole instead. */
+    bottomOffset?: number;
     scrollRef?: RefObject<ScrollView | null>;
   }>;
 
@@ -42,7 +35,10 @@ function measure(view: View): Promise<Box> {
 }
 
 /** A scroll view whose children can ask to be brought into view. */
-export function ScrollArea({ as: Scroll = ScrollView, scrollRef, ...rest }: Props): ReactElement {
+export function ScrollArea({ scrollRef, ...rest }: Props): ReactElement {
+  const Scroll = (
+    rest.bottomOffset === undefined ? ScrollView : KeyboardAwareScrollView
+  ) as typeof ScrollView;
   const frameRef = useRef<View>(null);
   const ownRef = useRef<ScrollView>(null);
   const ref = scrollRef ?? ownRef;

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { MAX_SCALE } from '../theme/metrics';
 import { IconButton } from './IconButton';
 import { Label } from './Label';
 import { layout } from './layout';
@@ -27,6 +28,7 @@ export function Stepper({ value, previousLabel, nextLabel, onStep, id }: Props):
         testID={`${id}-title`}
         aria-live="polite"
         type="header"
+        maxFontSizeMultiplier={MAX_SCALE.wide}
         style={[layout.fill, layout.centredText]}
       >
         {value}

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type Ref } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import {
   StyleSheet,
   TextInput,
@@ -9,24 +9,44 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { HEIGHT, RADIUS, SPACE } from '../theme/metrics';
+import { HEIGHT, MAX_SCALE, RADIUS, SPACE } from '../theme/metrics';
 import { usePalette } from '../theme/palette';
-import { FieldFrame } from './FieldFrame';
+import { AppIcon, type IconName } from './AppIcon';
 import { Label } from './Label';
+import { layout } from './layout';
 
 export type TextFieldProps = Omit<
   TextInputProps,
-  'value' | 'defaultValue' | 'maxLength' | 'style' | 'onBlur'
+  'value' | 'defaultValue' | 'maxLength' | 'style' | 'onBlur' | 'onFocus'
 > &
   Readonly<{
     label: string;
     value: string;
     onChangeText: (text: string) => void;
+    onFocus?: () => void;
     onBlur?: () => void;
     isInvalid?: boolean;
+    type?: keyof typeof TEXT_STYLES;
+    /** Makes it a quiet row with this icon, and with no box or caption. */
+    icon?: IconName;
+    /** Inside the box, after the text. */
+    trailing?: ReactNode;
+    /** Inside the box, under the text. */
+    subtitle?: ReactNode;
     style?: StyleProp<ViewStyle>;
     ref?: Ref<TextInput>;
   }>;
+
+const TEXT_STYLES = {
+  plain: { fontSize: 16 },
+  strong: { fontSize: 16, fontWeight: '700' },
+  large: {
+    fontSize: 26,
+    fontWeight: '700',
+    minHeight: HEIGHT.row - 2,
+    paddingVertical: SPACE.hair,
+  },
+} as const;
 
 /** For keys, accounts and addresses, which a keyboard must not correct. */
 export const VERBATIM = {
@@ -40,7 +60,8 @@ export const VERBATIM = {
  * Chinese composition. A value that the user did not type gets a new input instead.
  */
 export function TextField(props: TextFieldProps): ReactElement {
-  const { label, value, onChangeText, onBlur, isInvalid = false, style, ...rest } = props;
+  const { label, value, onChangeText, onFocus, onBlur, isInvalid = false, style, ...more } = props;
+  const { type = 'plain', icon, trailing, subtitle, ...rest } = more;
   const palette = usePalette();
   // iOS goes back to `defaultValue` when the colour or size of the text changes.
   const look = `${palette.ink} ${useWindowDimensions().fontScale}`;
@@ -55,54 +76,96 @@ export function TextField(props: TextFieldProps): ReactElement {
     setInput({ serial: input.serial + 1, look, initial: value, text: value, isFocused: false });
   }
   const restingBorder = input.isFocused ? 'brand' : 'outline';
+  const colors = {
+    backgroundColor: palette.field,
+    borderColor: palette[isInvalid ? 'critical' : restingBorder],
+  };
 
   return (
-    <FieldFrame label={label} border={isInvalid ? 'critical' : restingBorder} style={style}>
-      {value === '' && rest.placeholder && (
-        // Drawn here because a native placeholder cannot have the language's own letterforms.
-        <View aria-hidden style={styles.placeholder}>
-          <Label tone="inkMuted" numberOfLines={1}>
-            {rest.placeholder}
-          </Label>
-        </View>
+    <View style={[layout.tightStack, rest.editable === false && styles.locked, style]}>
+      {!icon && (
+        <Label aria-hidden type="caption" tone="inkMuted">
+          {label}
+        </Label>
       )}
-      <TextInput
-        {...rest}
-        key={input.serial}
-        aria-label={label}
-        defaultValue={input.initial}
-        onChangeText={(text) => {
-          setInput((now) => ({ ...now, text }));
-          onChangeText(text);
-        }}
-        onFocus={() => setInput((now) => ({ ...now, isFocused: true }))}
-        onBlur={() => {
-          setInput((now) => ({ ...now, isFocused: false }));
-          onBlur?.();
-        }}
-        placeholderTextColor="transparent"
-        cursorColor={palette.brand}
-        style={[styles.input, rest.multiline && styles.tall, { color: palette.ink }]}
-      />
-    </FieldFrame>
+      <View style={!icon && [styles.box, colors]}>
+        <View style={styles.line}>
+          {icon && <AppIcon name={icon} size={20} tone={input.isFocused ? 'brand' : 'inkMuted'} />}
+          <View style={layout.fill}>
+            {value === '' && rest.placeholder && (
+              // Drawn here because a native placeholder cannot have the language's own letterforms.
+              <View
+                aria-hidden
+                style={[
+                  styles.placeholder,
+                  icon && styles.afterIcon,
+                  rest.multiline && styles.atTop,
+                ]}
+              >
+                <Label tone="inkMuted" numberOfLines={1} maxFontSizeMultiplier={MAX_SCALE.tight}>
+                  {rest.placeholder}
+                </Label>
+              </View>
+            )}
+            <TextInput
+              {...rest}
+              key={input.serial}
+              aria-label={label}
+              defaultValue={input.initial}
+              onChangeText={(text) => {
+                setInput((now) => ({ ...now, text }));
+                onChangeText(text);
+              }}
+              onFocus={() => {
+                setInput((now) => ({ ...now, isFocused: true }));
+                onFocus?.();
+              }}
+              onBlur={() => {
+                setInput((now) => ({ ...now, isFocused: false }));
+                onBlur?.();
+              }}
+              placeholderTextColor="transparent"
+              cursorColor={palette.brand}
+              style={[
+                styles.input,
+                TEXT_STYLES[type],
+                icon && styles.afterIcon,
+                rest.multiline && styles.tall,
+                !!trailing && styles.beforeTrailing,
+                { color: palette.ink },
+              ]}
+            />
+          </View>
+          {trailing}
+        </View>
+        {subtitle}
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  box: { borderRadius: RADIUS.field, borderWidth: 1 },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  locked: { opacity: 0.6 },
   input: {
     minHeight: HEIGHT.field - 2,
     maxHeight: 160,
-    padding: SPACE.gap,
-    borderRadius: RADIUS.field,
-    fontSize: 16,
+    paddingHorizontal: SPACE.gap,
+    paddingVertical: SPACE.tight,
     position: 'relative',
+    // The box or the icon shows the focus.
+    outlineWidth: 0,
+    outlineStyle: 'solid',
   },
-  tall: { minHeight: 88, textAlignVertical: 'top' },
+  beforeTrailing: { paddingRight: 0 },
+  afterIcon: { paddingHorizontal: SPACE.tight },
+  tall: { minHeight: 88, paddingVertical: SPACE.gap, textAlignVertical: 'top' },
   placeholder: {
-    position: 'absolute',
-    top: SPACE.gap,
-    left: SPACE.gap,
-    right: SPACE.gap,
+    ...StyleSheet.absoluteFill,
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.gap,
     pointerEvents: 'none',
   },
+  atTop: { justifyContent: 'flex-start', paddingTop: SPACE.gap },
 });

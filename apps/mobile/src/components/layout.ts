@@ -5,6 +5,7 @@ import { SPACE } from '../theme/metrics';
 /** Arrangements that many screens share. */
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
+  grow: { flexGrow: 1 },
   shrink: { flexShrink: 1 },
   centredText: { textAlign: 'center' },
   figures: { fontVariant: ['tabular-nums'] },

@@ -9,7 +9,7 @@ const CLOCK = 'HH:mm';
 /** Instants in milliseconds: `from` is inside, `to` is not. */
 export type Span = Readonly<{ from: number; to: number }>;
 
-export function dayOf(instant: number | string): DayKey {
+export function dayOf(instant: number): DayKey {
   return moment(instant).format(DAY);
 }
 
@@ -17,7 +17,7 @@ export function monthOf(day: DayKey | MonthKey): MonthKey {
   return day.slice(0, MONTH.length);
 }
 
-export function clockTimeOf(instant: number | string): ClockTime {
+export function clockTimeOf(instant: number): ClockTime {
   return moment(instant).format(CLOCK);
 }
 
@@ -56,17 +56,11 @@ export function localSpan(first: DayKey, last: DayKey): Span {
   return { from: instantAt(first, '00:00'), to: instantAt(shiftDay(last, 1), '00:00') };
 }
 
-export function startsWithin({ started }: Readonly<{ started: string }>, span: Span): boolean {
-  const instant = Date.parse(started);
-  return span.from <= instant && instant < span.to;
+export function startsWithin({ started }: Readonly<{ started: number }>, span: Span): boolean {
+  return span.from <= started && started < span.to;
 }
 
 /** ISO 8601 with the offset that the phone's zone has at that instant. */
 export function localStamp(instant: number): string {
   return moment(instant).format(`${DAY}THH:mm:ss.SSSZ`);
-}
-
-/** Whether the text is ISO 8601 with an offset, and so means the same in every zone. */
-export function isInstant(text: string): boolean {
-  return /T.*(?:Z|[+-]\d\d:\d\d)$/.test(text) && !Number.isNaN(Date.parse(text));
 }

@@ -14,10 +14,20 @@ export function firstAndLastDay(period: Period): [DayKey, DayKey] {
   return isMonth(period) ? [`${period}-01`, daysIn(period).at(-1) ?? period] : [period, period];
 }
 
+// The world's zones run from 14 hours ahead of UTC to 12 behind.
+const [AHEAD, BEHIND] = [14 * HOUR, 12 * HOUR];
+
 /** Every instant that is in the period in some zone, so that the cache holds after a flight. */
 export function spanInAnyZone(period: Period): Span {
   const [first, last] = firstAndLastDay(period);
-  return { from: Date.parse(first) - 14 * HOUR, to: Date.parse(last) + (24 + 12) * HOUR };
+  return { from: Date.parse(first) - AHEAD, to: Date.parse(last) + 24 * HOUR + BEHIND };
+}
+
+/** The one or two months that hold the instant in some zone. */
+export function monthsInAnyZone(instant: number): MonthKey[] {
+  const monthAt = (offset: number): MonthKey => monthOf(new Date(instant + offset).toISOString());
+  const [west, east] = [monthAt(-BEHIND), monthAt(AHEAD)];
+  return west === east ? [west] : [west, east];
 }
 
 /** Jira compares dates in a zone of its own, up to 26 hours from the phone's. */

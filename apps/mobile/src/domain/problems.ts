@@ -38,6 +38,10 @@ export type ProblemCode =
   | 'signOnPage'
   | 'cloudAddress'
   | 'keychain'
+  | 'storageFailed'
+  | 'wipeFailed'
+  | 'tooSlow'
+  | 'notSaved'
   | 'serverError'
   | 'badReply'
   | 'rateLimited'
@@ -50,6 +54,7 @@ export type ProblemCode =
   | 'unknownAccount'
   | 'noStoryType'
   | 'subtasksDisabled'
+  | 'subtaskTypeMissing'
   | 'parentIsSubtask'
   | 'favoriteExists';
 
@@ -95,7 +100,7 @@ export function renameProblems(
   };
 }
 
-// A 401 is not among them: iOS drops the token on a redirect, which may follow a save.
+// A dead token is not among them: where anonymous users may write, Jira still saves.
 const DEFINITE_REFUSALS: readonly ProblemCode[] = [
   'rateLimited',
   'refused',
@@ -103,11 +108,12 @@ const DEFINITE_REFUSALS: readonly ProblemCode[] = [
   'notFound',
   'entryForbidden',
   'entryGone',
+  'storageFailed',
 ];
 
-/** Whether Jira may have saved a write that ended in this problem. */
-export function leavesWriteInDoubt({ code }: Problem): boolean {
-  return !DEFINITE_REFUSALS.includes(code);
+/** Whether a write that ended in this problem was certainly not saved. */
+export function isDefiniteRefusal({ code }: Problem): boolean {
+  return DEFINITE_REFUSALS.includes(code);
 }
 
 const PASSING_TROUBLE: readonly ProblemCode[] = [
@@ -118,6 +124,9 @@ const PASSING_TROUBLE: readonly ProblemCode[] = [
   'wrongServer',
   'serverError',
   'badReply',
+  'tooSlow',
+  'notSaved',
+  'wipeFailed',
   'rateLimited',
 ];
 

@@ -17,28 +17,40 @@ export type Connection = Account &
 
 export type IssueRef = Readonly<{ id: string; key: string; summary: string }>;
 
-export type Issue = IssueRef &
-  Readonly<{
-    issueType: string;
-    isSubtask: boolean;
-    isStory: boolean;
-    status: string;
-    assignee: string | null;
-    parentKey: string | null;
-    projectKey: string;
-  }>;
+/** An issue's key and title, as they were when Jira last `updated` it. */
+export type IssueTitle = IssueRef & Readonly<{ updated: number }>;
+export type Titles = Readonly<Record<string, IssueTitle>>;
 
-export type SyncedIssue = Issue & Readonly<{ fetchedAt: string }>;
+export type IssueFacts = Readonly<{
+  id: string;
+  issueType: string;
+  isSubtask: boolean;
+  isStory: boolean;
+  status: string;
+  assignee: string | null;
+  /** The logins and names of the assignee and the reporter, in lower case. */
+  people: readonly string[];
+  parentKey: string | null;
+  projectKey: string;
+}>;
 
-export type Favorite = IssueRef &
-  Readonly<{ issueType: string; position: number; addedAt: string }>;
+export type Issue = IssueTitle & IssueFacts;
+
+/** Its key and title are in `Titles`, as are a favorite's and a worklog's. */
+export type SyncedIssue = IssueFacts & Readonly<{ fetchedAt: string }>;
+
+export type Favorite = Readonly<{
+  id: string;
+  issueType: string;
+  position: number;
+  addedAt: string;
+}>;
 
 export type Visibility = Readonly<{ type: string; value: string }>;
 
-/** What makes two worklogs on one issue the same piece of work. */
 export type Work = Readonly<{
-  /** ISO 8601 with an offset. */
-  started: string;
+  /** An instant. Its day is worked out when needed, since the phone's zone can change. */
+  started: number;
   timeSpentSeconds: number;
   comment: string;
 }>;
@@ -49,15 +61,25 @@ export type Worklog = Work &
     id: string;
     issueId: string;
     author: string;
-    created: string;
-    updated: string;
+    updated: number;
     visibility: Visibility | null;
   }>;
 
-/** Its day is worked out from `started` when needed, since the phone's zone can change. */
-export type WorklogEntry = Worklog & Readonly<{ issueKey: string; issueSummary: string }>;
+/** An issue with the worklogs that Jira embeds in it. */
+export type WorkedIssue = IssueTitle &
+  Readonly<{
+    /** How many worklogs everybody has on it. Null where Jira sends no worklog field. */
+    worklogTotal: number | null;
+    /** Null where Jira cut the list short. */
+    ownWorklogs: readonly Worklog[] | null;
+  }>;
 
-export type Preferences = Readonly<{ language: string | null; lastMonthViewed: MonthKey | null }>;
+export type Preferences = Readonly<{
+  language: string | null;
+  lastMonthViewed: MonthKey | null;
+  monthViewedAt: number;
+  manager: string;
+}>;
 
 /** A null date or start is automatic, and is worked out at submit. */
 export type LogDraft = Readonly<{
@@ -70,10 +92,14 @@ export type LogDraft = Readonly<{
 
 export type SubtaskDraft = Readonly<{
   parentKey: string;
+  /** Null is the project's plain sub-task type. */
+  typeId: string | null;
   summary: string;
   description: string;
   assignee: string;
 }>;
+
+export type SubtaskType = Readonly<{ id: string; name: string; isPlain: boolean }>;
 
 export type IssueQuery = Readonly<{
   keyword: string;

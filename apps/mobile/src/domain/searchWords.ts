@@ -16,3 +16,12 @@ export function searchWords(text: string): string[] {
 export function isUnspacedRun(word: string): boolean {
   return STARTS_UNSPACED.test(word);
 }
+
+/** Removes the differences of width, case, dash and apostrophe that keyboards make. */
+export function foldText(text: string): string {
+  return text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[ー‐‑‒–—―−]/g, '-')
+    .replace(/’/g, "'");
+}

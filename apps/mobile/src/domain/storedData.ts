@@ -1,15 +1,27 @@
-import type { Connection, Favorite, Preferences, SyncedIssue } from './records';
-import type { Unconfirmed } from './unconfirmed';
+import type { PendingWrite } from './pendingWrites';
+import type { Connection, DayKey, Favorite, Preferences, SyncedIssue, Titles } from './records';
 import type { WorklogCache } from './worklogCache';
 
-export const NO_PREFERENCES: Preferences = { language: null, lastMonthViewed: null };
+export const NO_PREFERENCES: Preferences = {
+  language: null,
+  lastMonthViewed: null,
+  monthViewedAt: 0,
+  manager: '',
+};
 
 /** All that outlives the app, apart from the token. */
 export type StoredData = Readonly<{
   connection: Connection | null;
   preferences: Preferences;
   favorites: readonly Favorite[];
-  unconfirmed: Unconfirmed;
+  pending: readonly PendingWrite[];
   issues: readonly SyncedIssue[];
+  titles: Titles;
   worklogs: WorklogCache;
 }>;
+
+/** With today's date, since this month's totals are the last to be left out. */
+export type DataToStore = StoredData & Readonly<{ today: DayKey }>;
+
+/** Something that the user made, and that this launch could not read. It is left untouched. */
+export type UnreadRow = Readonly<{ name: string; isFromNewerVersion: boolean }>;

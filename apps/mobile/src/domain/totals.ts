@@ -3,19 +3,18 @@ import mapValues from 'lodash/mapValues';
 import sumBy from 'lodash/sumBy';
 
 import { dayOf } from './days';
-import type { DayKey, WorklogEntry } from './records';
-import { workSignature } from './sameWork';
+import type { DayKey, Worklog } from './records';
 
 export type DayShade = 'empty' | 'partial' | 'full';
 
-const FULL_DAY_SECONDS = 8 * 3600;
+export const FULL_DAY_SECONDS = 8 * 3600;
 
-export function totalSeconds(entries: readonly WorklogEntry[]): number {
+export function totalSeconds(entries: readonly Worklog[]): number {
   return sumBy(entries, (entry) => entry.timeSpentSeconds);
 }
 
-export function secondsByDay(entries: readonly WorklogEntry[]): Record<DayKey, number> {
-  const byDay = groupBy(entries, (entry) => dayOf(Date.parse(entry.started)));
+export function secondsByDay(entries: readonly Worklog[]): Record<DayKey, number> {
+  const byDay = groupBy(entries, (entry) => dayOf(entry.started));
   return mapValues(byDay, totalSeconds);
 }
 
@@ -24,8 +23,7 @@ export function shadeFor(seconds: number): DayShade {
   return seconds < FULL_DAY_SECONDS ? 'partial' : 'full';
 }
 
-/** Groups of entries that look like one piece of work saved more than once. */
-export function identicalEntries(entries: readonly WorklogEntry[]): WorklogEntry[][] {
-  const groups = groupBy(entries, (entry) => `${entry.issueId} ${workSignature(entry)}`);
-  return Object.values(groups).filter((group) => group.length > 1);
+/** What a day lacks of 8 hours, in whole minutes. */
+export function secondsToFullDay(entries: readonly Worklog[]): number {
+  return Math.max(0, Math.ceil((FULL_DAY_SECONDS - totalSeconds(entries)) / 60) * 60);
 }

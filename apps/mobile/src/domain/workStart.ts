@@ -1,22 +1,30 @@
-import { clockTimeOf, dayOf, instantAt, localSpan } from './days';
-import type { LogDraft } from './records';
+import max from 'lodash/max';
+
+import { dayOf, instantAt, localSpan } from './days';
+import type { DayKey, Work } from './records';
 
 export function floorToMinute(instant: number): number {
   return instant - (instant % 60_000);
 }
 
-/** Left automatic, the work ends at the present time of day, but never starts before its date. */
-export function startOfWork(
-  { date, startTime }: Pick<LogDraft, 'date' | 'startTime'>,
+const MORNING = '09:00';
+
+/**
+ * Today, the work ends now. On an earlier day it follows that day's last entry, and ends by
+ * midnight. It never starts before its day.
+ */
+export function automaticStart(
+  day: DayKey,
   seconds: number,
-  now: number
+  now: number,
+  entriesOfDay: readonly Work[]
 ): number {
-  const today = dayOf(now);
-  const day = date ?? today;
-  if (startTime) return instantAt(day, startTime);
-  // Today uses the instant itself: its clock time occurs twice when summer time ends.
-  const end = day === today ? floorToMinute(now) : instantAt(day, clockTimeOf(now));
-  return Math.max(end - seconds * 1000, localSpan(day, day).from);
+  const { from, to } = localSpan(day, day);
+  if (day === dayOf(now)) return Math.max(from, floorToMinute(now) - seconds * 1000);
+  const ends = entriesOfDay.map((entry) => entry.started + entry.timeSpentSeconds * 1000);
+  const wanted = floorToMinute(max(ends) ?? instantAt(day, MORNING));
+  // Before a duration is typed, the start must still fall on its day.
+  return Math.max(from, Math.min(wanted, to - Math.max(seconds, 60) * 1000));
 }
 
 export function endsAfterMidnight(start: number, seconds: number): boolean {

@@ -1,130 +1,181 @@
 import isEqual from 'lodash/isEqual';
-import keyBy from 'lodash/keyBy';
 import mapValues from 'lodash/mapValues';
+import sortBy from 'lodash/sortBy';
+import union from 'lodash/union';
 
 import { startsWithin, type Span } from './days';
-import { isMonth, spanInAnyZone, type Period } from './periods';
-import type { IssueRef, Worklog, WorklogEntry } from './records';
+import { isMonth, type Period } from './periods';
+import type { WorkedIssue, Worklog } from './records';
 
-/** An issue with more worklogs than a search embeds. */
-export type LongList = Readonly<{
-  key: string;
-  total: number;
-  /** The issue's `updated` when the period's entries were read; null once that may be untrue. */
-  readAtUpdate: string | null;
+/** What a search said of an issue just before its long list was read. */
+export type ListVersion = Readonly<{ updated: number; total: number; isWhole: boolean }>;
+
+/** The user's own worklogs on one issue, of all dates. */
+export type CachedList = Readonly<{
+  worklogs: readonly Worklog[];
+  /** Null where no search can vouch for the worklogs, as after a write. */
+  version: ListVersion | null;
+  /** When the read that gave them began, as a `Sequence`. */
+  readBegan: Sequence;
+  /** Writes by worklog id, kept for reads that began before them. Null is a deletion. */
+  writes: Readonly<Record<string, Readonly<{ at: Sequence; worklog: Worklog | null }>>>;
 }>;
 
-type PeriodRead = Readonly<{
+/** Puts this launch's reads and writes in order. A clock could stand still or be set back. */
+export type Sequence = number;
+
+export type PeriodRead = Readonly<{
   readAt: number;
-  /** By issue id. */
-  longLists: Readonly<Record<string, LongList>>;
+  /** Issues that may hold hours which Jira would not give. */
+  withheldIds: readonly string[];
 }>;
-
-type Entries = Readonly<Record<string, WorklogEntry>>;
 
 export type WorklogCache = Readonly<{
-  /** By worklog id. */
-  entries: Entries;
-  /** The periods that were read whole. No other period has a total. */
-  reads: Readonly<Record<Period, PeriodRead>>;
-  /** Entries deleted from this phone, which a slow or lagging reply may still list. */
+  /** By issue id. */
+  lists: Readonly<Record<string, CachedList>>;
+  /** The periods whose issues were all read. No other period has a total. */
+  periods: Readonly<Record<Period, PeriodRead>>;
+  /** Issues with more worklogs than Jira's index keeps, so that a search by date can miss them. */
+  busyIds: readonly string[];
+  /** Busy issues that have not been read since they were met. */
+  unreadIds: readonly string[];
+  /** Worklogs that are gone, which a lagging search may still list. */
   deletedIds: readonly string[];
 }>;
 
-export type FinishedRead = PeriodRead &
-  Readonly<{ period: Period; entries: readonly WorklogEntry[]; entriesBefore: Entries }>;
+export type ReadList = Readonly<{
+  issueId: string;
+  worklogs: readonly Worklog[];
+  /** Null for a whole list. Otherwise Jira listed nothing past this worklog id. */
+  cutAfterId: number | null;
+  version: ListVersion | null;
+  readBegan: Sequence;
+}>;
 
-export const EMPTY_CACHE: WorklogCache = { entries: {}, reads: {}, deletedIds: [] };
+export const EMPTY_CACHE: WorklogCache = {
+  lists: {},
+  periods: {},
+  busyIds: [],
+  unreadIds: [],
+  deletedIds: [],
+};
+export const EMPTY_LIST: CachedList = { worklogs: [], version: null, readBegan: 0, writes: {} };
 
+const INDEXED_WORKLOGS = 100;
 const REMEMBERED_DELETIONS = 200;
+const REMEMBERED_DAYS = 40;
 
-export function toEntry(worklog: Worklog, issue: Omit<IssueRef, 'id'>): WorklogEntry {
-  return { ...worklog, issueKey: issue.key, issueSummary: issue.summary };
-}
-
-export function entriesWithin(entries: Entries, span: Span): WorklogEntry[] {
-  return Object.values(entries).filter((entry) => startsWithin(entry, span));
-}
-
-export function isNewer(one: Worklog, other: Worklog): boolean {
-  return Date.parse(one.updated) > Date.parse(other.updated);
-}
-
-function invalidate(read: PeriodRead, issueIds: ReadonlySet<string>): PeriodRead {
-  if (!Object.keys(read.longLists).some((id) => issueIds.has(id))) return read;
-  const longLists = mapValues(read.longLists, (list, id) =>
-    issueIds.has(id) ? { ...list, readAtUpdate: null } : list
+export function worklogsWithin(lists: WorklogCache['lists'], span: Span): Worklog[] {
+  return Object.values(lists).flatMap(({ worklogs }) =>
+    worklogs.filter((worklog) => startsWithin(worklog, span))
   );
-  return { ...read, longLists };
 }
 
-function invalidateEverywhere(cache: WorklogCache, issueIds: Set<string>): WorklogCache['reads'] {
-  return mapValues(cache.reads, (read) => invalidate(read, issueIds));
+function withDeleted(deletedIds: readonly string[], ids: readonly string[]): readonly string[] {
+  return ids.length > 0 ? union(ids, deletedIds).slice(0, REMEMBERED_DELETIONS) : deletedIds;
 }
 
-export function withEntry(cache: WorklogCache, entry: WorklogEntry): WorklogCache {
-  if (cache.deletedIds.includes(entry.id)) return cache;
+function replaced(worklogs: readonly Worklog[], id: string, by: Worklog | null): Worklog[] {
+  return [...worklogs.filter((worklog) => worklog.id !== id), ...(by ? [by] : [])];
+}
+
+/** Applies a write that Jira has confirmed. A null worklog is a deletion. */
+export function withWrite(
+  cache: WorklogCache,
+  { id, issueId }: Worklog,
+  worklog: Worklog | null,
+  at: Sequence
+): WorklogCache {
+  const list = cache.lists[issueId] ?? EMPTY_LIST;
+  const written: CachedList = {
+    ...list,
+    worklogs: replaced(list.worklogs, id, worklog),
+    version: null,
+    writes: { ...list.writes, [id]: { at, worklog } },
+  };
   return {
     ...cache,
-    entries: { ...cache.entries, [entry.id]: entry },
-    reads: invalidateEverywhere(cache, new Set([entry.issueId])),
+    lists: { ...cache.lists, [issueId]: written },
+    deletedIds: withDeleted(cache.deletedIds, worklog ? [] : [id]),
   };
 }
 
-export function withoutEntry(cache: WorklogCache, { id, issueId }: Worklog): WorklogCache {
-  const { [id]: _removed, ...entries } = cache.entries;
-  return { ...cache, entries, reads: invalidateEverywhere(cache, new Set([issueId])) };
-}
-
-/** No later read brings the entry back, so this is only for a deletion that Jira confirmed. */
-export function withDeletion(cache: WorklogCache, worklog: Worklog): WorklogCache {
-  const deletedIds = [worklog.id, ...cache.deletedIds].slice(0, REMEMBERED_DELETIONS);
-  return { ...withoutEntry(cache, worklog), deletedIds };
-}
-
-/** Replaces a period with what was read, except for entries that changed while it was read. */
-export function withRead(cache: WorklogCache, read: FinishedRead): WorklogCache {
-  const span = spanInAnyZone(read.period);
-  const fromJira = keyBy(read.entries, (entry) => entry.id);
-  const cachedIds = entriesWithin(cache.entries, span).map((entry) => entry.id);
-
-  const entries = { ...cache.entries };
-  const changedIssues = new Set<string>();
-  const overruledIssues = new Set<string>();
-  for (const id of new Set([...cachedIds, ...Object.keys(fromJira)])) {
-    const [cached, fetched] = [cache.entries[id], fromJira[id]];
-    const issueId = (fetched ?? cached)?.issueId;
-    if (!issueId || isEqual(cached, fetched) || cache.deletedIds.includes(id)) continue;
-    const changedMeanwhile = cached !== read.entriesBefore[id];
-    if (changedMeanwhile && !(cached && fetched && isNewer(fetched, cached))) {
-      overruledIssues.add(issueId);
-      continue;
-    }
-    changedIssues.add(issueId);
-    if (fetched) entries[id] = fetched;
-    else delete entries[id];
-  }
-
-  // Home reads a new day each day; only the latest one is of use.
-  const keptReads = Object.entries(invalidateEverywhere(cache, changedIssues)).filter(
-    ([period]) => isMonth(period) || isMonth(read.period) || period > read.period
+function merged(cached: CachedList, read: ReadList): CachedList {
+  const { cutAfterId, readBegan } = read;
+  if (readBegan < cached.readBegan) return cached;
+  const pastTheCut = cached.worklogs.filter(({ id }) => Number(id) > (cutAfterId ?? Infinity));
+  const laterWrites = Object.entries(cached.writes).filter(([, { at }]) => at > readBegan);
+  const worklogs = laterWrites.reduce(
+    (list, [id, { worklog }]) => {
+      const isOutdated = list.some(
+        (each) => each.id === id && each.updated > (worklog?.updated ?? Infinity)
+      );
+      return isOutdated ? list : replaced(list, id, worklog);
+    },
+    [...read.worklogs, ...pastTheCut]
   );
-  const finished = invalidate({ readAt: read.readAt, longLists: read.longLists }, overruledIssues);
   return {
-    ...cache,
-    entries: changedIssues.size > 0 ? entries : cache.entries,
-    reads: { ...Object.fromEntries(keptReads), [read.period]: finished },
+    worklogs: isEqual(worklogs, cached.worklogs) ? cached.worklogs : worklogs,
+    version: laterWrites.length > 0 ? null : read.version,
+    readBegan,
+    writes: Object.fromEntries(laterWrites),
   };
 }
 
-/** Carries new titles, and the new keys of moved issues, over to their entries. */
-export function withIssueNames(cache: WorklogCache, issues: readonly IssueRef[]): WorklogCache {
-  const byId = keyBy(issues, (issue) => issue.id);
-  const renamed = Object.values(cache.entries).flatMap((entry) => {
-    const issue = byId[entry.issueId];
-    const isSame = !issue || (issue.key === entry.issueKey && issue.summary === entry.issueSummary);
-    return isSame ? [] : toEntry(entry, issue);
+/** Replaces issues' worklogs with what was read. A later read or write is never undone. */
+export function withLists(cache: WorklogCache, reads: readonly ReadList[]): WorklogCache {
+  const lists = { ...cache.lists };
+  const goneIds = reads.flatMap((read) => {
+    const cached = lists[read.issueId] ?? EMPTY_LIST;
+    const list = merged(cached, read);
+    lists[read.issueId] = list;
+    const keptIds = new Set(list.worklogs.map(({ id }) => id));
+    return cached.worklogs.map(({ id }) => id).filter((id) => !keptIds.has(id));
   });
-  if (renamed.length === 0) return cache;
-  return { ...cache, entries: { ...cache.entries, ...keyBy(renamed, (entry) => entry.id) } };
+  const readIds = new Set(reads.map(({ issueId }) => issueId));
+  const wholeIds = new Set(reads.flatMap((read) => (read.cutAfterId === null ? read.issueId : [])));
+  return {
+    ...cache,
+    lists,
+    periods: mapValues(cache.periods, (period) => ({
+      ...period,
+      withheldIds: period.withheldIds.filter((id) => !wholeIds.has(id)),
+    })),
+    unreadIds: cache.unreadIds.filter((id) => !readIds.has(id)),
+    deletedIds: withDeleted(cache.deletedIds, goneIds),
+  };
+}
+
+/** An issue that is gone takes its worklogs with it. */
+export function withoutIssue(
+  cache: WorklogCache,
+  issueId: string,
+  readBegan: Sequence
+): WorklogCache {
+  const nothing = { issueId, worklogs: [], cutAfterId: null, version: null, readBegan };
+  return { ...withLists(cache, [nothing]), busyIds: cache.busyIds.filter((id) => id !== issueId) };
+}
+
+export function withBusyIssues(cache: WorklogCache, met: readonly WorkedIssue[]): WorklogCache {
+  const newIds = met
+    .filter(({ worklogTotal }) => (worklogTotal ?? 0) > INDEXED_WORKLOGS)
+    .map(({ id }) => id)
+    .filter((id) => !cache.busyIds.includes(id));
+  if (newIds.length === 0) return cache;
+  return {
+    ...cache,
+    busyIds: [...cache.busyIds, ...newIds],
+    unreadIds: [...cache.unreadIds, ...newIds],
+  };
+}
+
+/** Every month is kept, but only the days that were read last. */
+export function withPeriod(cache: WorklogCache, period: Period, read: PeriodRead): WorklogCache {
+  const others = Object.entries(cache.periods).filter(([other]) => other !== period);
+  const months = others.filter(([other]) => isMonth(other));
+  const days = sortBy(
+    others.filter(([other]) => !isMonth(other)),
+    ([, { readAt }]) => readAt
+  ).slice(-REMEMBERED_DAYS);
+  return { ...cache, periods: Object.fromEntries([...months, ...days, [period, read]]) };
 }

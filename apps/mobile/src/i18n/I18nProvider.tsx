@@ -5,6 +5,7 @@ import {
   useLayoutEffect,
   useMemo,
   useRef,
+  useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
@@ -60,8 +61,19 @@ export function I18nProvider({ savedChoice, children }: Props): ReactElement {
   return <I18nContext value={i18n}>{children}</I18nContext>;
 }
 
+/** Keeps its children in the old language while they are hidden, so that a switch skips them. */
+export function DeferredI18n({
+  isHidden,
+  children,
+}: Readonly<{ isHidden: boolean; children: ReactNode }>): ReactElement {
+  const current = useI18n();
+  const [lastShown, setLastShown] = useState(current);
+  if (!isHidden && lastShown !== current) setLastShown(current);
+  return <I18nContext value={isHidden ? lastShown : current}>{children}</I18nContext>;
+}
+
 export function useI18n(): I18n {
   const i18n = use(I18nContext);
-  if (!i18n) throw new Error('useI18n needs a I18nProvider');
+  if (!i18n) throw new Error('useI18n needs an I18nProvider');
   return i18n;
 }

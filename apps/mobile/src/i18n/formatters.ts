@@ -11,7 +11,10 @@ export type PhoneSettings = Readonly<{ weekStart: number | null; uses24Hours: bo
 export type Formatters = Readonly<{
   weekStart: number;
   uses24Hours: boolean;
+  /** Leaves out a part that is zero. */
   duration: (seconds: number) => string;
+  /** Has both parts, always. */
+  total: (seconds: number) => string;
   spokenDuration: (seconds: number) => string;
   cellHours: (seconds: number) => string;
   /** Names the year only when it is not today's. */
@@ -49,6 +52,8 @@ export function createFormatters(
     });
   }
 
+  const total = (seconds: number): string => t('duration.both', hoursAndMinutes(seconds));
+
   const day = (date: DayKey, today: DayKey): string =>
     write(date, date.slice(0, 4) === today.slice(0, 4) ? 'day' : 'dayWithYear');
 
@@ -58,17 +63,22 @@ export function createFormatters(
     hour,
     clock,
     day,
-    duration: (seconds) => t('duration.short', hoursAndMinutes(seconds)),
-    spokenDuration(seconds) {
+    total,
+    duration(seconds) {
       const { hours, minutes } = hoursAndMinutes(seconds);
-      return t('duration.spoken', {
-        hours: t('duration.hours', { count: hours }),
-        minutes: t('duration.minutes', { count: minutes }),
-      });
+      if (hours === 0) return t('duration.onlyMinutes', { minutes });
+      return minutes === 0 ? t('duration.onlyHours', { hours }) : total(seconds);
+    },
+    spokenDuration(seconds) {
+      const parts = hoursAndMinutes(seconds);
+      const hours = t('duration.hours', { count: parts.hours });
+      const minutes = t('duration.minutes', { count: parts.minutes });
+      if (parts.hours === 0) return minutes;
+      return parts.minutes === 0 ? hours : t('duration.spoken', { hours, minutes });
     },
     cellHours(seconds) {
-      const tenths = Math.floor(seconds / 360);
-      return t('duration.cell', { hours: seconds > 0 && tenths === 0 ? '<0.1' : tenths / 10 });
+      const { hours, minutes } = hoursAndMinutes(seconds);
+      return `${hours}:${String(minutes).padStart(2, '0')}`;
     },
     fullDate: (date) => write(date, 'fullDate'),
     month: (month) => write(`${month}-01`, 'month'),

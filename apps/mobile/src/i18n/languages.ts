@@ -1,11 +1,8 @@
 import moment from 'moment';
 
-import * as en from './catalogues/en';
-import * as ja from './catalogues/ja';
-import * as zhHans from './catalogues/zhHans';
-import * as zhHant from './catalogues/zhHant';
 import type { DateConventions } from './dateConventions';
 import type { Messages } from './messageTypes';
+import { REGISTRY } from './registry';
 
 // Importing a moment locale makes it the global one, and day keys must not follow it.
 moment.locale('en');
@@ -17,21 +14,6 @@ export type LanguageEntry = Readonly<{
   /** Han characters are drawn differently in each language. Null where the system font serves. */
   font: Readonly<{ ios: string; bundled: string }> | null;
 }>;
-
-const REGISTRY = {
-  'zh-Hant': {
-    ownName: '繁體中文',
-    ...zhHant,
-    font: { ios: 'PingFang TC', bundled: 'NotoSansTC' },
-  },
-  'zh-Hans': {
-    ownName: '简体中文',
-    ...zhHans,
-    font: { ios: 'PingFang SC', bundled: 'NotoSansSC' },
-  },
-  en: { ownName: 'English', ...en, font: null },
-  ja: { ownName: '日本語', ...ja, font: { ios: 'Hiragino Sans', bundled: 'NotoSansJP' } },
-};
 
 export type Language = keyof typeof REGISTRY;
 

@@ -7,3 +7,7 @@ export function announce(message: string): void {
   // Without the queue, VoiceOver drops an announcement when the next one comes.
   AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
 }
+
+export function isScreenReaderOn(): Promise<boolean> {
+  return AccessibilityInfo.isScreenReaderEnabled();
+}

@@ -10,3 +10,8 @@ export function declareLanguage(language: string, appName: string): void {
 export function announce(message: string): void {
   liveRegion.textContent = message;
 }
+
+/** A browser does not tell. */
+export async function isScreenReaderOn(): Promise<boolean> {
+  return false;
+}

@@ -4,35 +4,36 @@ import type {
   Issue,
   IssueQuery,
   IssueRef,
+  IssueTitle,
   SubtaskDraft,
+  SubtaskType,
   Visibility,
   Work,
+  WorkedIssue,
   Worklog,
 } from '../domain/records';
+import type { ReadList } from '../domain/worklogCache';
 
-/** An issue with the user's share of the worklogs that Jira embeds in it. */
-export type WorkedIssue = IssueRef &
-  Readonly<{
-    updated: string | null;
-    /** Everybody's worklogs on the issue. */
-    total: number;
-    /** Null where Jira cut the list short. */
-    ownWorklogs: readonly Worklog[] | null;
-  }>;
-
+export type FullIssue = Issue & WorkedIssue & Readonly<{ subtasks: readonly IssueTitle[] }>;
 export type IssuePage = Readonly<{ issues: readonly Issue[]; total: number }>;
-export type ParentIssue = Issue & Readonly<{ subtasks: readonly IssueRef[] }>;
+/** The user's own worklogs. `total` counts everybody's. */
+export type WorklogList = Pick<ReadList, 'worklogs' | 'cutAfterId'> & Readonly<{ total: number }>;
 export type SubtaskTarget = Readonly<{ projectKey: string; typeId: string }>;
 export type ServerInfo = Readonly<{ version: string; isCloud: boolean }>;
+
+/** A patient read waits out a rate limit for two minutes; any other, for five seconds. */
+export type ReadOptions = Readonly<{ isPatient?: boolean }>;
 
 /** Every method rejects with a `ProblemError`, or with an `AbandonedError` once closed. */
 export interface JiraClient {
   whoAmI(): Promise<Account>;
   serverInfo(): Promise<ServerInfo>;
 
-  findWorkedIssues(firstDay: DayKey, lastDay: DayKey): Promise<WorkedIssue[]>;
-  getWorkedIssue(issueKey: string): Promise<WorkedIssue>;
-  listOwnWorklogs(issueKey: string): Promise<Worklog[]>;
+  /** The issues with the user's worklogs on these days, and as many of `alsoIds` as Jira gives. */
+  findWorkedIssues(days: [DayKey, DayKey], alsoIds: readonly string[]): Promise<WorkedIssue[]>;
+  /** Of the user's issues and `alsoIds`, the few with the most time logged. */
+  findMostWorkedIssues(alsoIds: readonly string[]): Promise<WorkedIssue[]>;
+  listWorklogs(issueKey: string, options?: ReadOptions): Promise<WorklogList>;
   addWorklog(issueKey: string, work: Work): Promise<Worklog>;
   changeWorklog(
     issueKey: string,
@@ -42,11 +43,12 @@ export interface JiraClient {
   ): Promise<Worklog>;
   deleteWorklog(issueKey: string, id: string): Promise<void>;
 
-  getIssue(issueKey: string): Promise<Issue>;
+  /** Does not use the search index, so it never lags. */
+  getIssue(issueKey: string, options?: ReadOptions): Promise<FullIssue>;
   findIssues(query: IssueQuery, startAt: number): Promise<IssuePage>;
+  findTitles(issueIds: readonly string[]): Promise<IssueTitle[]>;
   setSummary(issueKey: string, summary: string): Promise<void>;
-  getParent(issueKey: string): Promise<ParentIssue>;
-  findSubtaskTypeId(projectKey: string): Promise<string | null>;
+  listSubtaskTypes(projectKey: string): Promise<SubtaskType[]>;
   createSubtask(target: SubtaskTarget, draft: SubtaskDraft): Promise<IssueRef>;
   /** Field names by field id. */
   subtaskFieldNames(target: SubtaskTarget): Promise<Record<string, string>>;
@@ -60,6 +62,8 @@ export type ClientOptions = Readonly<{
   /** Whose worklogs to keep. Null during Setup, before Jira has said who the user is. */
   account: Account | null;
   onTokenRejected?: () => void;
+  /** False after a failure; true when Jira answers a request that began after the last one. */
+  onContact?: (isAnswering: boolean) => void;
 }>;
 
 export type OpenJira = (options: ClientOptions) => JiraClient;

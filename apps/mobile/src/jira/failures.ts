@@ -9,6 +9,8 @@ const LONGEST_REASON = 500;
 const errorBody = v.object({
   errorMessages: orElse(v.array(v.string()), []),
   errors: orElse(v.record(v.string()), null),
+  /** Jira's authentication layer gives its reason here. */
+  message: maybeText,
   /** Jira Cloud's gateway answers a bearer token here, always in English. */
   error: maybeText,
 });
@@ -32,6 +34,8 @@ function codeFor(reply: AxiosResponse): ProblemCode {
   // A proxy answers 404 too, and that must not pass for a deleted issue.
   const isFromJira = typeof reply.data === 'object' || (!isPage && !!actingUser(reply));
   if (status === 404) return isFromJira ? 'notFound' : 'wrongServer';
+  // A gateway's or a website's own error page says nothing about the user's rights in Jira.
+  if (isPage && !actingUser(reply)) return 'signOnPage';
   if (status === 403) return 'forbidden';
   if (status >= 400) return 'refused';
   return isPage ? 'signOnPage' : 'badReply';
@@ -45,7 +49,7 @@ export function problemInReply(reply: AxiosResponse, token: string): Problem {
 
   const clean = (text: string): string =>
     text.replaceAll(token, '…').replaceAll(encodeURIComponent(token), '…').slice(0, LONGEST_REASON);
-  const reason = body.value.errorMessages[0];
+  const reason = body.value.errorMessages[0] ?? body.value.message;
   const fields = Object.entries(body.value.errors ?? {}).map(([id, message]) => ({
     id: clean(id),
     message: clean(message),

@@ -1,8 +1,10 @@
-import { isOfKind } from '../domain/issueKinds';
+import chunk from 'lodash/chunk';
+
+import { isOfKind } from '../domain/issueMatching';
 import { hasProblem, ProblemError } from '../domain/problems';
 import type { IssueQuery } from '../domain/records';
 import type { JiraClient } from './JiraClient';
-import { issueSearchJql } from './jql';
+import { IDS_A_SEARCH, issueSearchJql, issuesJql } from './jql';
 import { path } from './paths';
 import {
   createdIssueReply,
@@ -11,27 +13,37 @@ import {
   issueReply,
   issueTypesReply,
   noContent,
-  parentReply,
   projectReply,
   searchReply,
+  subtasksReply,
+  TITLE_FIELDS,
+  titleReply,
   type IssueType,
 } from './replies';
+import { both } from './replyShapes';
 import type { Transport } from './transport';
+import type { WorklogReplies } from './worklogReplies';
 
 type IssueCalls = Pick<
   JiraClient,
   | 'getIssue'
   | 'findIssues'
   | 'setSummary'
-  | 'getParent'
-  | 'findSubtaskTypeId'
+  | 'findTitles'
+  | 'listSubtaskTypes'
   | 'createSubtask'
   | 'subtaskFieldNames'
 >;
 
 const RESULTS_A_PAGE = 50;
 
-export function issueCalls({ send }: Transport): IssueCalls {
+function quotes(reason: string | undefined, value: string): boolean {
+  const pieces = value === '' ? [] : (reason ?? '').split(value);
+  return pieces.slice(0, -1).some((before) => /['"“‘「]$/.test(before));
+}
+
+export function issueCalls({ send }: Transport, replies: WorklogReplies): IssueCalls {
+  const fullIssueReply = both(both(issueReply, subtasksReply), replies.workedIssue);
   let issueTypes: IssueType[] | undefined;
 
   async function typeIdsFor(only: IssueQuery['only']): Promise<string[] | null> {
@@ -47,8 +59,13 @@ export function issueCalls({ send }: Transport): IssueCalls {
   }
 
   return {
-    getIssue: (issueKey) =>
-      send({ path: path`/issue/${issueKey}`, params: { fields: ISSUE_FIELDS }, reply: issueReply }),
+    getIssue: (issueKey, options) =>
+      send({
+        ...options,
+        path: path`/issue/${issueKey}`,
+        params: { fields: `${ISSUE_FIELDS},subtasks,worklog` },
+        reply: fullIssueReply,
+      }),
 
     async findIssues(query, startAt) {
       const jql = issueSearchJql(query, await typeIdsFor(query.only));
@@ -59,8 +76,9 @@ export function issueCalls({ send }: Transport): IssueCalls {
         reply: searchReply(issueReply),
         mayBeAnonymous: (page) => page.issues.length === 0,
       }).catch((error: unknown) => {
-        // The JQL is always well formed, so the account is the one value that Jira can fault.
-        if (!query.manager || !hasProblem(error, 'refused')) throw error;
+        // Jira's reason is translated, but it quotes the value that it does not know.
+        if (!hasProblem(error, 'refused') || !quotes(error.problem.reason, query.manager))
+          throw error;
         throw new ProblemError({ ...error.problem, ...unknownAccount });
       });
       if (query.manager && total === 0 && warningMessages.length > 0) {
@@ -79,16 +97,27 @@ export function issueCalls({ send }: Transport): IssueCalls {
       });
     },
 
-    getParent: (issueKey) =>
-      send({
-        path: path`/issue/${issueKey}`,
-        params: { fields: `${ISSUE_FIELDS},subtasks` },
-        reply: parentReply,
-      }),
+    async findTitles(issueIds) {
+      const pages = await Promise.all(
+        chunk(issueIds, IDS_A_SEARCH).map((ids) =>
+          send({
+            path: '/search',
+            params: {
+              jql: issuesJql(ids),
+              fields: TITLE_FIELDS,
+              maxResults: ids.length,
+              validateQuery: false,
+            },
+            reply: searchReply(titleReply),
+          })
+        )
+      );
+      return pages.flatMap(({ issues }) => issues);
+    },
 
-    async findSubtaskTypeId(projectKey) {
+    async listSubtaskTypes(projectKey) {
       const project = await send({ path: path`/project/${projectKey}`, reply: projectReply });
-      return project.issueTypes.find((type) => type.isSubtask)?.id ?? null;
+      return project.issueTypes.filter((type) => type.isSubtask);
     },
 
     async createSubtask({ projectKey, typeId }, { parentKey, summary, description, assignee }) {

@@ -1,21 +1,25 @@
 import * as v from '@badrap/valita';
 
-import type { Account, Issue, IssueRef } from '../domain/records';
-import type { ParentIssue, ServerInfo } from './JiraClient';
-import { maybeText, orElse, type Reply } from './replyShapes';
+import type { Account, Issue, IssueTitle } from '../domain/records';
+import type { ServerInfo } from './JiraClient';
+import { instant, maybeText, orElse, type Reply } from './replyShapes';
 
 export type IssueType = Readonly<{
   id: string;
   name: string;
   isSubtask: boolean;
   isStory: boolean;
+  /** The stock Sub-task, as against a Sub-bug or the like. */
+  isPlain: boolean;
 }>;
 export type SearchPage<Hit> = { total: number; issues: Hit[]; warningMessages: string[] };
 
-export const ISSUE_FIELDS = 'summary,issuetype,status,assignee,parent,project';
+export const TITLE_FIELDS = 'summary,updated';
+export const ISSUE_FIELDS = `${TITLE_FIELDS},issuetype,status,assignee,reporter,parent,project`;
 
 // No flag marks a Story, and type names arrive in the language of the user's Jira profile.
 const STORY_NAMES = /^(?:(?:user )?story|(?:ユーザー ?)?ストーリー?|(?:用户|用戶|使用者)?故事)$/i;
+const SUBTASK_NAMES = /^(?:sub-? ?task|サブタスク|子任[务務])$/i;
 
 export const noContent: Reply<unknown> = v.unknown();
 
@@ -43,6 +47,7 @@ const issueType: Reply<IssueType> = v
     name,
     isSubtask: subtask,
     isStory: !subtask && (STORY_NAMES.test(name.trim()) || iconUrl.endsWith('/story.svg')),
+    isPlain: SUBTASK_NAMES.test(name.trim()),
   }));
 
 export const issueTypesReply: Reply<IssueType[]> = v.array(issueType);
@@ -52,40 +57,45 @@ export const createFieldsReply = v.object({
   values: v.array(v.object({ fieldId: v.string(), name: v.string() })),
 });
 
-const issueRef: Reply<IssueRef> = createdIssueReply
-  .extend({ fields: v.object({ summary: v.string() }) })
-  .map(({ id, key, fields }) => ({ id, key, summary: fields.summary }));
+const titleFields = v.object({ summary: v.string(), updated: orElse(instant, 0) });
 
-const issueFields = v.object({
-  summary: v.string(),
-  issuetype: issueType,
-  status: v.object({ name: v.string() }),
-  assignee: orElse(v.object({ name: maybeText, displayName: maybeText }), null),
-  parent: orElse(v.object({ key: v.string() }), null),
-  project: v.object({ key: v.string() }),
-});
-const rawIssue = createdIssueReply.extend({ fields: issueFields });
+export const titleReply: Reply<IssueTitle> = createdIssueReply
+  .extend({ fields: titleFields })
+  .map(({ id, key, fields }) => ({ id, key, ...fields }));
 
-function toIssue({ id, key, fields }: v.Infer<typeof rawIssue>): Issue {
-  return {
+export const subtasksReply: Reply<Readonly<{ subtasks: IssueTitle[] }>> = v
+  .object({ fields: v.object({ subtasks: orElse(v.array(titleReply), []) }) })
+  .map(({ fields }) => fields);
+
+const person = orElse(v.object({ name: maybeText, displayName: maybeText }), null);
+
+export const issueReply: Reply<Issue> = createdIssueReply
+  .extend({
+    fields: titleFields.extend({
+      issuetype: issueType,
+      status: v.object({ name: v.string() }),
+      assignee: person,
+      reporter: person,
+      parent: orElse(v.object({ key: v.string() }), null),
+      project: v.object({ key: v.string() }),
+    }),
+  })
+  .map(({ id, key, fields }) => ({
     id,
     key,
     summary: fields.summary,
+    updated: fields.updated,
     issueType: fields.issuetype.name,
     isSubtask: fields.issuetype.isSubtask,
     isStory: fields.issuetype.isStory,
     status: fields.status.name,
     assignee: fields.assignee?.displayName ?? fields.assignee?.name ?? null,
+    people: [fields.assignee, fields.reporter]
+      .flatMap((each) => [each?.name, each?.displayName])
+      .flatMap((name) => name?.toLowerCase() ?? []),
     parentKey: fields.parent?.key ?? null,
     projectKey: fields.project.key,
-  };
-}
-
-export const issueReply: Reply<Issue> = rawIssue.map(toIssue);
-
-export const parentReply: Reply<ParentIssue> = rawIssue
-  .extend({ fields: issueFields.extend({ subtasks: orElse(v.array(issueRef), []) }) })
-  .map((raw) => ({ ...toIssue(raw), subtasks: raw.fields.subtasks }));
+  }));
 
 export function searchReply<Hit>(hit: Reply<Hit>): Reply<SearchPage<Hit>> {
   return v.object({

@@ -1,9 +1,9 @@
+import { hasChange } from '../domain/entryEdit';
 import { LIMITS } from '../domain/limits';
-import { ProblemError } from '../domain/problems';
-import type { Account, Work, Worklog } from '../domain/records';
-import { hasChange } from '../domain/sameWork';
+import { hasProblem, ProblemError } from '../domain/problems';
+import type { DayKey, Work, WorkedIssue, Worklog } from '../domain/records';
 import type { JiraClient } from './JiraClient';
-import { workedIssuesJql } from './jql';
+import { mostWorkedIssuesJql, workedIssuesJql } from './jql';
 import { readAllPages } from './paging';
 import { path } from './paths';
 import { noContent, searchReply } from './replies';
@@ -12,21 +12,24 @@ import {
   ownOnly,
   toJiraStamp,
   WORKED_ISSUE_FIELDS,
-  worklogReplies,
   worklogReply,
+  type WorklogReplies,
 } from './worklogReplies';
 
 type WorklogCalls = Pick<
   JiraClient,
   | 'findWorkedIssues'
-  | 'getWorkedIssue'
-  | 'listOwnWorklogs'
+  | 'findMostWorkedIssues'
+  | 'listWorklogs'
   | 'addWorklog'
   | 'changeWorklog'
   | 'deleteWorklog'
 >;
 
 const ISSUES_A_PAGE = 500;
+// Most servers send the whole list whatever is asked. Some page it, 20 at a time by default.
+const WORKLOGS_A_PAGE = 10_000;
+const MOST_WORKED_ISSUES = 20;
 
 // Where anonymous users may log work, a dead token saves an entry that is nobody's.
 const SAVED_WORKLOG = {
@@ -35,44 +38,66 @@ const SAVED_WORKLOG = {
 };
 
 function toBody({ started, ...rest }: Partial<Work>): object {
-  return started ? { ...rest, started: toJiraStamp(started) } : rest;
+  return started !== undefined ? { ...rest, started: toJiraStamp(started) } : rest;
 }
 
-export function worklogCalls({ send }: Transport, account: Account | null): WorklogCalls {
-  const replies = worklogReplies(account);
+export function worklogCalls({ send }: Transport, replies: WorklogReplies): WorklogCalls {
+  async function searchDays(
+    days: [DayKey, DayKey],
+    alsoIds: readonly string[]
+  ): Promise<WorkedIssue[]> {
+    const jql = workedIssuesJql(days, alsoIds);
+    const { total, items } = await readAllPages(async (startAt) => {
+      const page = await send({
+        path: '/search',
+        params: { jql, fields: WORKED_ISSUE_FIELDS, startAt, maxResults: ISSUES_A_PAGE },
+        reply: searchReply(replies.workedIssue),
+        mayBeAnonymous: ({ issues }) => issues.every(({ id }) => alsoIds.includes(id)),
+        isPatient: true,
+      });
+      if (page.total > LIMITS.issuesInPeriod) throw new ProblemError({ code: 'tooMuchData' });
+      return { total: page.total, items: page.issues };
+    });
+    if (items.length < total) throw new ProblemError({ code: 'badReply' });
+    return [...items];
+  }
 
   return {
-    findWorkedIssues: (firstDay, lastDay) =>
-      readAllPages(async (startAt) => {
-        const jql = workedIssuesJql(firstDay, lastDay);
-        const { total, issues } = await send({
-          path: '/search',
-          params: { jql, fields: WORKED_ISSUE_FIELDS, startAt, maxResults: ISSUES_A_PAGE },
-          reply: searchReply(replies.workedIssue),
-          mayBeAnonymous: (page) => page.issues.length === 0,
-        });
-        if (total > LIMITS.issuesInPeriod) throw new ProblemError({ code: 'tooMuchData' });
-        return { total, items: issues };
+    // Jira refuses the whole query if one of the ids is gone. Turning validation off would
+    // cure that, but would also turn a refused worklog clause into a total of zero.
+    findWorkedIssues: (days, alsoIds) =>
+      searchDays(days, alsoIds).catch((error: unknown) => {
+        if (alsoIds.length > 0 && hasProblem(error, 'refused')) return searchDays(days, []);
+        throw error;
       }),
 
-    getWorkedIssue: (issueKey) =>
-      send({
-        path: path`/issue/${issueKey}`,
-        params: { fields: WORKED_ISSUE_FIELDS },
-        reply: replies.workedIssue,
-      }),
+    async findMostWorkedIssues(alsoIds) {
+      const { issues } = await send({
+        path: '/search',
+        params: {
+          jql: mostWorkedIssuesJql(alsoIds),
+          fields: WORKED_ISSUE_FIELDS,
+          maxResults: MOST_WORKED_ISSUES,
+          validateQuery: false,
+        },
+        reply: searchReply(replies.workedIssue),
+      });
+      return issues;
+    },
 
-    async listOwnWorklogs(issueKey) {
-      const everybodys = await readAllPages(async (startAt) => {
-        const { total, worklogs } = await send({
+    async listWorklogs(issueKey, options) {
+      const { total, items } = await readAllPages(async (startAt) => {
+        const page = await send({
+          ...options,
           path: path`/issue/${issueKey}/worklog`,
-          params: startAt > 0 ? { startAt } : {},
+          params: { startAt, maxResults: WORKLOGS_A_PAGE },
           reply: replies.list,
           mayBeAnonymous: (list) => list.total === 0,
         });
-        return { total, items: worklogs };
+        return { total: page.total, items: page.worklogs };
       });
-      return ownOnly(everybodys);
+      const lastId = items.reduce((last, { id }) => Math.max(last, Number(id)), 0);
+      return { total, worklogs: ownOnly(items), cutAfterId: items.length < total ? lastId : null };
     },
 
     addWorklog: (issueKey, work) =>

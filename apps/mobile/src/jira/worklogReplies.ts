@@ -1,26 +1,24 @@
 import * as v from '@badrap/valita';
 
 import { isAccount } from '../domain/accounts';
-import { isInstant } from '../domain/days';
-import type { Account, Worklog } from '../domain/records';
-import type { WorkedIssue } from './JiraClient';
-import { maybeText, orElse, parseReply, type Reply } from './replyShapes';
+import { localStamp } from '../domain/days';
+import type { Account, WorkedIssue, Worklog } from '../domain/records';
+import { TITLE_FIELDS, titleReply } from './replies';
+import { both, instant, maybeText, orElse, parseReply, type Reply } from './replyShapes';
 
 /** Everybody's worklogs count towards paging; only the user's own are kept. */
 type ListedWorklog = Readonly<{ id: string; own: Worklog | null }>;
-type WorklogList = Readonly<{ total: number; worklogs: readonly ListedWorklog[] }>;
-type WorklogReplies = Readonly<{ list: Reply<WorklogList>; workedIssue: Reply<WorkedIssue> }>;
+type WorklogPage = Readonly<{ total: number; worklogs: readonly ListedWorklog[] }>;
+export type WorklogReplies = Readonly<{
+  list: Reply<WorklogPage>;
+  workedIssue: Reply<WorkedIssue>;
+}>;
 
-export const WORKED_ISSUE_FIELDS = 'summary,updated,worklog';
+export const WORKED_ISSUE_FIELDS = `${TITLE_FIELDS},worklog`;
 
-/** Jira's offsets have no colon, which `Date.parse` need not accept. */
-const stamp = v
-  .string()
-  .map((text) => text.replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
-  .assert(isInstant);
-
-export function toJiraStamp(isoStamp: string): string {
-  return isoStamp.replace(/:(\d\d)$/, '$1');
+/** In the phone's present zone, with the offset that Jira wants: no colon. */
+export function toJiraStamp(started: number): string {
+  return localStamp(started).replace(/:(\d\d)$/, '$1');
 }
 
 const authored = v.object({
@@ -31,9 +29,8 @@ const authored = v.object({
 export const worklogReply: Reply<Worklog> = authored
   .extend({
     issueId: v.string(),
-    started: stamp,
-    created: stamp,
-    updated: stamp,
+    started: instant,
+    updated: instant,
     timeSpentSeconds: v.number().assert((seconds) => seconds >= 0),
     comment: orElse(v.string(), ''),
     visibility: orElse(v.object({ type: v.string(), value: v.string() }), null),
@@ -54,13 +51,12 @@ export function worklogReplies(account: Account | null): WorklogReplies {
     return own.ok ? v.ok({ id, own: own.value }) : own;
   });
   const list = v.object({ total: v.number(), worklogs: v.array(listed) });
-  const fields = v.object({ summary: v.string(), updated: maybeText, worklog: orElse(list, null) });
-  const workedIssue = v
-    .object({ id: v.string(), key: v.string(), fields })
-    .map(({ id, key, fields: { summary, updated, worklog: embedded } }) => {
-      const isWhole = embedded && embedded.worklogs.length >= embedded.total;
-      const ownWorklogs = isWhole ? ownOnly(embedded.worklogs) : null;
-      return { id, key, summary, updated, total: embedded?.total ?? 0, ownWorklogs };
-    });
-  return { list, workedIssue };
+  const embedded = v
+    .object({ fields: v.object({ worklog: orElse(list, null) }) })
+    .map(({ fields: { worklog } }) => ({
+      worklogTotal: worklog?.total ?? null,
+      ownWorklogs:
+        worklog && worklog.worklogs.length >= worklog.total ? ownOnly(worklog.worklogs) : null,
+    }));
+  return { list, workedIssue: both(titleReply, embedded) };
 }

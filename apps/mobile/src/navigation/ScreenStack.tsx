@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 
 import { useAppSelector } from '../application/hooks';
+import { shieldTaps } from '../components/TapShield';
 import { DayScreen } from '../screens/day/DayScreen';
 import { IssueScreen } from '../screens/issue/IssueScreen';
 import type { StackRoutes } from '../screens/routes';
@@ -16,6 +17,7 @@ const Screens = createNativeStackNavigator<StackRoutes>();
 export function ScreenStack(): ReactElement {
   const { canvas } = usePalette();
   const isSignedIn = useAppSelector((state) => state.session.status === 'signedIn');
+  const hasRejectedToken = useAppSelector((state) => state.session.status === 'tokenRejected');
   const theme = useMemo(
     (): Theme => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: canvas } }),
     [canvas]
@@ -23,7 +25,10 @@ export function ScreenStack(): ReactElement {
 
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
-      <Screens.Navigator screenOptions={{ headerShown: false }}>
+      <Screens.Navigator
+        screenOptions={{ headerShown: false }}
+        screenListeners={{ focus: shieldTaps }}
+      >
         {isSignedIn ? (
           <>
             <Screens.Screen name="tabs" component={TabScreens} />
@@ -32,7 +37,12 @@ export function ScreenStack(): ReactElement {
             <Screens.Screen name="day" component={DayScreen} />
           </>
         ) : (
-          <Screens.Screen name="setup" component={SetupScreen} />
+          // A sign-out from Setup itself starts its form afresh.
+          <Screens.Screen
+            name="setup"
+            navigationKey={String(hasRejectedToken)}
+            component={SetupScreen}
+          />
         )}
       </Screens.Navigator>
     </NavigationContainer>

@@ -10,7 +10,7 @@ import { Label } from '../components/Label';
 import { Touchable } from '../components/Touchable';
 import { useI18n } from '../i18n/I18nProvider';
 import type { TabRoutes } from '../screens/routes';
-import { RADIUS, SPACE } from '../theme/metrics';
+import { MAX_SCALE, RADIUS, SPACE } from '../theme/metrics';
 import { usePalette } from '../theme/palette';
 
 const ICONS: Record<keyof TabRoutes, IconName> = {
@@ -47,7 +47,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             testID={`tab-${name}`}
             role="tab"
             aria-selected={isCurrent}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => {
+              // A screen that is already in front scrolls to its top on this event.
+              navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+              if (!isCurrent) navigation.navigate(name);
+            }}
             style={styles.tab}
           >
             <View
@@ -58,7 +62,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             >
               <AppIcon name={ICONS[name]} tone={isCurrent ? 'brand' : 'inkMuted'} />
             </View>
-            <Label type="tiny" tone={isCurrent ? 'brand' : 'inkMuted'} maxFontSizeMultiplier={1.3}>
+            <Label
+              type="tiny"
+              tone={isCurrent ? 'brand' : 'inkMuted'}
+              maxFontSizeMultiplier={MAX_SCALE.tight}
+            >
               {t(`tab.${name}`)}
             </Label>
           </Touchable>

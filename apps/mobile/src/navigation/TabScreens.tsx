@@ -1,8 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
+import { DeferredI18n } from '../i18n/I18nProvider';
 import { FavoritesScreen } from '../screens/favorites/FavoritesScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { ReportScreen } from '../screens/report/ReportScreen';
@@ -16,10 +17,24 @@ if (Platform.OS === 'web') enableScreens();
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
+const CurrentTab = createContext<string | undefined>(undefined);
+
+/** A hidden tab takes a new language in the very render that brings it forward. */
+function TabFrame({
+  name,
+  children,
+}: Readonly<{ name: string; children: ReactNode }>): ReactElement {
+  return <DeferredI18n isHidden={use(CurrentTab) !== name}>{children}</DeferredI18n>;
+}
+
 export function TabScreens(): ReactElement {
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
+      layout={({ state, children }) => (
+        <CurrentTab value={state.routes[state.index]?.name}>{children}</CurrentTab>
+      )}
+      screenLayout={({ route, children }) => <TabFrame name={route.name}>{children}</TabFrame>}
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tabs.Screen name="home" component={HomeScreen} />

@@ -7,7 +7,8 @@ import type {
 import type { DayKey } from '../domain/records';
 
 export type TabRoutes = {
-  home: undefined;
+  /** A new `focusTime` moves to the time field. */
+  home: { focusTime: string } | undefined;
   favorites: undefined;
   search: undefined;
   report: undefined;
@@ -17,7 +18,7 @@ export type TabRoutes = {
 export type StackRoutes = {
   setup: undefined;
   tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  issue: { issueKey: string };
+  issue: { issueId: string };
   subtask: { parentKey?: string };
   day: { day: DayKey };
 };

@@ -1,28 +1,12 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 
-import type { DayKey, LogDraft } from '../domain/records';
+import { EMPTY_DRAFT, onDay, type Draft } from '../domain/draft';
+import { clockTicked } from './clock';
 
-export const EMPTY_DRAFT: LogDraft = {
-  issueKey: '',
-  timeText: '',
-  date: null,
-  startTime: null,
-  comment: '',
-};
+export const draftChanged = createAction<Draft>('draft/changed');
 
-export const draft = createSlice({
-  name: 'draft',
-  initialState: EMPTY_DRAFT,
-  reducers: {
-    draftEdited(state, { payload }: PayloadAction<Partial<LogDraft>>): void {
-      Object.assign(state, payload);
-    },
-    draftLogged(state, { payload: today }: PayloadAction<DayKey>): void {
-      if (state.date === today) state.date = null;
-      state.timeText = '';
-      state.startTime = null;
-    },
-  },
-});
-
-export const { draftEdited, draftLogged } = draft.actions;
+export function draftReducer(draft: Draft = EMPTY_DRAFT, action: UnknownAction): Draft {
+  if (draftChanged.match(action)) return action.payload;
+  if (clockTicked.match(action)) return onDay(draft, action.payload.today);
+  return draft;
+}

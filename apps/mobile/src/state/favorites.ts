@@ -1,9 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import keyBy from 'lodash/keyBy';
 import sortBy from 'lodash/sortBy';
 
 import type { Favorite } from '../domain/records';
-import { issuesSynced } from './issues';
 
 const initialState: readonly Favorite[] = [];
 
@@ -17,9 +15,8 @@ export const favorites = createSlice({
   name: 'favorites',
   initialState,
   reducers: {
-    favoriteAdded(state, { payload }: PayloadAction<Omit<Favorite, 'position'>>): void {
-      state.push({ ...payload, position: state.length });
-    },
+    favoriteAdded: (state, { payload }: PayloadAction<Favorite>): Favorite[] =>
+      numbered([...state.slice(0, payload.position), payload, ...state.slice(payload.position)]),
     favoriteRemoved: (state, { payload: id }: PayloadAction<string>): Favorite[] =>
       numbered(state.filter((favorite) => favorite.id !== id)),
     favoriteMoved(state, { payload }: PayloadAction<{ id: string; to: number }>): Favorite[] {
@@ -28,14 +25,6 @@ export const favorites = createSlice({
       return numbered(sortBy(state, place));
     },
   },
-  extraReducers: (builder) =>
-    builder.addCase(issuesSynced, (state, { payload }) => {
-      const synced = keyBy(payload, (issue) => issue.id);
-      state.forEach((favorite) => {
-        const { key, summary, issueType } = synced[favorite.id] ?? favorite;
-        Object.assign(favorite, { key, summary, issueType });
-      });
-    }),
 });
 
 export const { favoriteAdded, favoriteRemoved, favoriteMoved } = favorites.actions;

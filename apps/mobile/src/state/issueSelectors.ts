@@ -1,26 +1,64 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import max from 'lodash/max';
+import sortBy from 'lodash/sortBy';
 
-import type { SyncedIssue } from '../domain/records';
+import type { Issue, IssueTitle, SyncedIssue } from '../domain/records';
 import type { RootState } from './root';
 
-const selectIssueIndex = createSelector(
-  [(state: RootState) => state.issues],
-  (issues): ReadonlyMap<string, SyncedIssue> =>
-    new Map(issues.flatMap((issue) => [[issue.id, issue] as const, [issue.key, issue] as const]))
+export type KnownIssue = Issue & SyncedIssue;
+
+const selectTitles = (state: RootState): RootState['titles'] => state.titles;
+
+const selectTitlesByKey = createSelector(
+  [selectTitles],
+  (titles): ReadonlyMap<string, IssueTitle> =>
+    new Map(Object.values(titles).map((title) => [title.key, title]))
 );
 
-export function selectIssue(state: RootState, idOrKey: string): SyncedIssue | undefined {
-  return selectIssueIndex(state).get(idOrKey);
+export function selectTitle(state: RootState, idOrKey: string): IssueTitle | undefined {
+  return state.titles[idOrKey] ?? selectTitlesByKey(state).get(idOrKey);
 }
+
+// An issue keeps its identity until its own title or facts change, so other rows do not render.
+const withTitle = weakMapMemoize((issue: SyncedIssue, title: IssueTitle): KnownIssue => ({
+  ...issue,
+  ...title,
+}));
+
+/** The latest come first. */
+export const selectSyncedIssues = createSelector(
+  [(state: RootState) => state.issues, selectTitles],
+  (issues, titles): readonly KnownIssue[] =>
+    issues.flatMap((issue) => {
+      const title = titles[issue.id];
+      return title ? withTitle(issue, title) : [];
+    })
+);
+
+const selectSyncedById = createSelector(
+  [selectSyncedIssues],
+  (issues): ReadonlyMap<string, KnownIssue> => new Map(issues.map((issue) => [issue.id, issue]))
+);
+
+export function selectIssue(state: RootState, id: string): KnownIssue | undefined {
+  return selectSyncedById(state).get(id);
+}
+
+export const selectFavoriteIds = createSelector(
+  [(state: RootState) => state.favorites],
+  (favorites): ReadonlySet<string> => new Set(favorites.map(({ id }) => id))
+);
 
 export function selectIsFavorite(state: RootState, issueId: string): boolean {
-  return state.favorites.some((favorite) => favorite.id === issueId);
+  return selectFavoriteIds(state).has(issueId);
 }
 
-export function selectKnownSummary(state: RootState, issueKey: string): string | undefined {
-  const issue = selectIssue(state, issueKey) ?? state.favorites.find(({ key }) => key === issueKey);
-  return (
-    issue?.summary ??
-    Object.values(state.worklogs.entries).find((entry) => entry.issueKey === issueKey)?.issueSummary
-  );
-}
+/** The issues that the user has logged on, the latest first. */
+export const selectRecentIds = createSelector(
+  [(state: RootState) => state.worklogs.lists],
+  (lists): readonly string[] =>
+    sortBy(
+      Object.entries(lists).filter(([, { worklogs }]) => worklogs.length > 0),
+      ([, { worklogs }]) => -(max(worklogs.map(({ started }) => started)) ?? 0)
+    ).map(([id]) => id)
+);

@@ -1,52 +1,53 @@
 import { createSelector } from '@reduxjs/toolkit';
-import max from 'lodash/max';
+import maxBy from 'lodash/maxBy';
 import sortBy from 'lodash/sortBy';
 
 import { localSpan, monthOf } from '../domain/days';
 import { firstAndLastDay, type Period } from '../domain/periods';
-import type { WorklogEntry } from '../domain/records';
-import type { UnconfirmedWork } from '../domain/unconfirmed';
-import { entriesWithin } from '../domain/worklogCache';
-import { NO_LOAD, type Load } from './loads';
+import type { Worklog } from '../domain/records';
+import { worklogsWithin, type PeriodRead } from '../domain/worklogCache';
+import { loadOf, type Load } from './loads';
 import type { RootState } from './root';
+import { selectHasUnknownHours } from './writeSelectors';
 
-/** Null for a period that was never read whole. */
-function selectReadAt({ worklogs: { reads } }: RootState, period: Period): number | null {
-  return max([reads[period]?.readAt, reads[monthOf(period)]?.readAt]) ?? null;
+/** The last read that covered the period, if there was one. */
+export function selectRead(
+  { worklogs: { periods } }: RootState,
+  period: Period
+): PeriodRead | undefined {
+  return maxBy([periods[period], periods[monthOf(period)]], (read) => read?.readAt);
 }
 
-const selectCachedEntries = createSelector(
+/** In order of start. They may be only a part of the period's entries. */
+export const selectKnownEntries = createSelector(
   [
-    (state: RootState) => state.worklogs.entries,
+    (state: RootState) => state.worklogs.lists,
     (_: RootState, period: Period) => period,
     (state: RootState) => state.clock.zoneOffset,
   ],
-  (entries, period, _zoneOffset): readonly WorklogEntry[] => {
-    const span = localSpan(...firstAndLastDay(period));
-    return sortBy(entriesWithin(entries, span), (entry) => Date.parse(entry.started));
-  }
+  (lists, period, _zoneOffset): readonly Worklog[] =>
+    sortBy(worklogsWithin(lists, localSpan(...firstAndLastDay(period))), ({ started }) => started)
 );
 
-/** In order of start. Null where the cache may hold only a part of them. */
-export function selectEntries(state: RootState, period: Period): readonly WorklogEntry[] | null {
-  return selectReadAt(state, period) === null ? null : selectCachedEntries(state, period);
+/** Null for a period that was never read. */
+export function selectEntries(state: RootState, period: Period): readonly Worklog[] | null {
+  return selectRead(state, period) ? selectKnownEntries(state, period) : null;
+}
+
+export function selectWorklog(
+  state: RootState,
+  { id, issueId }: Pick<Worklog, 'id' | 'issueId'>
+): Worklog | undefined {
+  return state.worklogs.lists[issueId]?.worklogs.find((worklog) => worklog.id === id);
 }
 
 export function selectLoad(state: RootState, period: Period): Load {
-  return state.loads[period] ?? NO_LOAD;
-}
-
-/** An entry whose request is still in flight is not in doubt yet. */
-export function selectWorkInDoubt({ writes }: RootState): UnconfirmedWork | null {
-  return writes.running.work ? null : writes.unconfirmed.work;
+  return loadOf(state.loads, period);
 }
 
 /** When the total on screen was read, or null if it is current or there is none. */
-export function selectAsOf(
-  state: RootState,
-  period: Period,
-  loadedWith: Period = period
-): number | null {
-  const isCurrent = selectLoad(state, loadedWith).isCurrent && !selectWorkInDoubt(state);
-  return isCurrent ? null : selectReadAt(state, period);
+export function selectAsOf(state: RootState, period: Period): number | null {
+  const { isCurrent, isSlow } = selectLoad(state, period);
+  const mayBeShort = state.worklogs.unreadIds.length > 0 || selectHasUnknownHours(state);
+  return isCurrent && !isSlow && !mayBeShort ? null : (selectRead(state, period)?.readAt ?? null);
 }

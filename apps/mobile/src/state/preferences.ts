@@ -10,10 +10,14 @@ export const preferences = createSlice({
     languageChosen(state, { payload }: PayloadAction<string | null>): void {
       state.language = payload;
     },
-    monthViewed(state, { payload }: PayloadAction<MonthKey>): void {
-      state.lastMonthViewed = payload;
+    monthViewed(state, { payload }: PayloadAction<{ month: MonthKey; at: number }>): void {
+      state.lastMonthViewed = payload.month;
+      state.monthViewedAt = payload.at;
+    },
+    managerSearched(state, { payload }: PayloadAction<string>): void {
+      state.manager = payload;
     },
   },
 });
 
-export const { languageChosen, monthViewed } = preferences.actions;
+export const { languageChosen, monthViewed, managerSearched } = preferences.actions;

@@ -1,28 +1,41 @@
 import { combineReducers, createAction, type UnknownAction } from '@reduxjs/toolkit';
 
-import { NO_PREFERENCES, type StoredData } from '../domain/storedData';
+import { draftFor, EMPTY_DRAFT } from '../domain/draft';
+import { isOpen } from '../domain/pendingWrites';
+import {
+  NO_PREFERENCES,
+  type DataToStore,
+  type StoredData,
+  type UnreadRow,
+} from '../domain/storedData';
 import { clock, readClock } from './clock';
-import { draft, EMPTY_DRAFT } from './draft';
+import { contact } from './contact';
+import { draftReducer } from './draft';
 import { favorites } from './favorites';
 import { issues } from './issues';
+import { keptForms } from './keptForms';
 import { loads } from './loads';
 import { preferences } from './preferences';
 import { session } from './session';
+import { titlesReducer } from './titles';
 import { toast } from './toast';
 import { worklogsReducer } from './worklogs';
-import { NO_WRITES, writes } from './writes';
+import { NO_WRITES, writesReducer } from './writes';
 
 const slices = combineReducers({
   clock: clock.reducer,
-  draft: draft.reducer,
+  contact: contact.reducer,
+  draft: draftReducer,
   favorites: favorites.reducer,
   issues: issues.reducer,
+  keptForms: keptForms.reducer,
   loads: loads.reducer,
   preferences: preferences.reducer,
   session: session.reducer,
+  titles: titlesReducer,
   toast: toast.reducer,
   worklogs: worklogsReducer,
-  writes: writes.reducer,
+  writes: writesReducer,
 });
 
 export type RootState = ReturnType<typeof slices>;
@@ -39,24 +52,33 @@ export function rootReducer(
   return slices({ clock: state?.clock, preferences: { ...NO_PREFERENCES, language } }, action);
 }
 
-export function stateAtLaunch(stored: StoredData, now: number): Partial<RootState> {
-  const { connection, unconfirmed, ...rest } = stored;
+export function stateAtLaunch(
+  { connection, pending, ...rest }: StoredData,
+  unreadRows: readonly UnreadRow[],
+  now: number
+): Partial<RootState> {
+  // The form goes on standing for the last entry that did not get through.
+  const unsavedEntries = pending
+    .filter((record) => isOpen(record) && record.saved.length === 0)
+    .flatMap(({ write }) => (write.kind === 'entry' ? write : []));
   return {
     ...rest,
     clock: { ...readClock(now), foregroundCount: 0 },
-    draft: unconfirmed.work?.draft ?? EMPTY_DRAFT,
-    session: { connection, status: 'signedOut' },
-    writes: { ...NO_WRITES, unconfirmed },
+    draft: unsavedEntries.map(draftFor).at(-1) ?? EMPTY_DRAFT,
+    session: { connection, status: 'signedOut', unreadRows },
+    writes: { ...NO_WRITES, pending },
   };
 }
 
-export function selectStoredData(state: RootState): StoredData {
+export function selectDataToStore(state: RootState): DataToStore {
   return {
     connection: state.session.connection,
     preferences: state.preferences,
     favorites: state.favorites,
-    unconfirmed: state.writes.unconfirmed,
+    pending: state.writes.pending,
     issues: state.issues,
+    titles: state.titles,
     worklogs: state.worklogs,
+    today: state.clock.today,
   };
 }

@@ -1,32 +1,38 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { DayKey } from '../domain/records';
+import type { Favorite, LogDraft, Worklog } from '../domain/records';
+import type { EntryWrite, Write } from '../domain/writes';
+
+/** What Undo needs: the entry to delete, and the form to give back. */
+export type LoggedEntry = Readonly<{ worklog: Worklog; draft: LogDraft }>;
 
 export type Notice =
-  | Readonly<{ code: 'logged' | 'foundLogged'; issueKey: string; seconds: number; day: DayKey }>
-  | Readonly<{ code: 'foundSubtask' | 'favoriteAdded' | 'favoriteRemoved'; issueKey: string }>
+  | Readonly<{ code: 'logged'; write: EntryWrite; undo: LoggedEntry }>
+  | Readonly<{ code: 'alreadyLogged'; write: EntryWrite }>
+  | Readonly<{ code: 'needsAttention'; write: Write }>
+  | Readonly<{ code: 'favoriteRemoved'; issueKey: string; undo: Favorite }>
+  | Readonly<{ code: 'subtaskCreated' | 'favoriteAdded'; issueKey: string }>
   | Readonly<{
       code:
-        | 'formNotSent'
+        | 'undoing'
+        | 'nothingChanged'
         | 'entrySaved'
         | 'entryDeleted'
         | 'summarySaved'
         | 'cacheCleared'
         | 'languageNotSaved'
         | 'favoritesNotSaved'
+        | 'favoritesUnread'
         | 'favoritesFull';
     }>;
 
-const initialState: readonly Notice[] = [];
-
-/** The lines of the toast that is showing. */
 export const toast = createSlice({
   name: 'toast',
-  initialState,
+  initialState: null as Notice | null,
   reducers: {
-    toastShown: (_, { payload }: PayloadAction<readonly Notice[]>): readonly Notice[] => payload,
-    toastExpired: (): readonly Notice[] => initialState,
+    toastShown: (_, { payload }: PayloadAction<Notice>): Notice => payload,
+    toastClosed: (): null => null,
   },
 });
 
-export const { toastShown, toastExpired } = toast.actions;
+export const { toastShown, toastClosed } = toast.actions;

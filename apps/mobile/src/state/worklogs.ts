@@ -1,32 +1,45 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 
-import type { WorklogEntry } from '../domain/records';
+import type { Period } from '../domain/periods';
+import type { WorkedIssue, Worklog } from '../domain/records';
 import {
   EMPTY_CACHE,
-  withDeletion,
-  withEntry,
-  withIssueNames,
-  withoutEntry,
-  withRead,
-  type FinishedRead,
+  withBusyIssues,
+  withLists,
+  withoutIssue,
+  withPeriod,
+  withWrite,
+  type PeriodRead,
+  type ReadList,
+  type Sequence,
   type WorklogCache,
 } from '../domain/worklogCache';
-import { issuesSynced } from './issues';
 
-export const entrySaved = createAction<WorklogEntry>('worklogs/entrySaved');
-export const entryDeleted = createAction<WorklogEntry>('worklogs/entryDeleted');
-export const entryNotFound = createAction<WorklogEntry>('worklogs/entryNotFound');
-export const periodRead = createAction<FinishedRead>('worklogs/periodRead');
+type Written = Readonly<{ worklog: Worklog; at: Sequence }>;
 
-/** Not a slice: the merge compares entries by identity, which Immer's drafts would hide. */
+export const worklogSaved = createAction<Written>('worklogs/saved');
+export const worklogDeleted = createAction<Written>('worklogs/deleted');
+export const listsRead = createAction<readonly ReadList[]>('worklogs/listsRead');
+export const issuesMet = createAction<readonly WorkedIssue[]>('worklogs/issuesMet');
+export const issueGone = createAction<{ id: string; readBegan: Sequence }>('worklogs/issueGone');
+export const periodRead = createAction<PeriodRead & { period: Period }>('worklogs/periodRead');
+
+/** Not a slice: Immer would walk thousands of worklogs at each change. */
 export function worklogsReducer(
   cache: WorklogCache = EMPTY_CACHE,
   action: UnknownAction
 ): WorklogCache {
-  if (entrySaved.match(action)) return withEntry(cache, action.payload);
-  if (entryDeleted.match(action)) return withDeletion(cache, action.payload);
-  if (entryNotFound.match(action)) return withoutEntry(cache, action.payload);
-  if (periodRead.match(action)) return withRead(cache, action.payload);
-  if (issuesSynced.match(action)) return withIssueNames(cache, action.payload);
+  if (worklogSaved.match(action) || worklogDeleted.match(action)) {
+    const { worklog, at } = action.payload;
+    return withWrite(cache, worklog, worklogSaved.match(action) ? worklog : null, at);
+  }
+  if (periodRead.match(action)) {
+    const { period, ...read } = action.payload;
+    return withPeriod(cache, period, read);
+  }
+  if (listsRead.match(action)) return withLists(cache, action.payload);
+  if (issuesMet.match(action)) return withBusyIssues(cache, action.payload);
+  if (issueGone.match(action))
+    return withoutIssue(cache, action.payload.id, action.payload.readBegan);
   return cache;
 }

@@ -1,77 +1,52 @@
-import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import mapValues from 'lodash/mapValues';
+import { createAction, type UnknownAction } from '@reduxjs/toolkit';
+import omit from 'lodash/omit';
 
-import type { Problem } from '../domain/problems';
-import { NOTHING_UNCONFIRMED, type Unconfirmed } from '../domain/unconfirmed';
+import { isExpired, withClaims, type PendingWrite } from '../domain/pendingWrites';
 import { signedIn } from './session';
-import { periodRead } from './worklogs';
 
-/** One write of each kind runs at a time. */
-export type WriteKind = 'signIn' | 'work' | 'entry' | 'summary' | 'subtask';
+/** `overdue` after 15 seconds; `awaited` once a Retry or a submit is waiting for it to end. */
+export type RequestPhase = 'sending' | 'overdue' | 'awaited';
 
 export type WritesState = Readonly<{
-  running: Readonly<Partial<Record<WriteKind, boolean>>>;
-  unconfirmed: Unconfirmed;
-  /** No longer shown or stored, but still checked before the like of it is sent. */
-  dismissed: Unconfirmed;
-  /** Why the last submit on Home failed. */
-  logProblem: Problem | null;
+  /** Oldest first. */
+  pending: readonly PendingWrite[];
+  /** The requests that are still open, by the id of their record. */
+  requests: Readonly<Record<string, RequestPhase>>;
+  isUndoing: boolean;
 }>;
 
-export const NO_WRITES: WritesState = {
-  running: {},
-  unconfirmed: NOTHING_UNCONFIRMED,
-  dismissed: NOTHING_UNCONFIRMED,
-  logProblem: null,
-};
+export const NO_WRITES: WritesState = { pending: [], requests: {}, isUndoing: false };
 
-/** The write that Jira has not confirmed, whether or not its notice was dismissed. */
-export function lastTryOf<Kind extends keyof Unconfirmed>(
-  state: WritesState,
-  kind: Kind
-): Unconfirmed[Kind] {
-  return state.unconfirmed[kind] ?? state.dismissed[kind];
+export const pendingChanged = createAction<PendingWrite>('writes/pendingChanged');
+export const watchesExpired = createAction<number>('writes/watchesExpired');
+export const requestChanged = createAction<{ id: string; phase: RequestPhase | null }>(
+  'writes/requestChanged'
+);
+export const undoingChanged = createAction<boolean>('writes/undoingChanged');
+
+function withRecord(all: readonly PendingWrite[], record: PendingWrite): PendingWrite[] {
+  const isNew = !all.some(({ id }) => id === record.id);
+  return withClaims(
+    isNew ? [...all, record] : all.map((each) => (each.id === record.id ? record : each))
+  );
 }
 
-export const writeLeftInDoubt = createAction('writes/leftInDoubt');
-
-export const writes = createSlice({
-  name: 'writes',
-  initialState: NO_WRITES,
-  reducers: {
-    writeStarted(state, { payload }: PayloadAction<WriteKind>): void {
-      state.running[payload] = true;
-    },
-    writeEnded(state, { payload }: PayloadAction<WriteKind>): void {
-      state.running[payload] = false;
-    },
-    unconfirmedChanged(state, { payload }: PayloadAction<Partial<Unconfirmed>>): void {
-      Object.assign(state.unconfirmed, payload);
-      Object.assign(
-        state.dismissed,
-        mapValues(payload, () => null)
-      );
-    },
-    unconfirmedDismissed(state, { payload: kind }: PayloadAction<keyof Unconfirmed>): void {
-      Object.assign(state.dismissed, { [kind]: state.unconfirmed[kind] });
-      state.unconfirmed[kind] = null;
-    },
-    logProblemChanged(state, { payload }: PayloadAction<Problem | null>): void {
-      Object.assign(state, { logProblem: payload });
-    },
-  },
-  extraReducers: (builder) =>
-    builder
-      .addCase(signedIn, (state) => ({ ...state, running: {}, logProblem: null }))
-      .addCase(periodRead, (state) => {
-        if (state.logProblem?.code === 'offline') state.logProblem = null;
-      }),
-});
-
-export const {
-  writeStarted,
-  writeEnded,
-  unconfirmedChanged,
-  unconfirmedDismissed,
-  logProblemChanged,
-} = writes.actions;
+export function writesReducer(state: WritesState = NO_WRITES, action: UnknownAction): WritesState {
+  if (pendingChanged.match(action))
+    return { ...state, pending: withRecord(state.pending, action.payload) };
+  if (watchesExpired.match(action)) {
+    const pending = state.pending.filter((record) => !isExpired(record, action.payload));
+    return pending.length === state.pending.length ? state : { ...state, pending };
+  }
+  if (requestChanged.match(action)) {
+    const { id, phase } = action.payload;
+    return {
+      ...state,
+      requests: phase ? { ...state.requests, [id]: phase } : omit(state.requests, id),
+    };
+  }
+  if (undoingChanged.match(action)) return { ...state, isUndoing: action.payload };
+  // The earlier sign-in's requests were aborted with it.
+  if (signedIn.match(action)) return { ...NO_WRITES, pending: state.pending };
+  return state;
+}

@@ -1,79 +1,126 @@
-import memoize from 'lodash/memoize';
+import { lruMemoize } from '@reduxjs/toolkit';
+import partition from 'lodash/partition';
+import sortBy from 'lodash/sortBy';
+import uniqBy from 'lodash/uniqBy';
 
-import { NO_PREFERENCES, type StoredData } from '../domain/storedData';
-import { NOTHING_UNCONFIRMED } from '../domain/unconfirmed';
-import { joinMonths, splitByMonth } from './monthRows';
-import * as formats from './rowFormats';
-import { createRowStore, type KeyValueStore, type Row } from './rowStore';
+import { monthOf } from '../domain/days';
+import { isOpen } from '../domain/pendingWrites';
+import type { IssueTitle, Titles } from '../domain/records';
+import {
+  NO_PREFERENCES,
+  type DataToStore,
+  type StoredData,
+  type UnreadRow,
+} from '../domain/storedData';
+import { titleOf, withTitles } from '../domain/titles';
+import type { WorklogCache } from '../domain/worklogCache';
+import { isCache, kindOf, type Row, type RowData, type RowKind, type Titled } from './rowFormats';
+import { createRowStore, type KeyValueStore } from './rowStore';
+import { fromWorklogRows, toListsRow, toMonthRows } from './worklogRows';
 
 export type Persistence = Readonly<{
-  load: () => Promise<StoredData>;
+  load: () => Promise<Readonly<{ stored: StoredData; unread: readonly UnreadRow[] }>>;
   /** Takes the data when its turn comes, so a burst of saves ends on the latest. */
-  save: (latest: () => StoredData) => Promise<boolean>;
-  /** A save that also removes the rows which could not be read at launch. */
-  startOver: (latest: () => StoredData) => Promise<boolean>;
+  save: (latest: () => DataToStore) => Promise<boolean>;
+  /** Removes the rows that pass the test, also those that could not be read. */
+  remove: (test: (name: string) => boolean) => Promise<boolean>;
 }>;
 
-const MONTH_PREFIX = 'worklogs/';
+const STORED_MONTHS = 60;
 
-const monthsOf = memoize(splitByMonth);
-monthsOf.cache = new WeakMap();
+function withTitle<Record extends Readonly<{ id: string }>>(
+  records: readonly Record[],
+  titles: Titles
+): Titled<Record>[] {
+  return records.map((record) => ({ ...record, ...titleOf(titles, record.id) }));
+}
 
-/** In order of worth: what the user made, then caches. An empty row is not stored. */
-function toRows(stored: StoredData): Row[] {
-  const { connection, preferences, favorites, unconfirmed, issues, worklogs } = stored;
-  const [latestMonth, ...otherMonths] = monthsOf(worklogs).map(([month, data]) => ({
-    name: MONTH_PREFIX + month,
-    data,
-    isCache: true,
-  }));
-  const rows = [
-    (preferences.language ?? preferences.lastMonthViewed) !== null && {
-      name: 'preferences',
-      data: preferences,
-      isCache: false,
-    },
-    connection && { name: 'connection', data: connection, isCache: false },
-    // Kept when empty, so that a note is cleared in the same write that stores its entry.
-    connection && { name: 'unconfirmed', data: unconfirmed, isCache: false },
-    favorites.length > 0 && { name: 'favorites', data: favorites, isCache: false },
-    latestMonth,
-    worklogs.deletedIds.length > 0 && { name: 'deleted', data: worklogs.deletedIds, isCache: true },
-    issues.length > 0 && { name: 'issues', data: issues, isCache: true },
-    ...otherMonths,
+function withoutTitle<Record extends IssueTitle>({
+  key: _key,
+  summary: _summary,
+  updated: _updated,
+  ...record
+}: Record): Omit<Record, 'key' | 'summary' | 'updated'> {
+  return record;
+}
+
+// Most saves leave these large rows as they were.
+const titledIssues = lruMemoize(withTitle);
+const worklogRows = lruMemoize((cache: WorklogCache, titles: Titles) => ({
+  lists: toListsRow(cache, titles),
+  months: toMonthRows(cache, titles).map(([month, data]) => ({ name: `worklogs/${month}`, data })),
+}));
+
+/** In order of worth: what the user made, this month, then the other caches. */
+function toRows(data: DataToStore): Row[] {
+  const { connection, preferences, favorites, pending, issues, titles, worklogs, today } = data;
+  const hasPreferences =
+    (preferences.language ?? preferences.lastMonthViewed) !== null || preferences.manager !== '';
+  const settings = hasPreferences ? [{ name: 'preferences', data: preferences }] : [];
+  if (!connection) return settings;
+
+  const { lists, months } = worklogRows(worklogs, titles);
+  const [thisMonth, otherMonths] = partition(months, ({ name }) => name.endsWith(monthOf(today)));
+  return [
+    ...settings,
+    { name: 'connection', data: connection },
+    { name: 'favorites', data: withTitle(favorites, titles) },
+    ...pending
+      .filter((record) => isOpen(record) || record.tries.length > 0)
+      .map(({ problem: _problem, ...record }) => ({ name: `pending/${record.id}`, data: record })),
+    ...thisMonth,
+    { name: 'lists', data: lists },
+    { name: 'deleted', data: worklogs.deletedIds },
+    { name: 'issues', data: titledIssues(issues, titles) },
+    ...otherMonths.slice(0, STORED_MONTHS),
   ];
-  return rows.filter((row) => !!row);
+}
+
+function fromRows(rows: readonly Row[]): StoredData {
+  const all = <Kind extends RowKind>(kind: Kind): RowData<Kind>[] =>
+    rows.filter(({ name }) => kindOf(name) === kind).map(({ data }) => data as RowData<Kind>);
+  const [favorites, issues] = [all('favorites').flat(), all('issues').flat()];
+  const [months, lists] = [all('worklogs'), all('lists')];
+  // A migration that was cut short leaves a record in both formats.
+  const pending = uniqBy(
+    sortBy(all('pending'), ({ lastCheck }) => lastCheck === 'none'),
+    ({ id }) => id
+  );
+  return {
+    connection: all('connection')[0] ?? null,
+    preferences: all('preferences')[0] ?? NO_PREFERENCES,
+    favorites: favorites.map(withoutTitle),
+    pending: sortBy(pending, ({ createdAt }) => createdAt).map((record) => ({
+      ...record,
+      problem: null,
+    })),
+    issues: issues.map(withoutTitle),
+    titles: withTitles({}, [
+      ...[...months, ...lists].flatMap((row) => row.titles),
+      ...issues,
+      ...favorites,
+    ]),
+    worklogs: { ...fromWorklogRows(months, lists[0]), deletedIds: all('deleted').flat() },
+  };
 }
 
 export function createPersistence(store: KeyValueStore): Persistence {
-  const rows = createRowStore(store);
+  const rowStore = createRowStore(store);
 
-  async function load(): Promise<StoredData> {
-    const monthNames = (await rows.names()).filter((name) => name.startsWith(MONTH_PREFIX));
-    const [connection, preferences, favorites, unconfirmed, issues, deletedIds, ...months] =
-      await Promise.all([
-        rows.read('connection', formats.connectionRow),
-        rows.read('preferences', formats.preferencesRow),
-        rows.read('favorites', formats.favoritesRow),
-        rows.read('unconfirmed', formats.unconfirmedRow),
-        rows.read('issues', formats.issuesRow),
-        rows.read('deleted', formats.idsRow),
-        ...monthNames.map((name) => rows.read(name, formats.monthRow)),
-      ]);
-    // Without the connection, nobody knows whose hours the other rows hold.
-    return {
-      connection: connection ?? null,
-      preferences: preferences ?? NO_PREFERENCES,
-      favorites: favorites ?? [],
-      unconfirmed: (connection && unconfirmed) ?? NOTHING_UNCONFIRMED,
-      issues: (connection && issues) ?? [],
-      worklogs: {
-        ...joinMonths(connection ? months.filter((month) => !!month) : []),
-        deletedIds: (connection && deletedIds) ?? [],
-      },
-    };
+  async function load(): ReturnType<Persistence['load']> {
+    const { rows, unread } = await rowStore.load();
+    // Without the connection, nobody knows whose data the other rows hold.
+    const hasOwner = rows.some(({ name }) => name === 'connection');
+    const usable = rows.filter(({ name }) => hasOwner || name === 'preferences');
+    if (unread.some(({ name }) => name === 'connection')) {
+      rowStore.protect((name) => name !== 'preferences');
+    }
+    return { stored: fromRows(usable), unread: unread.filter(({ name }) => !isCache(name)) };
   }
 
-  const save: Persistence['save'] = (latest) => rows.replace(() => toRows(latest()));
-  return { load, save, startOver: (latest) => rows.names().then(() => save(latest)) };
+  return {
+    load,
+    save: (latest) => rowStore.replace(() => toRows(latest())),
+    remove: rowStore.remove,
+  };
 }

@@ -1,32 +1,44 @@
 import * as v from '@badrap/valita';
 
-import { isInstant } from '../domain/days';
-import type { Connection, Favorite, Preferences, SyncedIssue } from '../domain/records';
-import type { Unconfirmed } from '../domain/unconfirmed';
-import type { MonthRow } from './monthRows';
+import type { PendingWrite } from '../domain/pendingWrites';
+import type { Connection, Favorite, IssueTitle, Preferences, SyncedIssue } from '../domain/records';
+import type { Write } from '../domain/writes';
+import type { ListsRow, MonthRow } from './worklogRows';
 
-/** Raising it needs a tested migration for every row that is not a cache. */
-export const FORMAT_VERSION = 1;
+export type Row = Readonly<{ name: string; data: unknown }>;
 
-export type RowFormat<Data> = v.Type<Data>;
+/** A row holds the titles of its own issues, so that losing one row costs no other. */
+export type Titled<Record> = Record & IssueTitle;
+export type PendingRow = Omit<PendingWrite, 'problem'>;
 
 const text = v.string();
 const maybeText = text.nullable();
-const stamp = text.assert(isInstant);
-const issueRef = { id: text, key: text, summary: text };
-const work = { started: stamp, timeSpentSeconds: v.number(), comment: text };
+const texts = v.array(text);
+const count = v.number();
+const title = { id: text, key: text, summary: text, updated: count };
+const work = { started: count, timeSpentSeconds: count, comment: text };
 
-/** So that one damaged preference does not cost the other. */
-function textOrNull(pattern: RegExp): RowFormat<string | null> {
+const worklog = v.object({
+  ...work,
+  id: text,
+  issueId: text,
+  author: text,
+  updated: count,
+  visibility: v.object({ type: text, value: text }).nullable(),
+});
+
+/** So that one damaged preference does not cost the others. */
+function orElse<Value>(shape: v.Type<Value>, otherwise: Value): v.Type<Value> {
   return v
     .unknown()
     .optional()
-    .map((value) => (typeof value === 'string' && pattern.test(value) ? value : null));
+    .map((value) => {
+      const result = shape.try(value);
+      return result.ok ? result.value : otherwise;
+    });
 }
 
-export const idsRow: RowFormat<string[]> = v.array(text);
-
-export const connectionRow: RowFormat<Connection> = v.object({
+const connection: v.Type<Connection> = v.object({
   baseUrl: text,
   accountName: text,
   accountKey: maybeText,
@@ -35,71 +47,119 @@ export const connectionRow: RowFormat<Connection> = v.object({
   verifiedAt: text,
 });
 
-export const preferencesRow: RowFormat<Preferences> = v.object({
-  language: textOrNull(/./),
-  lastMonthViewed: textOrNull(/^\d{4}-(0[1-9]|1[0-2])$/),
+const preferences: v.Type<Preferences> = v.object({
+  language: orElse(maybeText, null),
+  lastMonthViewed: orElse(
+    text.assert((month) => /^\d{4}-(0[1-9]|1[0-2])$/.test(month)).nullable(),
+    null
+  ),
+  monthViewedAt: orElse(count, 0),
+  manager: orElse(text, ''),
 });
 
-export const favoritesRow: RowFormat<Favorite[]> = v.array(
-  v.object({ ...issueRef, issueType: text, position: v.number(), addedAt: text })
+const favorites: v.Type<Titled<Favorite>[]> = v.array(
+  v.object({ ...title, issueType: text, position: count, addedAt: text })
 );
 
-export const unconfirmedRow: RowFormat<Unconfirmed> = v.object({
-  work: v
-    .object({
-      issueKey: text,
-      work: v.object(work),
-      draft: v.object({
-        issueKey: text,
-        timeText: text,
-        date: maybeText,
-        startTime: maybeText,
-        comment: text,
-      }),
-      sentAt: v.number(),
-      knownIds: idsRow,
-    })
-    .nullable(),
-  subtask: v
-    .object({
-      draft: v.object({ parentKey: text, summary: text, description: text, assignee: text }),
-      knownIds: idsRow,
-    })
-    .nullable(),
+const write: v.Type<Write> = v.union(
+  v.object({
+    kind: v.literal('entry'),
+    issueKey: text,
+    work: v.object(work),
+    attemptId: text,
+    timeText: text,
+  }),
+  v.object({
+    kind: v.literal('subtask'),
+    issueKey: text,
+    draft: v.object({
+      parentKey: text,
+      typeId: maybeText,
+      summary: text,
+      description: text,
+      assignee: text,
+    }),
+  }),
+  v.object({
+    kind: v.literal('edit'),
+    issueKey: text,
+    entry: worklog,
+    edit: v
+      .object({ timeSpentSeconds: count, date: text, startTime: text, comment: text })
+      .partial(),
+  }),
+  v.object({ kind: v.literal('delete'), issueKey: text, entry: worklog }),
+  v.object({ kind: v.literal('summary'), issueKey: text, issueId: text, summary: text })
+);
+
+const pending: v.Type<PendingRow> = v.object({
+  id: text,
+  write,
+  createdAt: count,
+  tries: texts,
+  knownIds: texts,
+  saved: v.array(v.object({ id: text, signature: text, key: text.optional() })),
+  lastCheck: v.union(v.literal('none'), v.literal('notFound'), v.literal('unlisted')),
+  closedAt: count.nullable(),
 });
 
-export const issuesRow: RowFormat<SyncedIssue[]> = v.array(
+const issues: v.Type<Titled<SyncedIssue>[]> = v.array(
   v.object({
-    ...issueRef,
+    ...title,
     issueType: text,
     isSubtask: v.boolean(),
     isStory: v.boolean(),
     status: text,
     assignee: maybeText,
+    people: texts,
     parentKey: maybeText,
     projectKey: text,
-    fetchedAt: stamp,
+    fetchedAt: text,
   })
 );
 
-export const monthRow: RowFormat<MonthRow> = v.object({
-  reads: v.record(
-    v.object({
-      readAt: v.number(),
-      longLists: v.record(v.object({ key: text, total: v.number(), readAtUpdate: maybeText })),
-    })
-  ),
-  entries: v.array(
-    v.object({
-      ...work,
-      id: text,
-      issueId: text,
-      issueKey: text,
-      issueSummary: text,
-      author: text,
-      created: text,
-      updated: text,
-      visibility: v.object({ type: text, value: text }).nullable(),
-    })
+const worklogs: v.Type<MonthRow> = v.object({
+  periods: v.record(v.object({ readAt: count, withheldIds: texts })),
+  titles: v.array(v.object(title)),
+  busyIds: texts,
+  worklogs: v.array(worklog),
+});
+
+const lists: v.Type<ListsRow> = v.object({
+  titles: v.array(v.object(title)),
+  busyIds: texts,
+  versions: v.record(
+    v.object({ updated: count, total: count, isWhole: v.boolean(), checksum: text })
   ),
 });
+
+/** By the part of a row's name before any slash. */
+export const ROW_FORMATS = {
+  connection,
+  preferences,
+  favorites,
+  pending,
+  issues,
+  worklogs,
+  lists,
+  deleted: texts,
+};
+
+export type RowKind = keyof typeof ROW_FORMATS;
+export type RowData<Kind extends RowKind> = v.Infer<(typeof ROW_FORMATS)[Kind]>;
+
+const CACHES: readonly string[] = ['issues', 'worklogs', 'lists', 'deleted'] satisfies RowKind[];
+
+export function kindOf(name: string): string {
+  return name.replace(/\/.*/, '');
+}
+
+/** Whether Jira can give the row's content again. */
+export function isCache(name: string): boolean {
+  return CACHES.includes(kindOf(name));
+}
+
+/** Throws if the data is not what a row of this name holds. */
+export function parseRow(name: string, data: unknown): unknown {
+  return ROW_FORMATS[kindOf(name) as RowKind].parse(data, { mode: 'strip' });
+}

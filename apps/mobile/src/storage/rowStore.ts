@@ -2,7 +2,9 @@ import * as v from '@badrap/valita';
 import isEqual from 'lodash/isEqual';
 import pLimit from 'p-limit';
 
-import { FORMAT_VERSION, type RowFormat } from './rowFormats';
+import type { UnreadRow } from '../domain/storedData';
+import { FORMAT_VERSION, migrate } from './migrations';
+import { isCache, parseRow, type Row } from './rowFormats';
 
 /** The part of AsyncStorage that the app uses. */
 export type KeyValueStore = Readonly<{
@@ -12,15 +14,15 @@ export type KeyValueStore = Readonly<{
   multiRemove: (keys: string[]) => Promise<void>;
 }>;
 
-export type Row = Readonly<{ name: string; data: unknown; isCache: boolean }>;
-
 export type RowStore = Readonly<{
-  /** Lists every row. The next `replace` removes those that it is not given. */
-  names: () => Promise<string[]>;
-  /** Undefined where the row is missing or damaged. */
-  read: <Data>(name: string, format: RowFormat<Data>) => Promise<Data | undefined>;
+  /** Every row, in the present format. Those that could not be read are protected. */
+  load: () => Promise<Readonly<{ rows: Row[]; unread: UnreadRow[] }>>;
+  /** Keeps `replace` from writing or removing the stored rows that pass the test. */
+  protect: (test: (name: string) => boolean) => void;
   /** Makes storage hold just these rows. False if one that is no cache could not be written. */
   replace: (rows: () => readonly Row[]) => Promise<boolean>;
+  /** Removes the rows that pass the test, protected or not. */
+  remove: (test: (name: string) => boolean) => Promise<boolean>;
 }>;
 
 type SizedRow = Row & Readonly<{ bytes: number; text?: string }>;
@@ -30,23 +32,60 @@ const PREFIX = 'work-hours/';
 const CACHE_ROW_BYTES = 950_000;
 const ALL_ROWS_BYTES = 2_800_000;
 
+const envelope = v.object({
+  format: v.number().assert((format) => format >= 1),
+  data: v.unknown(),
+});
+
 function byteLength(text: string): number {
   return new TextEncoder().encode(text).length;
 }
 
 function withinBudget(rows: readonly SizedRow[]): SizedRow[] {
   let room = ALL_ROWS_BYTES;
-  return rows.filter(({ isCache, bytes }) => {
-    if (isCache && bytes > Math.min(room, CACHE_ROW_BYTES)) return false;
+  return rows.filter(({ name, bytes }) => {
+    if (isCache(name) && bytes > Math.min(room, CACHE_ROW_BYTES)) return false;
     room -= bytes;
     return true;
   });
 }
 
+function succeeds(work: Promise<unknown>): Promise<boolean> {
+  return work.then(
+    () => true,
+    () => false
+  );
+}
+
 export function createRowStore(store: KeyValueStore): RowStore {
   const enqueue = pLimit(1);
-  /** What storage holds; null for a row whose content is not known. */
+  /** What storage holds. Null for a row whose content must be written afresh. */
   const held = new Map<string, Readonly<{ data: unknown; bytes: number }> | null>();
+  const protectedNames = new Set<string>();
+
+  async function listNames(): Promise<string[]> {
+    const keys = await store.getAllKeys();
+    return keys.filter((key) => key.startsWith(PREFIX)).map((key) => key.slice(PREFIX.length));
+  }
+
+  async function read(name: string): Promise<Row[] | UnreadRow> {
+    held.set(name, null);
+    const text = await store.getItem(PREFIX + name).catch(() => undefined);
+    if (text === undefined) return { name, isFromNewerVersion: false };
+    try {
+      const { format, data } = envelope.parse(JSON.parse(text ?? ''), { mode: 'strip' });
+      if (format > FORMAT_VERSION) return { name, isFromNewerVersion: true };
+      const rows = migrate({ name, data }, format).map((row) => ({
+        ...row,
+        data: parseRow(row.name, row.data),
+      }));
+      if (format === FORMAT_VERSION)
+        held.set(name, { data: rows[0]?.data, bytes: byteLength(text ?? '') });
+      return rows;
+    } catch {
+      return isCache(name) ? [] : { name, isFromNewerVersion: false };
+    }
+  }
 
   function measure(row: Row): SizedRow {
     const before = held.get(row.name);
@@ -55,58 +94,56 @@ export function createRowStore(store: KeyValueStore): RowStore {
     return { ...row, text, bytes: byteLength(text) };
   }
 
-  async function write(rows: readonly SizedRow[]): Promise<void> {
-    const unwanted = [...held.keys()].filter((name) => !rows.some((row) => row.name === name));
-    if (unwanted.length > 0) await store.multiRemove(unwanted.map((name) => PREFIX + name));
-    unwanted.forEach((name) => held.delete(name));
+  async function drop(names: readonly string[]): Promise<void> {
+    if (names.length > 0) await store.multiRemove(names.map((name) => PREFIX + name));
+    for (const name of names) {
+      held.delete(name);
+      protectedNames.delete(name);
+    }
+  }
 
+  async function write(rows: readonly SizedRow[]): Promise<void> {
+    const kept = new Set([...protectedNames, ...rows.map(({ name }) => name)]);
+    const unwanted = [...held.keys()].filter((name) => !kept.has(name));
+    // Caches go first, to make room. Any other row goes only once its successor is stored.
+    await drop(unwanted.filter(isCache));
     const changed = rows.filter((row) => row.text !== undefined);
     changed.forEach(({ name }) => held.set(name, null));
     if (changed.length > 0) {
       await store.multiSet(changed.map(({ name, text = '' }) => [PREFIX + name, text]));
     }
     rows.forEach(({ name, data, bytes }) => held.set(name, { data, bytes }));
+    await drop(unwanted.filter((name) => !isCache(name)));
   }
 
   return {
-    async names() {
-      const keys = await store.getAllKeys().catch((): string[] => []);
-      const names = keys
-        .filter((key) => key.startsWith(PREFIX))
-        .map((key) => key.slice(PREFIX.length));
-      names.forEach((name) => held.set(name, null));
-      return names;
+    async load() {
+      const results = await listNames().then(
+        (names) => Promise.all(names.map(read)),
+        () => ['connection', 'preferences'].map((name) => ({ name, isFromNewerVersion: false }))
+      );
+      const unread = results.flatMap((result) => ('name' in result ? result : []));
+      unread.forEach(({ name }) => protectedNames.add(name));
+      return { rows: results.flatMap((result) => ('name' in result ? [] : result)), unread };
     },
 
-    async read(name, format) {
-      const get = (): Promise<string | null> => store.getItem(PREFIX + name);
-      const text = await get()
-        .catch(get)
-        .catch(() => null);
-      if (text === null) {
-        // A row that could not be read may be whole, so a save leaves it alone.
-        held.delete(name);
-        return undefined;
-      }
-      try {
-        const row = v.object({ format: v.literal(FORMAT_VERSION), data: format });
-        const { data } = row.parse(JSON.parse(text), { mode: 'strip' });
-        held.set(name, { data, bytes: byteLength(text) });
-        return data;
-      } catch {
-        return undefined;
-      }
-    },
+    protect: (test) => [...held.keys()].filter(test).forEach((name) => protectedNames.add(name)),
 
     replace: (rows) =>
-      enqueue(async () => {
-        const wanted = withinBudget(rows().map(measure));
-        try {
-          await write(wanted).catch(() => write(wanted.filter((row) => !row.isCache)));
-          return true;
-        } catch {
-          return false;
-        }
+      enqueue(() => {
+        const writable = rows().filter(({ name }) => !protectedNames.has(name));
+        const wanted = withinBudget(writable.map(measure));
+        const essential = wanted.filter(({ name }) => !isCache(name));
+        return succeeds(write(wanted).catch(() => write(essential)));
       }),
+
+    remove: (test) =>
+      enqueue(() =>
+        succeeds(
+          listNames().then((names) =>
+            drop([...new Set([...names, ...protectedNames])].filter(test))
+          )
+        )
+      ),
   };
 }

@@ -12,7 +12,8 @@ export type TokenStore = Readonly<{
   /** A token that belongs to no connection or to another one, as after a reinstall, is erased. */
   tokenFor: (connection: Connection | null) => Promise<string | null>;
   keep: (connection: Connection, token: string) => Promise<void>;
-  erase: () => Promise<void>;
+  /** Resolves to whether the keychain let it go. */
+  erase: () => Promise<boolean>;
 }>;
 
 // The token is stored with its owner, so a half-finished sign-in cannot send it to another server.
@@ -22,8 +23,11 @@ function ownerLine({ baseUrl, accountKey, accountName }: Connection): string {
 
 export function createTokenStore(keychain: Keychain): TokenStore {
   const enqueue = pLimit(1);
-  // If this fails, the next launch finds a token with no connection, or Jira rejects it again.
-  const erase = (): Promise<void> => enqueue(keychain.erase).catch(() => undefined);
+  const erase = (): Promise<boolean> =>
+    enqueue(keychain.erase).then(
+      () => true,
+      () => false
+    );
 
   return {
     async tokenFor(connection) {

@@ -13,6 +13,11 @@ export function memoryDevice(exchange: StandIn['exchange']) {
     capacity: Infinity,
     isKeychainLocked: false,
     unreadableRow: null as string | null,
+    canRemove: true,
+    /** How far the phone's clock is ahead of Jira's. */
+    clockErrorMs: 0,
+    /** How long a write to storage takes. */
+    writeMs: 0,
     usedCapacity: (rows = device.rows) => [...rows.values()].join('').length,
 
     /** Kills the running app: from here on, nothing that it began reaches anything. */
@@ -25,7 +30,7 @@ export function memoryDevice(exchange: StandIn['exchange']) {
           return own === generation ? result! : new Promise(() => undefined);
         };
       return launch({
-        now: () => Date.now(),
+        now: () => Date.now() + device.clockErrorMs,
         openJira: jiraOver({ adapter: asAdapter(alive(exchange)), userAgent: 'WorkHours/1' }),
         storage: {
           getAllKeys: alive(() => [...device.rows.keys()]),
@@ -33,8 +38,13 @@ export function memoryDevice(exchange: StandIn['exchange']) {
             if (key === device.unreadableRow) throw new Error('read failed');
             return device.rows.get(key) ?? null;
           }),
-          multiRemove: alive((keys) => keys.forEach((key) => device.rows.delete(key))),
-          multiSet: alive((pairs) => {
+          multiRemove: alive((keys) => {
+            if (!device.canRemove) throw new Error('remove failed');
+            keys.forEach((key) => device.rows.delete(key));
+          }),
+          multiSet: alive(async (pairs) => {
+            if (device.writeMs) await new Promise((resolve) => setTimeout(resolve, device.writeMs));
+            if (own !== generation) return;
             const rows = new Map([...device.rows, ...pairs]);
             if (device.usedCapacity(rows) > device.capacity) throw new Error('disk is full');
             device.rows = rows;
@@ -42,7 +52,10 @@ export function memoryDevice(exchange: StandIn['exchange']) {
         },
         keychain: {
           read: alive(() => device.secret),
-          erase: alive(() => void (device.secret = null)),
+          erase: alive(() => {
+            if (device.isKeychainLocked) throw new Error('keychain is locked');
+            device.secret = null;
+          }),
           write: alive((secret) => {
             if (device.isKeychainLocked) throw new Error('keychain is locked');
             device.secret = secret;

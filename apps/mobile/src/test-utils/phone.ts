@@ -1,8 +1,17 @@
-import { loadPeriod } from '../application/totals/loadPeriod';
-import { logWork, type Tap } from '../application/writes/logWork';
+import {
+  chooseDate,
+  chooseStart,
+  editDraft,
+  selectDraftDay,
+} from '../application/logForm/editDraft';
+import { returnToForeground } from '../application/session/clock';
 import { signIn } from '../application/session/signIn';
+import { loadPeriod } from '../application/totals/loadPeriod';
 import type { UseCase } from '../application/useCase';
+import { discardPending } from '../application/writes/records';
+import { retryPending } from '../application/writes/retryPending';
 import { dayOf } from '../domain/days';
+import { statusOf } from '../domain/pendingWrites';
 import type { LogDraft } from '../domain/records';
 import { totalSeconds } from '../domain/totals';
 import {
@@ -15,9 +24,10 @@ import {
   type Worklog,
 } from '../stand-in/site';
 import { createStandIn, requestLine } from '../stand-in/standIn';
-import { draftEdited } from '../state/draft';
-import { selectAsOf, selectEntries } from '../state/periodSelectors';
+import { selectAsOf, selectEntries, selectRead } from '../state/periodSelectors';
+import { selectShownPending } from '../state/writeSelectors';
 import { memoryDevice } from './memoryDevice';
+import { submitDraft } from './submitDraft';
 
 export const JIRA_URL = 'https://jira.example.com/jira';
 /** Thursday, 14:05 in Taipei. */
@@ -59,6 +69,15 @@ export function startJira(now = NOW) {
         timeSpentSeconds: minutes * 60,
         ...more,
       }),
+    /** Colleagues' worklogs, enough to cut the embedded list short. */
+    crowd: (key: string, count = 22, started = `${TODAY}T09:00:00+08:00`) =>
+      Array.from({ length: count }, () =>
+        addWorklog(site, issue(key), {
+          started: Date.parse(started),
+          timeSpentSeconds: 3600,
+          author: COLLEAGUE,
+        })
+      ),
     own: () =>
       site.issues
         .flatMap((each) => each.worklogs)
@@ -91,8 +110,27 @@ export async function startPhone({ now = NOW, signedIn = true } = {}) {
       phone.store = await device.launch();
     },
     signIn: (token = DEMO_TOKEN, url = JIRA_URL) => phone.run(signIn({ url, token })),
-    type: (draft: Partial<LogDraft>) => phone.store.dispatch(draftEdited(draft)),
-    tap: (tap: Tap = 'submit') => phone.run(logWork(tap)),
+    /** Starts a use case, and lets this much time pass. */
+    async start(useCase: UseCase<unknown>, ms = 0) {
+      void phone.store.dispatch(useCase);
+      await jest.advanceTimersByTimeAsync(ms);
+    },
+    type({ date, startTime, ...text }: Partial<LogDraft>) {
+      const { dispatch } = phone.store;
+      dispatch(editDraft(text));
+      if (date) dispatch(chooseDate(date));
+      if (startTime) dispatch(chooseStart(startTime, selectDraftDay(phone.state())));
+    },
+    tap: (isConfirmed = false) => phone.run(submitDraft(isConfirmed)),
+    /** The user comes back to the app at this time. */
+    returnAt(time: string) {
+      jest.setSystemTime(new Date(time));
+      phone.store.dispatch(returnToForeground());
+    },
+    cards: () => selectShownPending(phone.state()),
+    statuses: () => phone.cards().map(statusOf),
+    retry: (index = 0) => phone.run(retryPending(phone.cards()[index]!.id)),
+    discard: (index = 0) => phone.run(discardPending(phone.cards()[index]!)),
     log(timeText: string, more: Partial<LogDraft> = {}) {
       phone.type({ issueKey: 'PRJ-12', timeText, ...more });
       return phone.tap();
@@ -101,12 +139,22 @@ export async function startPhone({ now = NOW, signedIn = true } = {}) {
       phone.run(loadPeriod(period, { force })),
 
     /** What the total's panel shows. Null is the dash. */
-    total(period = dayOf(Date.now()), loadedWith = period) {
+    total(period = dayOf(Date.now())) {
       const entries = selectEntries(phone.state(), period);
-      const isCurrent = selectAsOf(phone.state(), period, loadedWith) === null;
-      return entries && { minutes: totalSeconds(entries) / 60, count: entries.length, isCurrent };
+      const isCurrent = selectAsOf(phone.state(), period) === null;
+      const withheld = selectRead(phone.state(), period)?.withheldIds.map(
+        (id) => phone.state().titles[id]!.key
+      );
+      return (
+        entries && {
+          minutes: totalSeconds(entries) / 60,
+          count: entries.length,
+          isCurrent,
+          withheld,
+        }
+      );
     },
-    toast: () => phone.state().toast.map((notice) => notice.code),
+    toast: () => phone.state().toast?.code,
   };
   if (signedIn) await phone.signIn();
   jira.requests.length = 0;
@@ -115,10 +163,10 @@ export async function startPhone({ now = NOW, signedIn = true } = {}) {
 
 export type Phone = Awaited<ReturnType<typeof startPhone>>;
 
-export function current(minutes: number, count: number) {
-  return { minutes, count, isCurrent: true };
+export function current(minutes: number, count: number, ...withheld: string[]) {
+  return { minutes, count, isCurrent: true, withheld };
 }
 
-export function asOf(minutes: number, count: number) {
-  return { minutes, count, isCurrent: false };
+export function asOf(minutes: number, count: number, ...withheld: string[]) {
+  return { ...current(minutes, count, ...withheld), isCurrent: false };
 }

@@ -24,6 +24,7 @@ export function phoneXhr(exchange: StandIn['exchange'], { keepsToken = false } =
         .join('\r\n');
     }
     addEventListener() {}
+    removeEventListener() {}
     abort() {}
     send(body: string | null) {
       void this.follow({ ...this.request, body: body ?? undefined });

@@ -20,6 +20,24 @@ afterEach(() => act(() => setDeviceSettings({})));
 
 export const at = (id: string) => screen.getByTestId(id);
 
+export const absent = (id: string) => screen.queryByTestId(id) === null;
+
+/** An element's text, less the joiners that keep a duration or a date on one line. */
+export function textOf(id: string) {
+  const read = (node: any): string =>
+    typeof node === 'string' ? node : node.children.map(read).join('');
+  return read(at(id))
+    .replace(/[\u2060\u{f0000}-\u{fffff}]/gu, '')
+    .replace(/\u00a0/g, ' ');
+}
+
+/** The issue keys in the test ids that start with this prefix. */
+export function keysOf(prefix: string) {
+  return screen
+    .queryAllByTestId(new RegExp(`^${prefix}-[A-Z]`))
+    .map(({ props }) => props.testID.slice(prefix.length + 1));
+}
+
 export function wait(ms = 0) {
   return act(() => jest.advanceTimersByTimeAsync(ms));
 }
@@ -66,4 +84,15 @@ export async function pressBack() {
 /** What a screen reader has said since this was last asked. */
 export function heard() {
   return announce.mock.calls.splice(0).map(([message]) => message);
+}
+
+export async function relaunch(phone: Phone) {
+  await screen.unmount();
+  await phone.relaunch();
+  await show(phone);
+}
+
+export async function focus(id: string) {
+  await fireEvent(at(id), 'focus');
+  await wait();
 }

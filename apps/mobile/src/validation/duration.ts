@@ -10,7 +10,8 @@ const HAN_DECIMAL =
   /([\d零〇一二两兩三四五六七八九十])[点點](\d+|[零〇一二三四五六七八九]+)(?=[个個]?h)/;
 const HAN_NUMERAL = /[零〇一二两兩三四五六七八九十百]+/g;
 
-const NUMERAL_PAIR = /([\d一二两兩三四五六七八九十]+)([,、])([\d一二两兩三四五六七八九十]+)/;
+const NUMERAL_PAIR =
+  /([\d一二两兩三四五六七八九十]+)\s*([,、\s])\s*([\d一二两兩三四五六七八九十]+)/;
 
 const NUMBER = String.raw`(\d+(?:\.\d*)?|\.\d+)`;
 const JOINER = '(?:,?and|[,&+:又と])';
@@ -55,16 +56,17 @@ const CAUSES: readonly (readonly [RegExp, InputProblem])[] = [
   [/^\d*:\d+h?$/, 'timeColonMinutes'],
 ];
 
-function withShortUnits(text: string): string {
+export function withShortUnits(text: string): string {
   return text.replace(HOUR_WORDS, 'h').replace(MINUTE_WORDS, 'm');
 }
 
-/** In Chinese and Japanese, `2、3時間` is "two or three hours" and no decimal. */
-function listsGuesses(text: string): boolean {
-  const [, first = '', mark, second = ''] = NUMERAL_PAIR.exec(text.replace(/\s/g, '')) ?? [];
+/** In Chinese and Japanese, `2、3時間` is "two or three hours": neither a decimal nor 23. */
+export function listsGuesses(text: string): boolean {
+  const [, first = '', mark, second = ''] = NUMERAL_PAIR.exec(text) ?? [];
   if (!mark) return false;
-  if (mark === '、' || /\D/.test(first + second)) return true;
-  return /分/.test(text) || (/[時时钟鐘]/.test(text) && Number(second) === Number(first) + 1);
+  const isClose = Number(first) < Number(second) && Number(second) <= 2 * Number(first);
+  if (isClose && /[時时钟鐘分]/.test(text)) return true;
+  return mark === '、' || (mark === ',' && (/\D/.test(first + second) || /分/.test(text)));
 }
 
 /** Brings every spelling down to ASCII digits with `h` and `m`; a bad numeral becomes `~`. */
@@ -110,18 +112,4 @@ export function parseDuration(typed: string): ParseResult<number> {
     if (match) return toSeconds(amounts(match[1] ?? '', match[2] ?? ''));
   }
   return refuse(CAUSES.find(([pattern]) => pattern.test(text))?.[1] ?? 'timeUnreadable');
-}
-
-/** `1 30` is 130 minutes and `1.30` is 78, but `1:30` may have been meant. */
-export function clockFormAlternative(typed: string): { text: string; seconds: number } | null {
-  if (typed.length > LIMITS.timeText || listsGuesses(plainCharacters(typed))) return null;
-  const parts = /^(\d\d?)(?:\s+|\s*[.,]\s*)([0-5]\d)\s*[hm]?$/i.exec(
-    withShortUnits(plainCharacters(typed).toLowerCase())
-  );
-  if (!parts) return null;
-  const text = `${parts[1]}:${parts[2]}`;
-  const [meant, read] = [parseDuration(text), parseDuration(typed)];
-  return meant.ok && !(read.ok && read.value === meant.value)
-    ? { text, seconds: meant.value }
-    : null;
 }

@@ -7,7 +7,8 @@ import { parseAccount, parseLongText, parseSummary } from './texts';
 
 export type SearchForm = Readonly<{ keyword: string; manager: string; storiesOnly: boolean }>;
 export type KeyForm = Readonly<{ issueKey: string }>;
-export type SummaryForm = Readonly<{ summary: string }>;
+/** A null summary is untouched. */
+export type SummaryForm = Readonly<{ summary: string | null }>;
 
 export function parseKeyword(typed: string): ParseResult<string> {
   const keyword = typed.trim();
@@ -33,12 +34,15 @@ export function parseKeyForm(form: KeyForm): FormResult<KeyForm, KeyForm> {
 }
 
 export function parseSummaryForm(form: SummaryForm): FormResult<SummaryForm, SummaryForm> {
-  return parseFields({ summary: parseSummary(form.summary) });
+  return parseFields({
+    summary: form.summary === null ? accept<string | null>(null) : parseSummary(form.summary),
+  });
 }
 
 export function parseSubtaskForm(form: SubtaskDraft): FormResult<SubtaskDraft, SubtaskDraft> {
   return parseFields({
     parentKey: form.parentKey === '' ? refuse('parentMissing') : accept(form.parentKey),
+    typeId: accept(form.typeId),
     summary: parseSummary(form.summary),
     description: parseLongText(form.description),
     assignee: parseAccount(form.assignee),

@@ -36,6 +36,12 @@ export function parseToken(typed: string): ParseResult<string> {
   return /^[!-~]+$/.test(token) ? accept(token) : refuse('tokenInvalid');
 }
 
-export function parseSignInForm(form: SignInForm): FormResult<SignInForm, SignInForm> {
-  return parseFields({ url: parseServerUrl(form.url), token: parseToken(form.token) });
+/** The token may be left empty for `savedUrl`, the server whose token the phone still holds. */
+export function parseSignInForm(
+  form: SignInForm,
+  savedUrl: string | undefined
+): FormResult<SignInForm, SignInForm> {
+  const url = parseServerUrl(form.url);
+  const usesSaved = url.ok && url.value === savedUrl && form.token.trim() === '';
+  return parseFields({ url, token: usesSaved ? accept('') : parseToken(form.token) });
 }

@@ -1,50 +1,55 @@
-import isEqual from 'lodash/isEqual';
+import omitBy from 'lodash/omitBy';
 
+import type { EntryEdit } from '../domain/entryEdit';
 import type { ClockTime, DayKey, LogDraft } from '../domain/records';
 import { parseDuration } from './duration';
 import { parseIssueKey } from './issueKey';
 import { accept, parseFields, refuse, type FormResult, type ParseResult } from './parseResult';
 import { parseLongText } from './texts';
 
-export type LogIntent = Omit<LogDraft, 'timeText'> & Readonly<{ seconds: number }>;
+export type LogForm = Pick<LogDraft, 'issueKey' | 'timeText' | 'comment'> &
+  Readonly<{ date: DayKey }>;
+export type LogIntent = Readonly<{ issueKey: string; seconds: number; comment: string }>;
 
-export type EntryForm = Readonly<{ timeText: string; startTime: ClockTime; comment: string }>;
-/** Null seconds leave the length as it is. */
-export type EntryEdit = Omit<EntryForm, 'timeText'> & Readonly<{ seconds: number | null }>;
+/** A null field is untouched: it shows the live entry, and is neither checked nor sent. */
+export type EntryForm = Readonly<{
+  timeText: string | null;
+  date: DayKey | null;
+  startTime: ClockTime | null;
+  comment: string | null;
+}>;
 
-export function parseWorkDate(date: DayKey | null, today: DayKey): ParseResult<DayKey | null> {
-  return date !== null && date > today ? refuse('dateInFuture') : accept(date);
+export function parseWorkDate(date: DayKey, today: DayKey): ParseResult<DayKey> {
+  return date > today ? refuse('dateInFuture') : accept(date);
 }
 
-export function parseLogDraft(draft: LogDraft, today: DayKey): FormResult<LogDraft, LogIntent> {
+export function parseLogForm(form: LogForm, today: DayKey): FormResult<LogForm, LogIntent> {
   const fields = parseFields({
-    issueKey: parseIssueKey(draft.issueKey),
-    timeText: parseDuration(draft.timeText),
-    date: parseWorkDate(draft.date, today),
-    comment: parseLongText(draft.comment),
-  });
-  if (!fields.ok) return fields;
-  const { timeText: seconds, ...rest } = fields.value;
-  return { ok: true, value: { ...rest, seconds, startTime: draft.startTime } };
-}
-
-/** Compares meaning, so `90m` typed again as `1h30m` is still the same entry. */
-export function isSameDraft(one: LogDraft, other: LogDraft): boolean {
-  const anyDay = '9999-12-31';
-  const parsed = parseLogDraft(one, anyDay);
-  return parsed.ok && isEqual(parsed, parseLogDraft(other, anyDay));
-}
-
-/** An untouched length is not read: made elsewhere, it may be over 24 hours or hold odd seconds. */
-export function parseEntryForm(
-  form: EntryForm,
-  isDurationUntouched: boolean
-): FormResult<EntryForm, EntryEdit> {
-  const fields = parseFields({
-    timeText: isDurationUntouched ? accept<number | null>(null) : parseDuration(form.timeText),
+    issueKey: parseIssueKey(form.issueKey),
+    timeText: parseDuration(form.timeText),
+    date: parseWorkDate(form.date, today),
     comment: parseLongText(form.comment),
   });
   if (!fields.ok) return fields;
-  const { timeText: seconds, comment } = fields.value;
-  return { ok: true, value: { seconds, comment, startTime: form.startTime } };
+  const { issueKey, timeText: seconds, comment } = fields.value;
+  return { ok: true, value: { issueKey, seconds, comment } };
+}
+
+function ifTouched<Value>(
+  typed: string | null,
+  parse: (text: string) => ParseResult<Value>
+): ParseResult<Value | undefined> {
+  return typed === null ? accept(undefined) : parse(typed);
+}
+
+export function parseEntryForm(form: EntryForm): FormResult<EntryForm, EntryEdit> {
+  const fields = parseFields({
+    timeText: ifTouched(form.timeText, parseDuration),
+    date: ifTouched(form.date, accept),
+    startTime: ifTouched(form.startTime, accept),
+    comment: ifTouched(form.comment, parseLongText),
+  });
+  if (!fields.ok) return fields;
+  const { timeText: timeSpentSeconds, ...rest } = fields.value;
+  return { ok: true, value: omitBy({ timeSpentSeconds, ...rest }, (value) => value === undefined) };
 }

@@ -3,19 +3,21 @@ import times from 'lodash/times';
 
 import { searchWords } from '../../domain/searchWords';
 import { refusal } from '../../stand-in/http';
-import { addIssue, TYPE_IDS } from '../../stand-in/site';
-import { selectIssue } from '../../state/issueSelectors';
-import { selectEntries } from '../../state/periodSelectors';
-import { unconfirmedDismissed } from '../../state/writes';
-import { SEARCH, startPhone, TODAY, type Phone } from '../../test-utils/phone';
-import { createSubtask } from '../writes/createSubtask';
+import { addIssue, touch, TYPE_IDS } from '../../stand-in/site';
+import { selectTitle } from '../../state/issueSelectors';
+import { SEARCH, startPhone, type Phone } from '../../test-utils/phone';
 import { addFavorite, addFavoriteByKey, moveFavorite } from '../issues/favorites';
-import { loadIssue, saveSummary, searchIssues } from '../issues/issues';
+import { loadIssue } from '../issues/loadIssue';
+import { searchIssues } from '../issues/searchIssues';
+import { clearCache } from '../session/settings';
+import { refreshFavoriteTitles } from '../totals/backgroundReads';
+import { retryPending } from '../writes/retryPending';
+import { submitWrite } from '../writes/submitWrite';
 
 let phone: Phone;
 const add = (key: string, summary: string, more = {}) =>
   addIssue(phone.jira.site, key, { summary, ...more });
-const favoriteKeys = () => phone.state().favorites.map(({ key }) => key);
+const favoriteKeys = () => phone.state().favorites.map(({ id }) => phone.state().titles[id]?.key);
 
 beforeEach(async () => {
   phone = await startPhone();
@@ -36,8 +38,8 @@ describe('search', () => {
     add('PRJ-6', 'Other', { reporter: 'manager' });
     expect(await found({ manager: 'manager', keyword: 'check' })).toEqual(['PRJ-4', 'PRJ-3']);
     expect(phone.state().issues).toMatchObject([
-      { key: 'PRJ-4' },
-      { key: 'PRJ-3', isStory: true, assignee: 'Demo Manager' },
+      { people: ['manager', 'demo manager'] },
+      { isStory: true, assignee: 'Demo Manager' },
     ]);
   });
 
@@ -46,6 +48,15 @@ describe('search', () => {
     ['AND', 'Salt and pepper'],
     ['請求書', '請求書のPDF出力'],
     ['ＰＤＦ出力', '請求書のPDF出力'],
+    ['CVE-2031-4455', 'Patch CVE-2031-4455 now'],
+    ['utf-8 export', 'Export as UTF-8'],
+    ['R&D', 'R&D budget'],
+    ['ＳＤＫ', '決済ＳＤＫの改修'],
+    ['ｻｰﾊﾞｰ', 'ｻｰﾊﾞｰ移行'],
+    ['don’t', 'Logs don’t rotate'],
+    ["don't", 'Logs don’t rotate'],
+    ['don’t', "Logs don't rotate"],
+    ['C++', 'C++ toolchain'],
     ['-draft', 'Draft plan'],
     ['" OR key = "x', 'x or key'],
   ])('takes %s as text', async (keyword, summary) => {
@@ -74,11 +85,21 @@ describe('search', () => {
   });
 
   test('names an unknown account that Jira answers with 400', async () => {
-    phone.jira.inject({ on: SEARCH, as: refusal(400, 'No such value') });
+    phone.jira.inject({ on: SEARCH, as: refusal(400, "値 'nobody' は存在しません") });
     expect(await found({ manager: 'nobody' })).toMatchObject({
       code: 'unknownAccount',
       account: 'nobody',
     });
+  });
+
+  test('does not blame the account for another 400', async () => {
+    phone.jira.inject({ on: SEARCH, as: refusal(400, 'Unable to parse the text') });
+    expect(await found({ manager: 'the', keyword: 'x' })).toMatchObject({ code: 'refused' });
+  });
+
+  test('finds a key together with its own manager only', async () => {
+    expect(await found({ keyword: 'PRJ-3', manager: 'Manager' })).toEqual(['PRJ-3']);
+    expect(await found({ keyword: 'PRJ-7', manager: 'manager' })).toEqual([]);
   });
 
   test('finds an issue by its key', async () => {
@@ -110,7 +131,7 @@ describe('favorites', () => {
     expect(await phone.run(addFavoriteByKey('PRJ-99'))).toMatchObject({
       problem: { code: 'notFound' },
     });
-    expect(phone.state().favorites).toMatchObject([{ key: 'NEW-1', summary: 'Code review' }]);
+    expect(favoriteKeys()).toEqual(['NEW-1']);
   });
 
   test.each([
@@ -125,53 +146,114 @@ describe('favorites', () => {
   });
 
   test('stop at the limit', () => {
-    times(501, (index) =>
-      phone.store.dispatch(
-        addFavorite({ id: `${index}`, key: `AB-${index}`, summary: '', issueType: '' })
-      )
-    );
-    expect([favoriteKeys().length, phone.toast()]).toEqual([500, ['favoritesFull']]);
+    times(501, (index) => phone.store.dispatch(addFavorite({ id: `${index}`, issueType: '' })));
+    expect([favoriteKeys().length, phone.toast()]).toEqual([500, 'favoritesFull']);
   });
 });
 
-test('a saved title reaches favorites, synced issues and entries, and a slow read does not undo it', async () => {
-  await phone.log('30m');
-  await phone.run(addFavoriteByKey('PRJ-12'));
-  const release = phone.jira.inject({ on: /^GET \/issue/, as: 'held' });
-  const slowRead = phone.store.dispatch(loadIssue('PRJ-12'));
-  await jest.advanceTimersByTimeAsync(100);
-  await phone.store.dispatch(saveSummary(selectIssue(phone.state(), 'PRJ-12')!, 'Renamed'));
-  release();
-  await slowRead;
+describe('a title', () => {
+  const title = (key = 'PRJ-12') => selectTitle(phone.state(), key)?.summary;
+  const saving = (summary: string, issueKey = 'PRJ-12') =>
+    submitWrite({ kind: 'summary', issueKey, issueId: phone.jira.issue(issueKey).id, summary });
+  beforeEach(async () => {
+    await phone.log('30m');
+    await phone.run(addFavoriteByKey('PRJ-12'));
+  });
 
-  const state = phone.state();
-  const titles = [phone.jira.issue('PRJ-12'), ...state.favorites, ...state.issues].map(
-    ({ summary }) => summary
-  );
-  expect([...titles, selectEntries(state, TODAY)![0]!.issueSummary]).toEqual(
-    times(4, () => 'Renamed')
-  );
+  test('is not undone by a slow read, a lagging search, Clear cache or a relaunch', async () => {
+    const release = phone.jira.inject({ on: /^GET \/issue/, as: 'held' });
+    await phone.start(loadIssue('PRJ-12'));
+    touch(phone.jira.issue('PRJ-12'));
+    touch(phone.jira.issue('PRJ-12'));
+    phone.jira.lagIndex();
+    await phone.start(saving('Renamed'));
+    await phone.start(release);
+    await phone.run(clearCache());
+    await phone.relaunch();
+    await found({ keyword: 'payment' });
+    await phone.refresh();
+    expect([title(), phone.jira.issue('PRJ-12').summary]).toEqual(['Renamed', 'Renamed']);
+  });
+
+  test('outranks an older copy although the read after its save fails', async () => {
+    phone.jira.lagIndex();
+    phone.jira.inject({ on: /^GET \/issue/, as: 'reset', times: 2 });
+    await phone.run(saving('Renamed'));
+    await found({ keyword: 'payment' });
+    expect(title()).toBe('Renamed');
+  });
+
+  test('of a favorite follows a rename in Jira', async () => {
+    touch(Object.assign(phone.jira.issue('PRJ-12'), { summary: 'Renamed there' }));
+    await phone.run(refreshFavoriteTitles());
+    expect(title()).toBe('Renamed there');
+  });
+
+  test('whose reply is lost is not confirmed, and then the truth is told', async () => {
+    phone.jira.inject({ on: /^PUT/, as: 'reset', afterSaving: true });
+    phone.jira.inject({ on: /^GET \/issue/, as: 'reset', times: 2 });
+    await phone.run(saving('Renamed'));
+    expect([phone.statuses(), phone.total()?.isCurrent]).toEqual([['notConfirmed'], true]);
+    await phone.refresh();
+    expect([phone.cards(), phone.toast(), title()]).toEqual([[], 'summarySaved', 'Renamed']);
+  });
+
+  test('that never arrived is not saved, and the next one takes its place', async () => {
+    phone.jira.inject({ on: /^PUT/, as: 'reset' });
+    await phone.run(saving('Renamd'));
+    expect([phone.statuses(), title()]).toEqual([['notSaved'], 'Payment API']);
+    await phone.run(saving('Renamed'));
+    expect([phone.cards(), title()]).toEqual([[], 'Renamed']);
+  });
+
+  test("is saved while another issue's is still on its way", async () => {
+    phone.jira.inject({ on: /^PUT/, as: 'late', savesAfterMs: 5000 });
+    await phone.start(saving('First'));
+    await phone.start(saving('Second', 'PRJ-7'));
+    expect(title('PRJ-7')).toBe('Second');
+    await jest.runAllTimersAsync();
+    expect(title()).toBe('First');
+  });
 });
 
 describe('a sub-task', () => {
   const DRAFT = {
     parentKey: 'PRJ-3',
+    typeId: null,
     summary: 'Write notes',
     description: '',
     assignee: 'demo.user',
   };
   const CREATE = /^POST \/issue$/;
-  const create = (more = {}) => phone.run(createSubtask({ ...DRAFT, ...more }));
+  function creating(more = {}, isConfirmed = false) {
+    const draft = { ...DRAFT, ...more };
+    return submitWrite({ kind: 'subtask', issueKey: draft.parentKey, draft }, isConfirmed);
+  }
+  const create = (more = {}, isConfirmed = false) => phone.run(creating(more, isConfirmed));
   const children = () => phone.jira.site.issues.filter(({ parentId }) => parentId);
   const project = () => phone.jira.site.projects.PRJ!;
 
   test("takes its type from the parent's project, whatever it is called", async () => {
-    phone.jira.site.types[2]!.name = 'サブタスク';
-    expect(await create()).toMatchObject({ value: { key: 'PRJ-13' } });
+    phone.jira.site.types[2]!.name = 'Unteraufgabe';
+    await create();
     expect(children()).toMatchObject([
-      { parentId: phone.jira.issue('PRJ-3').id, assignee: 'demo.user' },
+      { key: 'PRJ-13', parentId: phone.jira.issue('PRJ-3').id, assignee: 'demo.user' },
+    ]);
+    expect([phone.state().toast, phone.cards()]).toEqual([
+      { code: 'subtaskCreated', issueKey: 'PRJ-13' },
+      [],
     ]);
     expect(phone.jira.sent(CREATE)[0]!.body).not.toContain('description');
+  });
+
+  test('of several types is the plain one unless another is chosen, and never a guess', async () => {
+    phone.jira.site.types.push({ id: '9', name: 'Sub-bug', subtask: true, iconUrl: '' });
+    project().typeIds.unshift('9');
+    await create();
+    await create({ typeId: '9' });
+    expect(children().map(({ typeId }) => typeId)).toEqual([TYPE_IDS.subtask, '9']);
+    phone.jira.site.types[2]!.name = 'Technical task';
+    expect(await create()).toMatchObject({ problem: { code: 'subtaskTypeMissing' } });
   });
 
   test('needs a sub-task type, and a parent that is none', async () => {
@@ -183,19 +265,26 @@ describe('a sub-task', () => {
     expect(await create()).toMatchObject({ problem: { code: 'subtasksDisabled' } });
   });
 
-  test('is not made again when a typo is fixed after a lost reply', async () => {
+  test('is asked about when a typo is fixed after a lost reply', async () => {
     phone.jira.inject({ on: CREATE, as: 'reset', afterSaving: true });
     await create({ summary: 'Writ notes' });
-    await create();
-    expect([children().length, phone.toast()]).toEqual([1, ['foundSubtask', 'formNotSent']]);
+    expect([await create(), children().length]).toMatchObject([
+      { value: { needsAnswer: true } },
+      1,
+    ]);
+    await create({}, true);
+    expect(children()).toHaveLength(2);
   });
 
-  test('is not made again when the notice is dismissed and a typo is then fixed', async () => {
-    phone.jira.inject({ on: CREATE, as: 'reset', afterSaving: true });
-    await create({ summary: 'Writ notes' });
-    phone.store.dispatch(unconfirmedDismissed('subtask'));
+  test('does not replace the card of one with another title, or wait for one under another parent', async () => {
+    phone.jira.inject({ on: CREATE, as: 'reset' });
+    await create({ summary: 'First' });
     await create();
-    expect([children().length, phone.toast()]).toEqual([1, ['foundSubtask', 'formNotSent']]);
+    expect(phone.statuses()).toEqual(['notSaved']);
+    phone.jira.inject({ on: CREATE, as: 'timeout' });
+    await phone.start(creating({ summary: 'Third' }));
+    await phone.start(creating({ parentKey: 'PRJ-7' }));
+    expect(children()).toHaveLength(2);
   });
 
   test('shows refused fields by name', async () => {
@@ -206,14 +295,30 @@ describe('a sub-task', () => {
   });
 
   test.each([true, false])(
-    'is made once after a lost reply and a relaunch (saved: %s)',
+    'beside an older one of its title, is made once after a lost reply and a relaunch (saved: %s)',
     async (afterSaving) => {
       await create();
       phone.jira.inject({ on: CREATE, as: 'timeout', afterSaving });
-      expect(await create()).toMatchObject({ problem: { code: 'offline' } });
+      await phone.start(creating(), 1000);
       await phone.relaunch();
-      expect(await create()).toMatchObject({ value: { key: 'PRJ-14' } });
-      expect(children()).toHaveLength(2);
+      await create();
+      expect([children().length, phone.cards()]).toEqual([2, []]);
     }
   );
+
+  test('that takes 19 seconds is made once, although Retry is tapped at 15', async () => {
+    phone.jira.inject({ on: CREATE, as: 'late', savesAfterMs: 19_000 });
+    await phone.start(creating(), 15_000);
+    await phone.run(retryPending(phone.cards()[0]!.id));
+    expect([children().length, phone.cards()]).toEqual([1, []]);
+  });
+
+  test('that Jira makes after a resend is shown as made twice', async () => {
+    phone.jira.inject({ on: CREATE, as: 'reset' });
+    await create();
+    await phone.retry();
+    await phone.jira.exchange(phone.jira.sent(CREATE)[0]!);
+    await phone.refresh();
+    expect(phone.cards()).toMatchObject([{ saved: [{ key: 'PRJ-13' }, { key: 'PRJ-14' }] }]);
+  });
 });

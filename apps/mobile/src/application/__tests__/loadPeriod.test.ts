@@ -1,7 +1,9 @@
 import times from 'lodash/times';
 
+import { shiftMonth } from '../../domain/days';
+import type { Worklog } from '../../domain/records';
 import { html, refusal } from '../../stand-in/http';
-import { DEMO_USER } from '../../stand-in/site';
+import { DEMO_USER, touch } from '../../stand-in/site';
 import { BAD_GATEWAY, requestLine, SIGN_ON_PAGE } from '../../stand-in/standIn';
 import { selectEntries, selectLoad } from '../../state/periodSelectors';
 import {
@@ -15,20 +17,26 @@ import {
   TODAY,
   type Phone,
 } from '../../test-utils/phone';
+import { submitDraft } from '../../test-utils/submitDraft';
 import { flyTo } from '../../test-utils/zones';
+import { addFavoriteByKey, starIssue } from '../issues/favorites';
+import { lookUpIssue } from '../issues/loadIssue';
 import { returnToForeground } from '../session/clock';
-import { changeEntry, deleteEntry } from '../writes/editEntry';
+import { findBusyIssues } from '../totals/backgroundReads';
 import { loadPeriod } from '../totals/loadPeriod';
-import { logWork } from '../writes/logWork';
+import { submitWrite } from '../writes/submitWrite';
 
 let phone: Phone;
 beforeEach(async () => {
   phone = await startPhone();
 });
 
-const crowd = (key: string, count = 22) =>
-  times(count, () => phone.jira.seed(key, 60, undefined, { author: COLLEAGUE }));
+const crowd = (key: string, count?: number) => phone.jira.crowd(key, count);
 const entries = () => selectEntries(phone.state(), TODAY)!;
+
+const shorten = (entry: Worklog) =>
+  submitWrite({ kind: 'edit', issueKey: entry.issueId, entry, edit: { timeSpentSeconds: 600 } });
+const remove = (entry: Worklog) => submitWrite({ kind: 'delete', issueKey: entry.issueId, entry });
 
 async function requestsOf(work: () => Promise<unknown>) {
   phone.jira.requests.length = 0;
@@ -98,7 +106,7 @@ test.each([
   await phone.refresh();
   phone.jira.seed('PRJ-12', 15);
   phone.jira.seed('PRJ-7', 30);
-  phone.jira.inject({ on: LIST, as, times: 2 });
+  phone.jira.inject({ on: LIST, as, times: 999 });
   await phone.refresh();
   expect(phone.total()).toEqual(asOf(60, 1));
 });
@@ -157,7 +165,7 @@ describe.each([0, 22])(
       Object.assign(phone.jira.issue('PRJ-12'), { key: 'NEW-1', oldKeys: ['PRJ-12'] });
       if (!isIndexed) phone.jira.site.laggingIndex = [];
       await phone.refresh();
-      expect(entries().map((entry) => entry.issueKey)).toEqual(
+      expect(entries().map((entry) => phone.state().titles[entry.issueId]!.key)).toEqual(
         expect.arrayContaining(['NEW-1', 'PRJ-7'])
       );
       expect(phone.total()).toEqual(current(45, 2));
@@ -165,20 +173,210 @@ describe.each([0, 22])(
   }
 );
 
-test('a known busy issue is read although the index has dropped my entries', async () => {
-  phone.jira.seed('OPS-1', 60, '2026-01-15T09:00:00+08:00');
-  crowd('OPS-1', 150);
-  phone.jira.seed('OPS-1', 30);
+describe('a busy issue, whose February entry the index has dropped,', () => {
+  const FEBRUARY = '2026-02';
+  beforeEach(async () => {
+    phone.jira.seed('PRJ-7', 60, '2026-02-10T09:00+08:00');
+    phone.jira.seed('OPS-1', 600, '2026-02-11T09:00+08:00');
+    crowd('OPS-1', 100);
+    await phone.refresh(FEBRUARY);
+    expect(phone.total(FEBRUARY)).toEqual(current(60, 1));
+  });
+
+  test.each([
+    ['in March', () => phone.jira.seed('OPS-1', 30) && phone.refresh(MONTH)],
+    ['on Home', () => phone.run(lookUpIssue('OPS-1'))],
+    ['as a favorite', () => phone.run(addFavoriteByKey('OPS-1'))],
+    [
+      'as a starred result',
+      () => phone.run(starIssue({ id: phone.jira.issue('OPS-1').id, issueType: '' })),
+    ],
+    [
+      'by the search after sign-in',
+      () => phone.jira.seed('OPS-1', 30, '2025-06-01T09:00Z') && phone.run(findBusyIssues()),
+    ],
+  ])('counts once it is met %s, also after a relaunch', async (_, meet) => {
+    await meet();
+    expect(phone.total(FEBRUARY)).toEqual(current(660, 2));
+    await phone.relaunch();
+    phone.jira.seed('OPS-1', 15, '2026-01-12T09:00+08:00');
+    crowd('OPS-1', 100);
+    await phone.refresh('2026-01');
+    expect([phone.total(FEBRUARY), phone.total('2026-01')]).toEqual([asOf(660, 2), current(15, 1)]);
+  });
+
+  test('dates the earlier totals until it has been read', async () => {
+    phone.jira.inject({ on: LIST, as: BAD_GATEWAY, times: 2 });
+    await phone.run(lookUpIssue('OPS-1'));
+    expect(phone.total(FEBRUARY)).toEqual(asOf(60, 1));
+  });
+
+  test('is checked in the one search, with any others, and its list is read once in a year of paging', async () => {
+    crowd('OPS-2', 101);
+    await phone.run(lookUpIssue('OPS-1'));
+    await phone.run(lookUpIssue('OPS-2'));
+    const sent = await requestsOf(async () => {
+      for (let back = 0; back < 12; back += 1) await phone.refresh(shiftMonth(MONTH, -back));
+    });
+    expect(sent).toEqual(times(12, () => 'GET /search'));
+  });
+
+  test('does not fail the search once it is deleted, and is then forgotten', async () => {
+    await phone.run(lookUpIssue('OPS-1'));
+    phone.jira.site.issues.pop();
+    await phone.refresh('2026-01');
+    expect([phone.total('2026-01'), phone.total(FEBRUARY)]).toEqual([
+      current(0, 0),
+      current(60, 1),
+    ]);
+    expect(await requestsOf(() => phone.refresh('2026-01'))).toHaveLength(1);
+  });
+
+  test('is not one with exactly 100 worklogs', async () => {
+    crowd('OPS-2', 100);
+    expect(await requestsOf(() => phone.run(lookUpIssue('OPS-2')))).toEqual(['GET /issue/OPS-2']);
+  });
+});
+
+test.each([0, 22])(
+  "today's 4h is moved to yesterday, and the month is read while today is (%i others)",
+  async (others) => {
+    crowd('PRJ-12', others);
+    const moved = phone.jira.seed('PRJ-12', 240);
+    phone.jira.seed('PRJ-7', 60, '2026-03-05T09:00+08:00');
+    await phone.refresh(MONTH);
+    touch(Object.assign(moved, { started: Date.parse('2026-03-18T09:00+08:00') }));
+    touch(phone.jira.issue('PRJ-12'));
+    phone.returnAt('2026-03-19T15:00+08:00');
+    const releases = [1, 2].map(() => phone.jira.inject({ on: SEARCH, as: 'held' }));
+    await phone.start(loadPeriod(TODAY));
+    await phone.start(loadPeriod(MONTH));
+    for (const release of releases) await phone.start(release);
+    expect([phone.total(), phone.total(MONTH)]).toEqual([current(0, 0), current(300, 2)]);
+  }
+);
+
+describe('where Jira withholds hours, the total is "at least" and names the issue', () => {
+  beforeEach(() => void phone.jira.seed('OPS-1', 15));
+
+  test('a project that hides its Log Work field', async () => {
+    phone.jira.site.projects.PRJ!.hidesWorklogs = true;
+    await phone.log('1h');
+    expect(phone.total()).toEqual(current(75, 2, 'PRJ-12'));
+    await phone.relaunch();
+    expect(phone.total()).toEqual(asOf(75, 2, 'PRJ-12'));
+  });
+
+  test.each([403, 400])('a list that answers %i, until it answers again', async (status) => {
+    crowd('PRJ-12');
+    phone.jira.seed('PRJ-12', 60);
+    await phone.refresh(MONTH);
+    phone.jira.seed('PRJ-12', 5);
+    phone.jira.inject({ on: LIST, as: refusal(status, 'No') });
+    await phone.refresh(MONTH);
+    expect(phone.total(MONTH)).toEqual(current(75, 2, 'PRJ-12'));
+    await phone.refresh();
+    expect(phone.total(MONTH)).toEqual(current(80, 3));
+  });
+
+  test.each([null, 1000])(
+    'a list that stops at 5,000 of 5,001, in pages of %s',
+    async (pageLimit) => {
+      Object.assign(phone.jira.site, { worklogListLimit: 5000, worklogPageLimit: pageLimit });
+      crowd('PRJ-12', 4999);
+      phone.jira.seed('PRJ-12', 60);
+      await phone.log('30m');
+      expect(phone.total()).toEqual(current(105, 3, 'PRJ-12'));
+      expect(await requestsOf(() => phone.refresh(MONTH))).toEqual(['GET /search']);
+      expect(phone.total(MONTH)).toEqual(current(105, 3, 'PRJ-12'));
+    }
+  );
+
+  test('but not an issue that was deleted between the search and its list', async () => {
+    crowd('PRJ-12');
+    phone.jira.seed('PRJ-12', 60);
+    await phone.refresh();
+    phone.jira.lagIndex();
+    phone.jira.site.issues.shift();
+    await phone.refresh(TODAY, true);
+    expect(phone.total()).toEqual(current(15, 1));
+  });
+});
+
+test('two requests a second and four long lists still give the total', async () => {
+  times(4, (index) => crowd(`BIG-${index + 1}`) && phone.jira.seed(`BIG-${index + 1}`, 60));
+  phone.jira.requestsPerSecond = 2;
+  await phone.refresh();
+  expect(phone.total()).toEqual(current(240, 4));
+});
+
+test('2,500 worklogs at 1 Mbit/s give the total; meanwhile the last one is dated', async () => {
+  await phone.refresh();
+  phone.jira.crowd('PRJ-12', 2500).forEach((worklog) => (worklog.comment = 'x'.repeat(800)));
+  phone.jira.seed('PRJ-12', 60);
+  phone.jira.bytesPerSecond = 125_000;
+  await phone.start(loadPeriod(TODAY), 18_000);
+  expect(phone.total()).toEqual(asOf(0, 0));
+  await jest.runAllTimersAsync();
+  expect(phone.total()).toEqual(current(60, 1));
+});
+
+test('a total is dated once Jira has been silent for two seconds', async () => {
+  await phone.refresh();
+  phone.jira.inject({ on: SEARCH, as: 'late', savesAfterMs: 3000 });
+  await phone.start(loadPeriod(TODAY), 1999);
+  expect(phone.total()).toEqual(current(0, 0));
+  await jest.advanceTimersByTimeAsync(1);
+  expect(phone.total()).toEqual(asOf(0, 0));
+  await jest.runAllTimersAsync();
+  expect(phone.total()).toEqual(current(0, 0));
+});
+
+test('a server that pages worklogs is asked for a large page', async () => {
+  phone.jira.site.worklogPageLimit = 5000;
+  crowd('PRJ-12', 300);
+  phone.jira.seed('PRJ-12', 60);
+  expect(await requestsOf(() => phone.refresh())).toHaveLength(2);
+});
+
+test('lists read before a failure are kept, and no more are started after it', async () => {
+  times(12, (index) => crowd(`BIG-${index + 1}`) && phone.jira.seed(`BIG-${index + 1}`, 60));
+  phone.jira.inject({ on: /BIG-5\/worklog/, as: 'reset', times: 2 });
+  phone.jira.inject({ on: LIST, as: 'late', savesAfterMs: 100, times: 4 });
+  await phone.refresh();
+  expect([phone.total(), phone.jira.sent(LIST).length]).toEqual([null, 6]);
+  expect(await requestsOf(() => phone.refresh())).toHaveLength(1 + 8);
+  expect(phone.total()).toEqual(current(720, 12));
+});
+
+test("a read's banner goes when a later request succeeds, but its total stays dated", async () => {
   await phone.refresh(MONTH);
-  await phone.refresh('2026-01');
-  expect(phone.total('2026-01')).toEqual(current(60, 1));
+  const release = phone.jira.inject({ on: /^GET \/issue/, as: 'held' });
+  await phone.start(lookUpIssue('PRJ-12'));
+  phone.jira.inject({ on: SEARCH, as: 'reset', times: 2 });
+  await phone.start(loadPeriod(MONTH));
+  await phone.start(release);
+  expect(selectLoad(phone.state(), MONTH).problem).toEqual({ code: 'offline' });
+  await phone.run(lookUpIssue('PRJ-7'));
+  expect([selectLoad(phone.state(), MONTH).problem, phone.total(MONTH)]).toEqual([
+    null,
+    asOf(0, 0),
+  ]);
+});
+
+test('a read that began before the app was left is not current', async () => {
+  const release = phone.jira.inject({ on: SEARCH, as: 'held' });
+  await phone.start(loadPeriod(MONTH));
+  phone.returnAt('2026-03-19T15:00+08:00');
+  await phone.start(release);
+  expect(phone.total(MONTH)).toEqual(asOf(0, 0));
 });
 
 describe('a change made while a read is slow stays', () => {
   test.each([
-    ['a new entry', () => phone.type({ issueKey: 'PRJ-7', timeText: '15m' }) && logWork(), 45],
-    ['an edit', () => changeEntry(entries()[0]!, { timeSpentSeconds: 600 }), 10],
-    ['a deletion', () => deleteEntry(entries()[0]!), 0],
+    ['a new entry', () => (phone.type({ issueKey: 'PRJ-7', timeText: '15m' }), submitDraft()), 45],
+    ['an edit', () => shorten(entries()[0]!), 10],
+    ['a deletion', () => remove(entries()[0]!), 0],
     ['what a later read saw', () => phone.jira.seed('PRJ-7', 5) && loadPeriod(TODAY), 35],
   ])('%s', async (_, change, minutes) => {
     phone.jira.seed('PRJ-12', 30);
@@ -200,8 +398,8 @@ test('a lagging index does not undo an edit or a deletion', async () => {
   await phone.refresh();
   phone.jira.lagIndex();
   const [first, second] = entries();
-  await phone.run(changeEntry(first!, { timeSpentSeconds: 600 }));
-  await phone.run(deleteEntry(second!));
+  await phone.run(shorten(first!));
+  await phone.run(remove(second!));
   await phone.relaunch();
   await phone.refresh();
   expect(phone.total()).toEqual(current(10, 1));
@@ -229,17 +427,39 @@ describe('long lists', () => {
     expect(phone.total(MONTH)).toEqual(current(10, 1));
   });
 
-  test('are not skipped on the strength of another period', async () => {
-    expect(await requestsOf(() => phone.refresh(TODAY))).toEqual(WITH_LIST);
+  test('serve every other period', async () => {
+    phone.jira.seed('PRJ-12', 45, '2026-02-10T09:00+08:00');
+    await phone.refresh(TODAY);
+    expect(await requestsOf(() => phone.refresh('2026-02'))).toEqual(['GET /search']);
+    expect(phone.total('2026-02')).toEqual(current(45, 1));
   });
 
-  test('are read beside the search by the refresh button', async () => {
-    const release = phone.jira.inject({ on: SEARCH, as: 'held' });
-    const sent = await requestsOf(() => {
-      void phone.store.dispatch(loadPeriod(MONTH, { force: true }));
-      return phone.pause();
-    });
-    expect(sent.sort()).toEqual([...WITH_LIST].sort());
-    expect(await requestsOf(async () => [release(), await phone.pause()])).toEqual([]);
+  test('are read once for two periods that want them at the same time', async () => {
+    phone.jira.seed('PRJ-12', 45);
+    phone.jira.inject({ on: LIST, as: 'late', savesAfterMs: 500 });
+    const sent = await requestsOf(() =>
+      phone.start(loadPeriod(TODAY)).then(() => phone.refresh(MONTH))
+    );
+    expect([sent, phone.total(MONTH)]).toEqual([[...WITH_LIST, 'GET /search'], current(75, 2)]);
+  });
+
+  test('are read again when only their length has changed', async () => {
+    phone.jira.issue('PRJ-12').worklogs.shift();
+    expect(await requestsOf(() => phone.refresh(MONTH))).toEqual(WITH_LIST);
+  });
+
+  test('are always read by the refresh button', async () => {
+    phone.jira.own()[0]!.timeSpentSeconds = 600;
+    await phone.refresh(MONTH, true);
+    expect(phone.total(MONTH)).toEqual(current(10, 1));
+  });
+
+  test('are read again after a relaunch if a row with some of their entries was lost', async () => {
+    phone.jira.seed('PRJ-12', 45, '2026-02-10T09:00+08:00');
+    await phone.refresh(MONTH);
+    phone.device.rows.delete('work-hours/worklogs/2026-02');
+    await phone.relaunch();
+    await phone.refresh('2026-02');
+    expect(phone.total('2026-02')).toEqual(current(45, 1));
   });
 });

@@ -1,8 +1,6 @@
-import { identicalEntries } from '../../domain/totals';
 import { LANGUAGE_CODES } from '../../i18n/languages';
 import { html, json, refusal } from '../../stand-in/http';
 import { BAD_GATEWAY, SIGN_ON_PAGE, type Fault } from '../../stand-in/standIn';
-import { selectEntries, selectWorkInDoubt } from '../../state/periodSelectors';
 import {
   asOf,
   COLLEAGUE,
@@ -14,9 +12,14 @@ import {
   TODAY,
   type Phone,
 } from '../../test-utils/phone';
+import { submitDraft } from '../../test-utils/submitDraft';
 import { flyTo } from '../../test-utils/zones';
-import { dismissUnconfirmedWork, logWork } from '../writes/logWork';
 import { chooseLanguage } from '../session/settings';
+import { loadPeriod } from '../totals/loadPeriod';
+import { removeCopy, retryPending } from '../writes/retryPending';
+
+const ISSUE = /^GET \/issue/;
+const NEXT_MORNING = '2026-03-20T09:00:00+08:00';
 
 let phone: Phone;
 beforeEach(async () => {
@@ -26,25 +29,106 @@ beforeEach(async () => {
 
 const minutesInJira = () => phone.jira.own().map((worklog) => worklog.timeSpentSeconds / 60);
 const bodies = () => phone.jira.sent(POST).map(({ body }) => JSON.parse(body!));
-const inDoubt = () => selectWorkInDoubt(phone.state());
-const loseReply = (as: Fault['as'] = 'reset') =>
-  phone.jira.inject({ on: POST, as, afterSaving: true });
+const timeText = () => phone.state().draft.timeText;
+const asked = { value: { needsAnswer: true } };
 
-test('a log clears the time and start, and keeps the key, date and comment', async () => {
-  await phone.log('1h30m', { date: '2026-03-18', startTime: '09:15', comment: ' Review ' });
-  expect(bodies()).toEqual([
-    { started: '2026-03-18T09:15:00.000+0800', timeSpentSeconds: 5400, comment: 'Review' },
-  ]);
-  expect(phone.state().draft).toEqual({
-    issueKey: 'PRJ-12',
-    timeText: '',
-    date: '2026-03-18',
-    startTime: null,
-    comment: ' Review ',
+/** Logs an entry whose reply is lost, and which cannot be checked until the next tap. */
+async function lose(time: string, { saved = true, as = 'reset' as Fault['as'], ...more } = {}) {
+  const endOutage = phone.jira.inject({ on: ISSUE, as: 'reset', times: 99 });
+  phone.jira.inject({ on: POST, as, afterSaving: saved });
+  await phone.log(time, more);
+  endOutage();
+}
+
+/** The first POST reaches Jira only now. */
+const landFirstTry = () => phone.jira.exchange(phone.jira.sent(POST)[0]!);
+
+describe('a submit that goes well', () => {
+  test('clears the time and start, and keeps the key, date and comment', async () => {
+    await phone.log('1h30m', { date: '2026-03-18', startTime: '09:15', comment: ' Review ' });
+    expect(bodies()).toEqual([
+      { started: '2026-03-18T09:15:00.000+0800', timeSpentSeconds: 5400, comment: 'Review' },
+    ]);
+    expect(phone.state().draft).toMatchObject({
+      issueKey: 'PRJ-12',
+      timeText: '',
+      date: '2026-03-18',
+      startTime: null,
+      comment: ' Review ',
+    });
+    expect([phone.toast(), phone.cards(), phone.total('2026-03-18')]).toEqual([
+      'logged',
+      [],
+      current(90, 1),
+    ]);
+    expect([...phone.device.rows.keys()].join()).not.toContain('pending');
   });
-  expect(phone.state().toast).toEqual([
-    { code: 'logged', issueKey: 'PRJ-12', seconds: 5400, day: '2026-03-18' },
-  ]);
+
+  test('sends its POST first, and the total does not wait for the refresh', async () => {
+    phone.jira.requests.length = 0;
+    phone.jira.inject({ on: SEARCH, as: 'timeout' });
+    phone.type({ issueKey: 'PRJ-12', timeText: '30m' });
+    await phone.start(submitDraft());
+    expect([phone.jira.requests.map(({ method }) => method), phone.total()]).toEqual([
+      ['POST', 'GET'],
+      current(30, 1),
+    ]);
+  });
+
+  test('logs on the new day if the form was left open overnight', async () => {
+    phone.type({ issueKey: 'PRJ-12', timeText: '1h' });
+    jest.setSystemTime(new Date('2026-03-20T00:20:00+08:00'));
+    await phone.tap();
+    expect(bodies()[0].started).toBe('2026-03-20T00:00:00.000+0800');
+    expect(phone.total('2026-03-20')).toEqual(current(60, 1));
+  });
+
+  test('in Berlin in summer time, sends a winter date with the winter offset', async () => {
+    flyTo('Europe/Berlin');
+    phone.returnAt('2026-03-30T10:00:00+02:00');
+    await phone.log('1h', { date: '2026-03-27', startTime: '00:30' });
+    expect(bodies()[0].started).toBe('2026-03-27T00:30:00.000+0100');
+  });
+
+  test('sends the same in every language', async () => {
+    const sent = new Set<string>();
+    for (const language of LANGUAGE_CODES) {
+      phone = await startPhone();
+      await phone.run(chooseLanguage(language));
+      await phone.log('1時間30分');
+      sent.add(JSON.stringify(phone.jira.requests));
+    }
+    expect(sent.size).toBe(1);
+  });
+
+  test('can be repeated exactly, with no question and no warning', async () => {
+    await phone.log('15m');
+    await phone.log('15m');
+    expect([minutesInJira(), phone.cards()]).toEqual([[15, 15], []]);
+  });
+
+  test('is sent once for a double tap, also when that try fails', async () => {
+    phone.jira.inject({ on: POST, as: 'reset' });
+    phone.type({ issueKey: 'PRJ-12', timeText: '30m' });
+    void phone.store.dispatch(submitDraft());
+    await phone.tap();
+    expect(bodies()).toHaveLength(1);
+  });
+
+  test('is a success although the refresh fails', async () => {
+    phone.jira.inject({ on: SEARCH, as: BAD_GATEWAY, times: 2 });
+    await phone.log('30m');
+    expect([phone.toast(), phone.cards(), phone.total()]).toEqual(['logged', [], asOf(30, 1)]);
+  });
+
+  test.each([0, 1])('counts once while the index lags, with %i entries before', async (before) => {
+    if (before) phone.jira.seed('PRJ-12', 10);
+    phone.jira.lagIndex();
+    phone.jira.requests.length = 0;
+    await phone.log('30m');
+    expect(phone.total()).toEqual(current(30 + before * 10, 1 + before));
+    expect(phone.jira.requests).toHaveLength(3);
+  });
 });
 
 test.each([{ timeText: '25h' }, { issueKey: '12' }, { date: '2026-03-20' }])(
@@ -55,43 +139,61 @@ test.each([{ timeText: '25h' }, { issueKey: '12' }, { date: '2026-03-20' }])(
   }
 );
 
-test('a form left open overnight logs on the new day', async () => {
-  phone.type({ issueKey: 'PRJ-12', timeText: '1h' });
-  jest.setSystemTime(new Date('2026-03-20T00:20:00+08:00'));
-  await phone.tap();
-  expect(bodies()[0].started).toBe('2026-03-20T00:00:00.000+0800');
-  expect(phone.total('2026-03-20')).toEqual(current(60, 1));
+test.each([
+  ['a locked issue', () => (phone.jira.issue('PRJ-12').isLocked = true), 'refused', /non-editable/],
+  [
+    'no right',
+    () => phone.jira.inject({ on: POST, as: refusal(403, 'No work') }),
+    'forbidden',
+    /No work/,
+  ],
+  ['an unknown key', () => (phone.jira.site.issues = []), 'notFound', /Does Not Exist/],
+  [
+    'a rate limit',
+    () => phone.jira.inject({ on: POST, as: json(429, { message: 'Slow' }) }),
+    'rateLimited',
+    /Slow/,
+  ],
+])("%s is a refusal with Jira's reason, and the form stays", async (_, arrange, code, reason) => {
+  arrange();
+  expect(await phone.log('30m')).toEqual({
+    status: 'failed',
+    problem: { code, reason: expect.stringMatching(reason) },
+  });
+  expect([timeText(), phone.cards(), phone.total()]).toEqual(['30m', [], current(0, 0)]);
 });
 
-test('in Berlin in summer time, a winter date is sent with the winter offset', async () => {
-  flyTo('Europe/Berlin');
-  jest.setSystemTime(new Date('2026-03-30T10:00:00+02:00'));
-  await phone.log('1h', { date: '2026-03-27', startTime: '00:30' });
-  expect(bodies()[0].started).toBe('2026-03-27T00:30:00.000+0100');
+describe('a write is blocked, and nothing is held,', () => {
+  test.each([
+    ['after a failure', () => phone.refresh('2026-02')],
+    ['after a return to the app', () => phone.returnAt('2026-03-19T14:06+08:00')],
+  ])('%s while Jira is silent', async (_, arrange) => {
+    phone.jira.isReachable = false;
+    await arrange();
+    expect(await phone.log('30m')).toMatchObject({ problem: { code: 'offline' } });
+    phone.jira.isReachable = true;
+    await phone.refresh();
+    expect([bodies(), phone.cards(), timeText()]).toEqual([[], [], '30m']);
+  });
+
+  test('if its record cannot be stored', async () => {
+    phone.device.capacity = 0;
+    expect(await phone.log('30m')).toMatchObject({ problem: { code: 'storageFailed' } });
+    expect([bodies(), phone.cards()]).toEqual([[], []]);
+  });
 });
 
-test('what is sent is the same in every language', async () => {
-  const sent = new Set<string>();
-  for (const language of LANGUAGE_CODES) {
-    phone = await startPhone();
-    await phone.run(chooseLanguage(language));
-    await phone.log('1時間30分');
-    sent.add(JSON.stringify(phone.jira.requests));
-  }
-  expect(sent.size).toBe(1);
-});
-
-test('unreachable, then reachable: the draft stays and nothing is sent until a tap', async () => {
-  phone.jira.isReachable = false;
-  await phone.log('30m');
-  expect(phone.state().writes.logProblem).toEqual({ code: 'offline' });
-  expect(phone.total()).toEqual(asOf(0, 0));
-
-  phone.jira.isReachable = true;
+test('the record is in storage before the request leaves', async () => {
+  phone.device.writeMs = 1000;
+  phone.jira.inject({ on: POST, as: 'timeout', afterSaving: true });
+  phone.type({ issueKey: 'PRJ-12', timeText: '30m' });
+  await phone.start(submitDraft(), 999);
+  expect(bodies()).toEqual([]);
+  await jest.advanceTimersByTimeAsync(1001);
+  await phone.relaunch();
+  expect([minutesInJira(), phone.statuses(), timeText()]).toEqual([[30], ['notConfirmed'], '30m']);
   await phone.refresh();
-  expect([minutesInJira(), phone.state().draft.timeText]).toEqual([[], '30m']);
-  await phone.tap('retry');
-  expect([minutesInJira(), phone.total()]).toEqual([[30], current(30, 1)]);
+  expect([phone.statuses(), timeText(), phone.total()]).toEqual([['saved'], '', current(30, 1)]);
 });
 
 describe.each([
@@ -101,54 +203,291 @@ describe.each([
   ['cut-off JSON', 'cutOff'],
   ['a sign-on page', SIGN_ON_PAGE],
   ['a redirect', html(302, '')],
-] as const)('Jira saves 30m, then %s', (_, fault) => {
-  test.each(['retry', 'submit'] as const)(
-    '%s makes one entry and says that it was logged',
-    async (tap) => {
-      loseReply(fault);
-      await phone.log('30m');
-      expect([phone.toast(), inDoubt()?.issueKey]).toEqual([[], 'PRJ-12']);
+] as const)('Jira saves 30m, then %s', (_, as) => {
+  test('the app finds that out by itself', async () => {
+    phone.jira.inject({ on: POST, as, afterSaving: true });
+    await phone.log('30m');
+    expect([phone.statuses(), timeText(), phone.total()]).toEqual([['saved'], '', current(30, 1)]);
+  });
 
-      phone.type({ timeText: '0:30' });
-      await phone.tap(tap);
-      expect([minutesInJira(), bodies().length]).toEqual([[30], 1]);
-      expect([phone.toast(), phone.state().draft.timeText, inDoubt()]).toEqual([
-        ['foundLogged'],
-        '',
-        null,
-      ]);
-      expect(phone.total()).toEqual(current(30, 1));
+  test('Retry finds it, and sends nothing', async () => {
+    await lose('30m', { as });
+    expect([phone.statuses(), timeText(), phone.total()]).toEqual([
+      ['notConfirmed'],
+      '30m',
+      asOf(0, 0),
+    ]);
+    await phone.retry();
+    expect([bodies().length, phone.statuses(), timeText()]).toEqual([1, ['saved'], '']);
+  });
+
+  test('the unchanged form says that it was logged', async () => {
+    await lose('30m', { as });
+    phone.type({ timeText: '0:30', issueKey: 'prj 12' });
+    await phone.tap();
+    expect([bodies().length, phone.toast(), phone.cards(), timeText()]).toEqual([
+      1,
+      'alreadyLogged',
+      [],
+      '',
+    ]);
+  });
+});
+
+describe('a submit beside a pending entry of its issue and day', () => {
+  test('sends nothing if that entry cannot be checked', async () => {
+    phone.jira.crowd('PRJ-12');
+    await lose('30m');
+    phone.jira.inject({ on: LIST, as: BAD_GATEWAY, times: 2 });
+    expect(await phone.log('45m')).toMatchObject({ problem: { code: 'serverError' } });
+    expect([bodies().length, phone.statuses()]).toEqual([1, ['notConfirmed']]);
+  });
+
+  test.each([{ timeText: '45m' }, { comment: 'typo fixed' }, { startTime: '08:00' }])(
+    'asks before %j is added to one that is in Jira',
+    async (change) => {
+      await lose('30m');
+      phone.type(change);
+      expect([await phone.tap(), bodies().length]).toMatchObject([asked, 1]);
     }
   );
-});
 
-test("a POST lost on the way is sent again with the first try's start", async () => {
-  phone.jira.inject({ on: POST, as: 'timeout' });
-  await phone.log('30m');
-  jest.advanceTimersByTime(20 * 60_000);
-  await phone.tap('retry');
-  expect(minutesInJira()).toEqual([30]);
-  expect(bodies()[1]).toEqual(bodies()[0]);
-});
+  test('adds another after a yes, and closes the card', async () => {
+    await lose('30m');
+    await phone.log('45m');
+    await phone.tap(true);
+    expect([minutesInJira(), phone.cards()]).toEqual([[30, 45], []]);
+  });
 
-test('if the check fails, nothing is sent', async () => {
-  loseReply();
-  await phone.log('30m');
-  phone.jira.inject({ on: LIST, as: BAD_GATEWAY, times: 2 });
-  await phone.tap('retry');
-  expect([bodies().length, inDoubt()?.issueKey]).toEqual([1, 'PRJ-12']);
+  test('asks if Jira will not list the worklogs, and Retry does not send', async () => {
+    phone.jira.site.projects.PRJ!.hidesWorklogs = true;
+    await lose('30m');
+    await phone.retry();
+    expect([phone.statuses(), phone.total()]).toEqual([['cannotTell'], asOf(0, 0)]);
+    expect([await phone.tap(), bodies().length]).toMatchObject([asked, 1]);
+    await phone.discard();
+    await phone.log('30m');
+    expect(bodies()).toHaveLength(2);
+  });
+
+  test('goes in the place of one of the same length that is not in Jira', async () => {
+    await lose('30m', { saved: false });
+    await phone.log('30m', { startTime: '08:00' });
+    expect([minutesInJira(), bodies()[1].started, phone.cards()]).toEqual([
+      [30],
+      `${TODAY}T08:00:00.000+0800`,
+      [],
+    ]);
+  });
+
+  test('leaves one of another length as not logged', async () => {
+    await lose('30m', { saved: false });
+    await phone.log('45m');
+    expect([minutesInJira(), phone.statuses(), phone.total()]).toEqual([
+      [45],
+      ['notSaved'],
+      current(45, 1),
+    ]);
+  });
+
+  test('keeps the card when the form that took its place is refused', async () => {
+    await lose('30m', { saved: false });
+    phone.jira.issue('PRJ-12').isLocked = true;
+    await phone.tap();
+    expect(phone.cards()).toMatchObject([{ lastCheck: 'notFound', problem: { code: 'refused' } }]);
+  });
 });
 
 test.each([
-  ['submit', { timeText: '45m' }, [30, 45], ['foundLogged', 'logged']],
-  ['submit', { comment: 'typo fixed' }, [30], ['foundLogged', 'formNotSent']],
-  ['retry', { timeText: '45m' }, [30], ['foundLogged', 'formNotSent']],
-] as const)('the lost entry is found, and %s follows %j', async (tap, change, minutes, toast) => {
-  loseReply();
-  await phone.log('30m');
-  phone.type(change);
-  await phone.tap(tap);
-  expect([minutesInJira(), phone.toast()]).toEqual([minutes, toast]);
+  ['issue', { issueKey: 'PRJ-7' }],
+  ['day', { date: '2026-03-18' }],
+])('a pending entry does not hold up another %s, and is not replaced by it', async (_, other) => {
+  phone.jira.crowd('PRJ-12');
+  await lose('30m', { saved: false });
+  phone.jira.inject({ on: LIST, as: BAD_GATEWAY, times: 99 });
+  await phone.log('30m', other);
+  expect([minutesInJira(), phone.statuses()]).toEqual([[30], ['notConfirmed']]);
+});
+
+test('VPN off, two entries, VPN on: Retry sends the one that it names', async () => {
+  phone.jira.isReachable = false;
+  await phone.log('2h');
+  await phone.log('30m', { issueKey: 'PRJ-7' });
+  phone.jira.isReachable = true;
+  await phone.retry();
+  expect([phone.jira.issue('PRJ-12').worklogs.length, minutesInJira(), timeText()]).toEqual([
+    1,
+    [120],
+    '30m',
+  ]);
+});
+
+test("a lost entry that was closed does not swallow the next morning's", async () => {
+  await lose('15m');
+  await phone.refresh();
+  await phone.discard();
+  phone.returnAt(NEXT_MORNING);
+  await phone.log('15m');
+  expect([minutesInJira(), phone.total()]).toEqual([[15, 15], current(15, 1)]);
+});
+
+test('lose A, log B, log A again: a question', async () => {
+  await lose('15m');
+  const endOutage = phone.jira.inject({ on: /^GET \/issue\/PRJ-12/, as: 'reset', times: 99 });
+  await phone.log('30m', { issueKey: 'PRJ-7' });
+  endOutage();
+  expect([await phone.log('15m'), minutesInJira()]).toMatchObject([asked, [15, 30]]);
+});
+
+test('a discarded entry that Jira saves late is told, and is asked about', async () => {
+  phone.jira.inject({ on: POST, as: 'reset' });
+  await phone.log('15m');
+  await phone.discard();
+  expect([phone.cards(), timeText()]).toEqual([[], '']);
+  await landFirstTry();
+  expect([await phone.log('15m'), phone.statuses()]).toMatchObject([asked, ['saved']]);
+});
+
+describe.each([
+  ['left the phone', () => undefined, () => phone.retry()],
+  ['left the phone, over a relaunch', () => phone.relaunch(), () => phone.tap()],
+  ['was blocked', null, () => phone.tap()],
+])('an entry of 18:00 that %s', (_, overnight, sendAgain) => {
+  test('keeps its day and start next morning, with the corrected comment', async () => {
+    phone.returnAt('2026-03-19T18:00+08:00');
+    if (overnight) await phone.refresh();
+    phone.jira.isReachable = false;
+    await phone.log('2h', { comment: 'Reveiw' });
+    await overnight?.();
+    phone.returnAt(NEXT_MORNING);
+    phone.jira.isReachable = true;
+    phone.type({ comment: 'Review' });
+    await sendAgain();
+    expect(bodies()).toEqual([
+      { started: `${TODAY}T16:00:00.000+0800`, timeSpentSeconds: 7200, comment: 'Review' },
+    ]);
+    expect(phone.state().draft).toMatchObject({ date: null, attempt: null, comment: '' });
+  });
+});
+
+describe('Jira takes 19 seconds to save', () => {
+  beforeEach(async () => {
+    phone.jira.inject({ on: POST, as: 'late', savesAfterMs: 19_000 });
+    phone.type({ issueKey: 'PRJ-12', timeText: '30m', startTime: '09:00' });
+    await phone.start(submitDraft(), 14_999);
+    expect([phone.cards(), phone.total()]).toEqual([[], current(0, 0)]);
+    await jest.advanceTimersByTimeAsync(1);
+    expect(phone.cards()).toMatchObject([{ problem: { code: 'offline' } }]);
+  });
+
+  test.each([
+    ['Retry', () => retryPending(phone.cards()[0]!.id)],
+    ['a submit', () => submitDraft()],
+  ])('%s at 15 seconds checks, waits, and sends nothing', async (_, tap) => {
+    await phone.start(tap());
+    expect([
+      phone.jira.sent(ISSUE).length > 0,
+      Object.values(phone.state().writes.requests),
+    ]).toEqual([true, ['awaited']]);
+    await jest.runAllTimersAsync();
+    expect([bodies().length, minutesInJira(), phone.cards(), timeText()]).toEqual([
+      1,
+      [30],
+      [],
+      '',
+    ]);
+  });
+
+  test('a refresh meanwhile does not call it not logged', async () => {
+    await phone.start(loadPeriod(TODAY));
+    expect(phone.statuses()).toEqual(['notConfirmed']);
+  });
+
+  test('Retry gets 429, and Retry again', async () => {
+    const endLimit = phone.jira.inject({
+      on: /./,
+      as: { ...refusal(429), headers: { 'retry-after': '60' } },
+      times: 99,
+    });
+    await phone.start(retryPending(phone.cards()[0]!.id));
+    expect(phone.cards()).toMatchObject([{ problem: { code: 'rateLimited' } }]);
+    endLimit();
+    await phone.retry();
+    expect(minutesInJira()).toEqual([30]);
+  });
+
+  test('the late answer leaves the next entry its time, and takes back its own start', async () => {
+    phone.type({ timeText: '2h' });
+    await jest.runAllTimersAsync();
+    expect([phone.toast(), phone.state().draft]).toMatchObject([
+      'logged',
+      { timeText: '2h', startTime: null },
+    ]);
+  });
+});
+
+test('Retry waits for a request that never answers, for a minute in all, and then sends', async () => {
+  phone.jira.inject({ on: POST, as: 'timeout' });
+  phone.type({ issueKey: 'PRJ-12', timeText: '30m' });
+  await phone.start(submitDraft(), 15_000);
+  await phone.start(retryPending(phone.cards()[0]!.id), 44_999);
+  expect(bodies()).toHaveLength(1);
+  await jest.advanceTimersByTimeAsync(1);
+  expect([minutesInJira(), bodies()[1]]).toEqual([[30], bodies()[0]]);
+});
+
+test('a check that began before the request ended does not call it not logged', async () => {
+  phone.jira.inject({ on: POST, as: 'timeout', savesAfterMs: 59_000 });
+  phone.type({ issueKey: 'PRJ-12', timeText: '30m' });
+  await phone.start(submitDraft(), 58_000);
+  const release = phone.jira.inject({ on: ISSUE, as: 'held' });
+  await phone.start(loadPeriod(TODAY));
+  phone.jira.isReachable = false;
+  await jest.advanceTimersByTimeAsync(3000);
+  release();
+  await phone.pause();
+  expect(phone.statuses()).toEqual(['notConfirmed']);
+});
+
+test('an entry that a check finds while its request hangs is logged after all', async () => {
+  phone.jira.inject({ on: POST, as: 'timeout', afterSaving: true });
+  phone.type({ issueKey: 'PRJ-12', timeText: '30m' });
+  await phone.start(submitDraft(), 15_000);
+  await phone.retry();
+  expect([phone.cards(), bodies().length]).toMatchObject([[{ saved: [{}], problem: null }], 1]);
+});
+
+test.each([
+  ["the phone's clock is two hours fast", () => (phone.jira.own()[0]!.created -= 7_200_000)],
+  ['its comment was edited in Jira', () => (phone.jira.own()[0]!.comment = 'Edited')],
+])('the lost entry is found although %s', async (_, arrange) => {
+  await lose('30m');
+  arrange();
+  await phone.retry();
+  expect(minutesInJira()).toEqual([30]);
+});
+
+describe('another entry is not mistaken for the lost one', () => {
+  const seed = (minutes: number, time: string, more = {}) =>
+    phone.jira.seed('PRJ-12', minutes, `${TODAY}T${time}+08:00`, more);
+
+  test.each([
+    ['an identical one that was cached', async () => seed(30, '09:00') && phone.refresh()],
+    [
+      'an identical one on a day not read since',
+      () => seed(30, '09:00') && phone.returnAt(NEXT_MORNING),
+    ],
+    ["a colleague's", () => seed(30, '09:00', { author: COLLEAGUE })],
+    ['one with another start', () => seed(30, '09:01')],
+    ['one with another length', () => seed(31, '09:00')],
+  ])('%s', async (_, arrange) => {
+    await arrange();
+    await phone.refresh('2026-01');
+    phone.jira.inject({ on: POST, as: 'reset' });
+    await phone.log('30m', { date: TODAY, startTime: '09:00' });
+    await phone.retry();
+    expect([phone.jira.issue('PRJ-12').worklogs.length, phone.cards()]).toEqual([2, []]);
+  });
 });
 
 test.each([
@@ -156,172 +495,111 @@ test.each([
   json(404, { message: 'no route' }),
   refusal(403, 'Denied'),
 ])("a proxy's $status during the check is not taken for a missing issue", async (as) => {
-  loseReply();
-  await phone.log('30m');
+  await lose('30m');
   const endOutage = phone.jira.inject({ on: /./, as, times: 99 });
-  await phone.tap('retry');
+  await phone.refresh();
+  expect(phone.statuses()).toEqual(['notConfirmed']);
   endOutage();
-  await phone.tap('retry');
-  expect([minutesInJira(), bodies().length]).toEqual([[30], 1]);
+  await phone.retry();
+  expect(bodies()).toHaveLength(1);
 });
 
-test("naming the lost entry's own date next morning does not double it", async () => {
-  loseReply();
-  await phone.log('2h');
-  jest.setSystemTime(new Date('2026-03-20T09:00:00+08:00'));
-  phone.type({ date: TODAY });
-  await phone.tap();
-  expect(minutesInJira()).toEqual([120]);
-});
-
-test('a refresh that finds the lost entry clears its time, although the comment was corrected', async () => {
-  loseReply();
-  await phone.log('2h');
-  phone.type({ comment: 'typo fixed' });
+test('a lost entry on an unknown key is not logged, and says why', async () => {
+  await lose('30m', { saved: false, issueKey: 'PRJ-999' });
   await phone.refresh();
-  await phone.tap();
-  expect(minutesInJira()).toEqual([120]);
-});
-
-test('dismissing the banner does not let the same form double the entry', async () => {
-  loseReply();
-  await phone.log('30m');
-  phone.jira.isReachable = false;
-  await phone.run(dismissUnconfirmedWork());
-  phone.jira.isReachable = true;
-  await phone.tap();
-  expect([minutesInJira(), phone.toast()]).toEqual([[30], ['foundLogged']]);
-  await phone.log('30m');
-  expect(minutesInJira()).toEqual([30, 30]);
-});
-
-test('a dismissed entry is not doubled by a corrected comment either', async () => {
-  loseReply();
-  await phone.log('30m');
-  await phone.run(dismissUnconfirmedWork());
-  await phone.log('30m', { comment: 'typo fixed' });
-  expect([minutesInJira(), phone.toast()]).toEqual([[30], ['foundLogged', 'formNotSent']]);
-});
-
-test('a lost entry on an unknown key does not hold up the corrected one', async () => {
-  phone.jira.inject({ on: POST, as: 'reset' });
-  await phone.log('30m', { issueKey: 'PRJ-999' });
-  await phone.log('30m');
-  expect(minutesInJira()).toEqual([30]);
-});
-
-describe('killed in mid-POST', () => {
-  async function killAndRelaunch(afterSaving: boolean) {
-    phone.jira.inject({ on: POST, as: 'timeout', afterSaving });
-    phone.type({ issueKey: 'PRJ-12', timeText: '30m' });
-    void phone.store.dispatch(logWork());
-    await phone.pause();
-    await phone.relaunch();
-    expect([inDoubt()?.issueKey, phone.state().draft.timeText]).toEqual(['PRJ-12', '30m']);
-    await phone.refresh();
-  }
-
-  test('a saved entry is found by the refresh', async () => {
-    await killAndRelaunch(true);
-    expect([inDoubt(), phone.toast(), phone.total()]).toEqual([
-      null,
-      ['foundLogged'],
-      current(30, 1),
-    ]);
-  });
-
-  test('an unsaved entry is never sent by itself, and can be dismissed', async () => {
-    await killAndRelaunch(false);
-    expect(inDoubt()).not.toBeNull();
-    await phone.run(dismissUnconfirmedWork());
-    expect([minutesInJira(), inDoubt(), phone.total()]).toEqual([[], null, current(0, 0)]);
-  });
-});
-
-describe('an identical entry is not mistaken for the lost one', () => {
-  const seed = (more = {}) => phone.jira.seed('PRJ-12', 30, `${TODAY}T09:00:00+08:00`, more);
-
-  test.each([
-    ['cached before the send', async () => seed() && phone.refresh()],
-    ['created hours before', async () => seed({ created: Date.now() - 3 * 3_600_000 })],
-    ["a colleague's", async () => seed({ author: COLLEAGUE })],
-  ])('%s', async (_, arrange) => {
-    await arrange();
-    phone.jira.inject({ on: POST, as: 'reset' });
-    await phone.log('30m', { startTime: '09:00' });
-    await phone.tap('retry');
-    expect([phone.jira.issue('PRJ-12').worklogs.length, phone.toast()]).toEqual([2, ['logged']]);
-  });
-});
-
-test("the lost entry is found although Jira's clock is an hour behind", async () => {
-  loseReply();
-  await phone.log('30m');
-  phone.jira.own()[0]!.created -= 3_600_000;
-  await phone.tap('retry');
-  expect(minutesInJira()).toEqual([30]);
-});
-
-test('a double tap on a slow reply makes one POST, and a time typed meanwhile stays', async () => {
-  const release = phone.jira.inject({ on: POST, as: 'held' });
-  phone.type({ issueKey: 'PRJ-12', timeText: '30m' });
-  const taps = [phone.store.dispatch(logWork()), phone.store.dispatch(logWork())];
-  await phone.pause();
-  taps.push(phone.store.dispatch(logWork('retry')));
-  phone.type({ timeText: '2h' });
-  release();
-  await Promise.all(taps);
-  expect([minutesInJira(), phone.state().draft.timeText]).toEqual([[30], '2h']);
-});
-
-test('a save that lands after the check shows as two identical entries, and both stay', async () => {
-  phone.jira.inject({ on: POST, as: 'timeout' });
-  await phone.log('30m');
-  await phone.tap('retry');
-  await phone.jira.exchange(phone.jira.sent(POST)[0]!);
-  await phone.refresh();
-  expect(identicalEntries(selectEntries(phone.state(), TODAY)!)).toMatchObject([{ length: 2 }]);
-  expect(minutesInJira()).toEqual([30, 30]);
-});
-
-test('201, then the refresh fails: a success, counted once', async () => {
-  phone.jira.inject({ on: SEARCH, as: BAD_GATEWAY, times: 2 });
-  await phone.log('30m');
-  expect([phone.toast(), phone.state().writes.logProblem, phone.total()]).toEqual([
-    ['logged'],
-    null,
-    asOf(30, 1),
+  expect([phone.statuses(), phone.cards()[0]!.problem]).toEqual([
+    ['notSaved'],
+    { code: 'notFound' },
   ]);
 });
 
-test.each([0, 1])(
-  '201, then the index lags, with %i entries before: counted once',
-  async (before) => {
-    if (before) phone.jira.seed('PRJ-12', 10);
-    phone.jira.lagIndex();
-    phone.jira.requests.length = 0;
+test('a list too big to load ends as "cannot tell", and other issues can be logged', async () => {
+  phone.jira.crowd('PRJ-12', 3000);
+  await lose('30m', { saved: false });
+  phone.jira.bytesPerSecond = 8000;
+  await phone.log('1h', { issueKey: 'PRJ-7' });
+  expect([minutesInJira(), phone.statuses()]).toEqual([[60], ['cannotTell']]);
+});
+
+test.each([true, false])(
+  "a 500 keeps Jira's reason (the check gets through: %s)",
+  async (isChecked) => {
+    if (!isChecked) phone.jira.inject({ on: ISSUE, as: 'reset', times: 2 });
+    phone.jira.inject({ on: POST, as: refusal(500, 'Listener failed') });
     await phone.log('30m');
-    expect(phone.total()).toEqual(current(30 + before * 10, 1 + before));
-    expect(phone.jira.requests).toHaveLength(3);
+    expect(phone.cards()).toMatchObject([
+      { problem: { code: 'serverError', reason: 'Listener failed' } },
+    ]);
   }
 );
 
-test.each([
-  ['a locked issue', () => (phone.jira.issue('PRJ-12').isLocked = true), 'refused', /non-editable/],
-  [
-    'no right',
-    () => phone.jira.inject({ on: POST, as: refusal(403, 'No work for you') }),
-    'forbidden',
-    /No work/,
-  ],
-  ['an unknown key', () => (phone.jira.site.issues = []), 'notFound', /Does Not Exist/],
-])("%s: Jira's reason shows and the draft stays", async (_, arrange, code, reason) => {
-  arrange();
-  await phone.log('30m');
-  expect(phone.state().writes.logProblem).toEqual({ code, reason: expect.stringMatching(reason) });
-  expect([phone.state().draft.timeText, inDoubt(), phone.total()]).toEqual([
-    '30m',
-    null,
-    current(0, 0),
-  ]);
+test('a card stops naming the VPN once Jira has answered', async () => {
+  await lose('30m', { saved: false });
+  await phone.refresh();
+  expect(phone.cards()).toMatchObject([{ lastCheck: 'notFound', problem: null }]);
+});
+
+describe('Jira saves the first try after a resend', () => {
+  beforeEach(async () => {
+    await lose('30m', { saved: false, startTime: '09:00' });
+    await phone.retry();
+  });
+
+  async function double() {
+    await landFirstTry();
+    await phone.relaunch();
+    await phone.refresh();
+    expect([phone.statuses(), phone.total()]).toEqual([['savedTwice'], current(60, 2)]);
+  }
+
+  test('the copy is shown, and one tap removes it', async () => {
+    const [kept] = phone.jira.own();
+    await double();
+    await phone.run(removeCopy(phone.cards()[0]!));
+    expect([phone.jira.own(), phone.cards(), phone.total()]).toEqual([[kept], [], current(30, 1)]);
+  });
+
+  test('nothing is removed if one of the two was deleted in Jira meanwhile', async () => {
+    await double();
+    phone.jira.issue('PRJ-12').worklogs.shift();
+    await phone.run(removeCopy(phone.cards()[0]!));
+    expect([minutesInJira(), phone.cards()]).toEqual([[30], []]);
+  });
+
+  test('the card outlasts the next submit and a refused removal, until both are kept', async () => {
+    await double();
+    await phone.log('1h', { issueKey: 'PRJ-7' });
+    phone.jira.issue('PRJ-12').isLocked = true;
+    expect(await phone.run(removeCopy(phone.cards()[0]!))).toMatchObject({
+      problem: { code: 'entryForbidden' },
+    });
+    expect(phone.statuses()).toEqual(['savedTwice']);
+    await phone.discard();
+    await phone.refresh();
+    expect(phone.cards()).toEqual([]);
+  });
+
+  test.each([true, false])(
+    'an identical entry that was meant is no copy (its reply is lost: %s)',
+    async (isLost) => {
+      if (isLost) phone.jira.inject({ on: POST, as: 'reset', afterSaving: true });
+      await phone.log('30m', { startTime: '09:00' });
+      await phone.relaunch();
+      await phone.refresh();
+      expect([minutesInJira(), phone.statuses()]).toEqual([[30, 30], isLost ? ['saved'] : []]);
+    }
+  );
+
+  test('the watch lasts a day, and ends only after a look', async () => {
+    const isWatched = () => [...phone.device.rows.keys()].join().includes('pending');
+    phone.returnAt('2026-03-20T14:00+08:00');
+    await phone.refresh();
+    phone.returnAt('2026-03-20T14:10+08:00');
+    phone.jira.isReachable = false;
+    await phone.refresh();
+    expect(isWatched()).toBe(true);
+    phone.jira.isReachable = true;
+    await phone.refresh();
+    expect(isWatched()).toBe(false);
+  });
 });

@@ -1,43 +1,75 @@
 import { LIMITS } from '../../domain/limits';
 import { ProblemError } from '../../domain/problems';
-import type { Favorite, IssueRef } from '../../domain/records';
+import type { Favorite } from '../../domain/records';
+import { titleOf } from '../../domain/titles';
 import { favoriteAdded, favoriteMoved, favoriteRemoved } from '../../state/favorites';
 import { selectIsFavorite } from '../../state/issueSelectors';
+import type { RootState } from '../../state/root';
 import { toastShown } from '../../state/toast';
-import { fetchAndSync } from './issues';
 import { applyAndSave } from '../session/settings';
-import { withJira, type Outcome, type UseCase } from '../useCase';
+import { shared, withJira, type Outcome, type UseCase } from '../useCase';
+import { fetchAndSync, lookUpIssue } from './loadIssue';
 
-export type Starrable = IssueRef & Pick<Favorite, 'issueType'>;
+export type Starrable = Pick<Favorite, 'id' | 'issueType'>;
 
-export function addFavorite({ id, key, summary, issueType }: Starrable): UseCase<boolean> {
-  return (dispatch, getState, { now }) => {
-    if (selectIsFavorite(getState(), id)) return false;
-    if (getState().favorites.length >= LIMITS.favorites) {
-      dispatch(toastShown([{ code: 'favoritesFull' }]));
+export function selectAreFavoritesUnread({ session }: RootState): boolean {
+  return session.unreadRows.some(({ name }) => name === 'favorites');
+}
+
+/** Puts a favorite at its position. Gives whether it was added. */
+export function insertFavorite(favorite: Favorite): UseCase<boolean> {
+  return (dispatch, getState) => {
+    const state = getState();
+    if (selectIsFavorite(state, favorite.id)) return false;
+    // A list that could not be read may be whole, and must not be replaced by a list of one.
+    const isUnread = selectAreFavoritesUnread(state);
+    if (isUnread || state.favorites.length >= LIMITS.favorites) {
+      dispatch(toastShown({ code: isUnread ? 'favoritesUnread' : 'favoritesFull' }));
       return false;
     }
-    const favorite = { id, key, summary, issueType, addedAt: new Date(now()).toISOString() };
-    dispatch(toastShown([{ code: 'favoriteAdded', issueKey: key }]));
+    dispatch(
+      toastShown({ code: 'favoriteAdded', issueKey: titleOf(state.titles, favorite.id).key })
+    );
     void dispatch(applyAndSave(favoriteAdded(favorite), 'favoritesNotSaved'));
     return true;
   };
 }
 
-/** Resolves to whether it was added. */
-export function addFavoriteByKey(issueKey: string): UseCase<Promise<Outcome<boolean>>> {
-  return withJira(async (context) => {
-    const issue = await fetchAndSync(context, issueKey);
-    if (selectIsFavorite(context.getState(), issue.id)) {
-      throw new ProblemError({ code: 'favoriteExists' });
-    }
-    return context.dispatch(addFavorite(issue));
-  });
+export function addFavorite({ id, issueType }: Starrable): UseCase<boolean> {
+  return (dispatch, getState, { now }) => {
+    const position = getState().favorites.length;
+    return dispatch(
+      insertFavorite({ id, issueType, position, addedAt: new Date(now()).toISOString() })
+    );
+  };
 }
 
-export function removeFavorite({ id, key }: IssueRef): UseCase {
+/** A search result does not say how many worklogs it has, so it is read to see if it is busy. */
+export function starIssue(issue: Starrable): UseCase {
   return (dispatch) => {
-    dispatch(toastShown([{ code: 'favoriteRemoved', issueKey: key }]));
+    if (dispatch(addFavorite(issue))) void dispatch(lookUpIssue(issue.id));
+  };
+}
+
+/** Resolves to whether it was added. */
+export function addFavoriteByKey(issueKey: string): UseCase<Promise<Outcome<boolean>>> {
+  return withJira((context) =>
+    shared(context.running, `favorite ${issueKey}`, async () => {
+      const issue = await fetchAndSync(context, issueKey);
+      if (selectIsFavorite(context.getState(), issue.id)) {
+        throw new ProblemError({ code: 'favoriteExists' });
+      }
+      return context.dispatch(addFavorite(issue));
+    })
+  );
+}
+
+export function removeFavorite(id: string): UseCase {
+  return (dispatch, getState) => {
+    const { favorites, titles } = getState();
+    const undo = favorites.find((favorite) => favorite.id === id);
+    if (!undo) return;
+    dispatch(toastShown({ code: 'favoriteRemoved', issueKey: titleOf(titles, id).key, undo }));
     void dispatch(applyAndSave(favoriteRemoved(id), 'favoritesNotSaved'));
   };
 }

@@ -1,7 +1,7 @@
 import { configureStore, type Store } from '@reduxjs/toolkit';
 
 import type { OpenJira } from '../../jira/JiraClient';
-import { rootReducer, selectStoredData, stateAtLaunch, type RootState } from '../../state/root';
+import { rootReducer, selectDataToStore, stateAtLaunch, type RootState } from '../../state/root';
 import { createPersistence } from '../../storage/persistence';
 import type { KeyValueStore } from '../../storage/rowStore';
 import { createTokenStore, type Keychain } from '../../storage/tokenStore';
@@ -18,7 +18,7 @@ export type Device = Readonly<{
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
 function keepStored(store: AppStore): void {
-  const storedParts = (): unknown[] => Object.values(selectStoredData(store.getState()));
+  const storedParts = (): unknown[] => Object.values(selectDataToStore(store.getState()));
   let before = storedParts();
   store.subscribe(() => {
     const after = storedParts();
@@ -32,13 +32,21 @@ function keepStored(store: AppStore): void {
 export async function launch({ openJira, storage, keychain, now }: Device): Promise<AppStore> {
   const persistence = createPersistence(storage);
   const tokenStore = createTokenStore(keychain);
-  const stored = await persistence.load();
-  const token = await tokenStore.tokenFor(stored.connection);
+  const { stored, unread } = await persistence.load();
+  // With the connection unread, the token is not known to be a leftover, so it is left alone.
+  const isOwnerUnread = unread.some(({ name }) => name === 'connection');
+  const token = isOwnerUnread ? null : await tokenStore.tokenFor(stored.connection);
 
-  const services: Services = { openJira, persistence, tokenStore, now, session: { jira: null } };
+  const services: Services = {
+    openJira,
+    persistence,
+    tokenStore,
+    now,
+    session: { jira: null, running: new Map() },
+  };
   const store = configureStore({
     reducer: rootReducer,
-    preloadedState: stateAtLaunch(stored, now()),
+    preloadedState: stateAtLaunch(stored, unread, now()),
     devTools: false,
     // Both checks walk the whole cache on every keystroke.
     middleware: (defaults) =>

@@ -1,19 +1,27 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 
+import { monthOf } from '../../domain/days';
+import type { MonthKey } from '../../domain/records';
 import type { Language } from '../../i18n/languages';
 import { syncedIssuesCleared } from '../../state/issues';
-import { languageChosen } from '../../state/preferences';
+import { languageChosen, monthViewed } from '../../state/preferences';
+import type { RootState } from '../../state/root';
+import { unreadRowsRemoved } from '../../state/session';
 import { toastShown } from '../../state/toast';
 import { persist, type UseCase } from '../useCase';
+
+const ROWS = { languageNotSaved: 'preferences', favoritesNotSaved: 'favorites' };
+const MONTH_REMEMBERED_MS = 24 * 3_600_000;
 
 /** The change applies at once; if storage then refuses it, the user is told. */
 export function applyAndSave(
   change: UnknownAction,
-  ifUnsaved: 'languageNotSaved' | 'favoritesNotSaved'
+  ifUnsaved: keyof typeof ROWS
 ): UseCase<Promise<void>> {
-  return async (dispatch) => {
+  return async (dispatch, getState) => {
     dispatch(change);
-    if (!(await dispatch(persist()))) dispatch(toastShown([{ code: ifUnsaved }]));
+    const isUnread = getState().session.unreadRows.some(({ name }) => name === ROWS[ifUnsaved]);
+    if (isUnread || !(await dispatch(persist()))) dispatch(toastShown({ code: ifUnsaved }));
   };
 }
 
@@ -25,6 +33,26 @@ export function chooseLanguage(language: Language | null): UseCase<Promise<void>
 export function clearCache(): UseCase {
   return (dispatch) => {
     dispatch(syncedIssuesCleared());
-    dispatch(toastShown([{ code: 'cacheCleared' }]));
+    dispatch(toastShown({ code: 'cacheCleared' }));
+  };
+}
+
+export function viewMonth(month: MonthKey): UseCase {
+  return (dispatch, _, { now }) => void dispatch(monthViewed({ month, at: now() }));
+}
+
+/** The month that was chosen in the last day, otherwise this one. */
+export function selectReportMonth({ preferences, clock }: RootState): MonthKey {
+  const isRecent = clock.minute - preferences.monthViewedAt < MONTH_REMEMBERED_MS;
+  return (isRecent && preferences.lastMonthViewed) || monthOf(clock.today);
+}
+
+/** The user gives up the rows that could not be read, so that new ones can be stored. */
+export function discardUnreadRows(): UseCase<Promise<void>> {
+  return async (dispatch, getState, { persistence }) => {
+    const names = getState().session.unreadRows.map(({ name }) => name);
+    if (!(await persistence.remove((name) => names.includes(name)))) return;
+    dispatch(unreadRowsRemoved());
+    await dispatch(persist());
   };
 }

@@ -1,37 +1,45 @@
 import { isSameSignIn } from '../../domain/accounts';
 import { ProblemError, renameProblems } from '../../domain/problems';
 import type { Connection } from '../../domain/records';
-import { selectStoredData, userDataWiped } from '../../state/root';
-import { signedIn, tokenRejected } from '../../state/session';
+import { jiraAnswered, jiraFailed } from '../../state/contact';
+import { userDataWiped } from '../../state/root';
+import { signedIn, tokenRejected, wipeFailed } from '../../state/session';
 import type { SignInForm } from '../../validation/signInForm';
-import { oneAtATime } from '../writes/sendTracked';
-import { outcomeOf, type Outcome, type Services, type UseCase } from '../useCase';
+import { outcomeOf, persist, shared, type Outcome, type Services, type UseCase } from '../useCase';
 
 const CLOUD_HOST = /\.(?:atlassian\.net|jira\.com)\.?$/;
 
-function closeClient({ session: current }: Services): void {
-  current.jira?.close();
-  current.jira = null;
+function closeClient({ session }: Services): void {
+  session.jira?.close();
+  session.jira = null;
+  session.running = new Map();
 }
 
+/** Removes all but the language. Resolves to whether storage let it go. */
 function wipe(): UseCase<Promise<boolean>> {
-  return (dispatch, getState, { persistence }) => {
+  return async (dispatch, _, { persistence }) => {
     dispatch(userDataWiped());
-    return persistence.startOver(() => selectStoredData(getState()));
+    const isRemoved = await persistence.remove(() => true);
+    await dispatch(persist());
+    return isRemoved;
   };
 }
 
 export function resumeSignIn(connection: Connection, token: string): UseCase {
-  return (dispatch, _, services) => {
+  return (dispatch, getState, services) => {
     closeClient(services);
     services.session.jira = services.openJira({
       baseUrl: connection.baseUrl,
       token,
       account: connection,
+      // The token stays in the keychain: some 401s pass, and Jira shows a token only once.
       onTokenRejected() {
         closeClient(services);
         dispatch(tokenRejected());
-        void services.tokenStore.erase();
+      },
+      onContact(isAnswering) {
+        if (isAnswering === getState().contact.isAnswering) return;
+        dispatch(isAnswering ? jiraAnswered() : jiraFailed());
       },
     });
     dispatch(signedIn(connection));
@@ -52,6 +60,7 @@ async function verify(
           offline: 'unreachable',
           notFound: 'wrongServer',
           badReply: 'wrongServer',
+          refused: 'wrongServer',
         })
       ),
       jira.serverInfo().catch(() => null),
@@ -64,25 +73,33 @@ async function verify(
   }
 }
 
-export function signIn(form: SignInForm): UseCase<Promise<Outcome<void>>> {
+/** An empty token means the saved one, which is tried on its own server only. */
+export function signIn({ url, token: typed }: SignInForm): UseCase<Promise<Outcome<void>>> {
   const connect: UseCase<Promise<void>> = async (dispatch, getState, services) => {
-    const connection = await verify(form, services);
-    await services.tokenStore.keep(connection, form.token).catch(() => {
+    const { tokenStore } = services;
+    const previous = getState().session.connection;
+    const token = typed || (previous?.baseUrl === url ? await tokenStore.tokenFor(previous) : null);
+    if (!token) throw new ProblemError({ code: 'tokenMissing' });
+
+    const connection = await verify({ url, token }, services);
+    await tokenStore.keep(connection, token).catch(() => {
       throw new ProblemError({ code: 'keychain' });
     });
-    const previous = getState().session.connection;
-    if (previous && !isSameSignIn(previous, connection)) {
-      // The old rows must be gone before the new connection is stored beside them.
-      await dispatch(wipe());
+    // Rows of another user, or of an unknown one, must be gone before this connection joins them.
+    if (!(previous && isSameSignIn(previous, connection)) && !(await dispatch(wipe()))) {
+      await tokenStore.erase();
+      throw new ProblemError({ code: 'wipeFailed' });
     }
-    dispatch(resumeSignIn(connection, form.token));
+    dispatch(resumeSignIn(connection, token));
   };
-  return oneAtATime<void>('signIn', (dispatch) => outcomeOf(dispatch(connect)));
+  return (dispatch, _, { session }) =>
+    shared(session.running, 'sign in', () => outcomeOf(dispatch(connect)));
 }
 
 export function signOut(): UseCase<Promise<void>> {
   return async (dispatch, _, services) => {
     closeClient(services);
-    await Promise.all([dispatch(wipe()), services.tokenStore.erase()]);
+    const results = await Promise.all([dispatch(wipe()), services.tokenStore.erase()]);
+    if (results.includes(false)) dispatch(wipeFailed());
   };
 }

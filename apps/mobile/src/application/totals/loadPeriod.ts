@@ -1,14 +1,16 @@
 import uniqueId from 'lodash/uniqueId';
 
 import type { Period } from '../../domain/periods';
-import { loadFailed, loadProgressed, loadStarted } from '../../state/loads';
+import { loadFailed, loadProgressed, loadSlowed, loadStarted } from '../../state/loads';
 import { selectLoad } from '../../state/periodSelectors';
 import { periodRead } from '../../state/worklogs';
-import { readPeriod } from './readPeriod';
-import { settleWorkInDoubt } from '../writes/pendingWork';
 import { withJira, type UseCase } from '../useCase';
+import { checkPendingWrites } from '../writes/checkPending';
+import { readPeriod } from './readPeriod';
 
-/** The one loader behind today's total and the month report. */
+const SLOW_MS = 2000;
+
+/** The one loader behind every total. It also checks the pending writes. */
 export function loadPeriod(period: Period, { force = false } = {}): UseCase<Promise<void>> {
   return async (dispatch, getState) => {
     const ticket = uniqueId();
@@ -17,18 +19,35 @@ export function loadPeriod(period: Period, { force = false } = {}): UseCase<Prom
       if (isWanted()) dispatch(loadProgressed({ period, progress }));
     };
 
-    const load = withJira(async ({ jira, now }) => {
-      dispatch(loadStarted({ period, ticket }));
-      const [cache, readAt] = [getState().worklogs, now()];
-      const read = await readPeriod({ jira, period, cache, force, isWanted, onProgress });
-      if (isWanted())
-        dispatch(periodRead({ ...read, period, readAt, entriesBefore: cache.entries }));
-    });
-    const settling = dispatch(settleWorkInDoubt());
-    const outcome = await dispatch(load);
+    const slowTimer = setTimeout(() => isWanted() && dispatch(loadSlowed(period)), SLOW_MS);
+    const outcome = await dispatch(
+      withJira(async (context) => {
+        const readAt = context.now();
+        context.dispatch(loadStarted({ period, ticket }));
+        const withheldIds = await readPeriod(context, { period, force, isWanted, onProgress });
+        if (isWanted()) context.dispatch(periodRead({ period, readAt, withheldIds }));
+      })
+    );
+    clearTimeout(slowTimer);
     if (outcome.status === 'failed' && isWanted()) {
       dispatch(loadFailed({ period, problem: outcome.problem }));
     }
-    await settling;
+    if (outcome.status !== 'dropped') await dispatch(checkPendingWrites());
+  };
+}
+
+/** Reads the period unless it is current or being read. */
+export function loadIfStale(period: Period): UseCase<Promise<void>> {
+  return async (dispatch, getState) => {
+    const { isCurrent, ticket } = selectLoad(getState(), period);
+    if (!isCurrent && ticket === null) await dispatch(loadPeriod(period));
+  };
+}
+
+/** A busy issue's list holds all dates, so one read of today mends every total that lacked it. */
+export function loadNewBusyIssues(): UseCase<Promise<void>> {
+  return async (dispatch, getState) => {
+    const { worklogs, clock } = getState();
+    if (worklogs.unreadIds.length > 0) await dispatch(loadPeriod(clock.today));
   };
 }

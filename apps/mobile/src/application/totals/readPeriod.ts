@@ -1,144 +1,93 @@
-import groupBy from 'lodash/groupBy';
-import keyBy from 'lodash/keyBy';
-import mapValues from 'lodash/mapValues';
-import noop from 'lodash/noop';
+import partition from 'lodash/partition';
+import sortBy from 'lodash/sortBy';
+import union from 'lodash/union';
 import pLimit from 'p-limit';
 
-import { startsWithin } from '../../domain/days';
-import { isMonth, searchDays, spanInAnyZone, type Period } from '../../domain/periods';
+import { searchDays, spanInAnyZone, type Period } from '../../domain/periods';
 import { AbandonedError } from '../../domain/problems';
-import type { Worklog, WorklogEntry } from '../../domain/records';
-import {
-  entriesWithin,
-  isNewer,
-  toEntry,
-  type FinishedRead,
-  type LongList,
-  type WorklogCache,
-} from '../../domain/worklogCache';
-import type { JiraClient, WorkedIssue } from '../../jira/JiraClient';
+import type { WorkedIssue } from '../../domain/records';
+import { worklogsWithin } from '../../domain/worklogCache';
+import { chooseSource } from '../../domain/worklogSource';
+import { issueGone, listsRead } from '../../state/worklogs';
 import { nullIfIssueGone } from '../issues/nullIfIssueGone';
+import type { JiraContext } from '../useCase';
+import { embeddedLists, fetchIssue, meetIssues, readList } from './readWorklogs';
+import { nextSequence } from './sequence';
 
 type Request = Readonly<{
-  jira: JiraClient;
   period: Period;
-  cache: WorklogCache;
-  /** The refresh button: trusts nothing that is cached. */
+  /** The refresh button: reads every long list, changed or not. */
   force: boolean;
   isWanted: () => boolean;
   onProgress: (fraction: number) => void;
 }>;
 
-type IssueRead = Readonly<{ id: string; entries: WorklogEntry[]; longList: LongList | null }>;
-type KeysById = Record<string, string>;
-
 // As many as Android sends to one host at once.
 const READS_AT_ONCE = 5;
-const INDEXED_WORKLOGS_AN_ISSUE = 100;
 
-function keysOf(lists: Readonly<Record<string, LongList>>): KeysById {
-  return mapValues(lists, (list) => list.key);
-}
+/**
+ * Brings the cache up to date for every issue that can hold the user's entries in a period, or
+ * fails. Resolves to the ids of those whose hours Jira withheld.
+ */
+export async function readPeriod(context: JiraContext, request: Request): Promise<string[]> {
+  const { jira, dispatch, getState } = context;
+  const { period, force } = request;
+  const options = { force, isPatient: true };
+  const withheldIds: string[] = [];
 
-/** Shared issues whose older worklogs Jira's index has dropped, so that no search finds them. */
-function busyIssues({ reads }: WorklogCache): KeysById {
-  const lists = Object.values(reads).flatMap((read) => Object.entries(read.longLists));
-  return keysOf(
-    Object.fromEntries(lists.filter(([, list]) => list.total > INDEXED_WORKLOGS_AN_ISSUE))
-  );
-}
-
-/** A search trails writes: that it lacks an entry does not prove that the entry is gone. */
-function trails(embedded: readonly Worklog[], cached: readonly WorklogEntry[]): boolean {
-  const byId = keyBy(embedded, (worklog) => worklog.id);
-  return cached.some((entry) => {
-    const listed = byId[entry.id];
-    return !listed || isNewer(entry, listed);
-  });
-}
-
-/** Reads the user's entries in a period, whole, or fails. */
-export async function readPeriod(
-  request: Request
-): Promise<Pick<FinishedRead, 'entries' | 'longLists'>> {
-  const { jira, period, cache, force } = request;
-  const span = spanInAnyZone(period);
-  const cachedInSpan = entriesWithin(cache.entries, span);
-  const cachedByIssue = groupBy(cachedInSpan, (entry) => entry.issueId);
-  const lastRead = cache.reads[period];
-  const busy = isMonth(period) && (force || !lastRead) ? busyIssues(cache) : {};
-
-  const queue = pLimit(READS_AT_ONCE);
-  const steps = { queued: 0, done: 0, isOver: false };
-  function enqueue<Value>(read: () => Promise<Value>): Promise<Value | null> {
+  const limit = pLimit(READS_AT_ONCE);
+  const steps = { queued: 0, done: 0, hasFailed: false };
+  function enqueue(read: () => Promise<void>): Promise<void> {
     steps.queued += 1;
-    return queue(async () => {
-      if (steps.isOver || !request.isWanted()) throw new AbandonedError();
-      const value = await nullIfIssueGone(read());
+    return limit(async () => {
+      if (steps.hasFailed || !request.isWanted()) throw new AbandonedError();
+      await read().catch((error: unknown) => {
+        steps.hasFailed = true;
+        throw error;
+      });
       steps.done += 1;
       request.onProgress(steps.done / steps.queued);
-      return value;
     });
   }
-  const readList = (key: string): Promise<Worklog[] | null> =>
-    enqueue(() => jira.listOwnWorklogs(key));
 
-  const search = jira.findWorkedIssues(...searchDays(period));
-  const earlyLists = mapValues(
-    force ? { ...busy, ...keysOf(lastRead?.longLists ?? {}) } : {},
-    readList
-  );
-  // A failed early list matters only if the search turns out to need it.
-  Object.values(earlyLists).forEach((list) => list.catch(noop));
-
-  async function readIssue(issue: WorkedIssue, isFromIndex: boolean): Promise<IssueRead | null> {
-    const { id, key, total, updated, ownWorklogs: embedded } = issue;
-    const cached = cachedByIssue[id] ?? [];
-    const known = lastRead?.longLists[id];
-    const isUnchanged = !!updated && known?.readAtUpdate === updated && known.total === total;
-    const early = earlyLists[id];
-
-    let own: readonly Worklog[] | null;
-    if (embedded && !(isFromIndex && trails(embedded, cached))) own = embedded;
-    else if (isUnchanged && !force) own = cached;
-    else own = await (early ?? readList(key));
-    if (!own) return null;
-
-    // A list that was read beside the search may be older than the search's `updated`.
-    const readAtUpdate = early && !isUnchanged ? null : updated;
-    return {
-      id,
-      entries: own
-        .filter((worklog) => startsWithin(worklog, span))
-        .map((worklog) => toEntry(worklog, issue)),
-      longList: embedded ? null : { key, total, readAtUpdate },
-    };
+  async function readLong(issue: WorkedIssue): Promise<void> {
+    if (!(await readList(context, issue, options))) withheldIds.push(issue.id);
   }
 
-  async function readLeftOut(key: string): Promise<IssueRead | null> {
-    const issue = await enqueue(() => jira.getWorkedIssue(key));
-    return issue && readIssue(issue, false);
+  async function readLeftOut(id: string): Promise<void> {
+    const readBegan = nextSequence();
+    const issue = await nullIfIssueGone(fetchIssue(context, id, options));
+    if (!issue) dispatch(issueGone({ id, readBegan }));
+    else if (!issue.ownWorklogs) await readLong(issue);
   }
 
-  try {
-    const found = await search;
-    const leftOut = {
-      ...busy,
-      ...Object.fromEntries(cachedInSpan.map((entry) => [entry.issueId, entry.issueKey])),
-    };
-    found.forEach(({ id }) => delete leftOut[id]);
-    const reads = await Promise.all([
-      ...found.map((issue) => readIssue(issue, true)),
-      ...Object.values(leftOut).map(readLeftOut),
-    ]);
-    const issues = reads.filter((read) => read !== null);
-    return {
-      entries: issues.flatMap((issue) => issue.entries),
-      longLists: Object.fromEntries(
-        issues.flatMap(({ id, longList }) => (longList ? [[id, longList]] : []))
-      ),
-    };
-  } finally {
-    steps.isOver = true;
+  const searchBegan = nextSequence();
+  const found = await jira.findWorkedIssues(searchDays(period), getState().worklogs.busyIds);
+  meetIssues(context, found);
+
+  // The index lags, so the search may lack an issue that the cache knows better.
+  const { lists, busyIds } = getState().worklogs;
+  const knownIds = worklogsWithin(lists, spanInAnyZone(period)).map(({ issueId }) => issueId);
+  const foundIds = new Set(found.map(({ id }) => id));
+  let reads = union(knownIds, busyIds)
+    .filter((id) => !foundIds.has(id))
+    .map((id) => enqueue(() => readLeftOut(id)));
+
+  // Embedded lists are judged again after each wait, since the cache may have overtaken them.
+  let embedded = sortBy(found, ({ worklogTotal }) => -(worklogTotal ?? 0));
+  for (;;) {
+    const cache = getState().worklogs;
+    const [usable, others] = partition(
+      embedded,
+      (issue) => chooseSource(issue, cache, force) === 'embedded'
+    );
+    embedded = usable;
+    reads.push(...others.map((issue) => enqueue(() => readLong(issue))));
+    if (reads.length === 0) break;
+    await Promise.all(reads);
+    reads = [];
   }
+  // Last, so that a failure above leaves the last good total as it was.
+  dispatch(listsRead(embeddedLists(embedded, searchBegan)));
+  return withheldIds;
 }

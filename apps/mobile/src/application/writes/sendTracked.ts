@@ -1,75 +1,142 @@
-import { leavesWriteInDoubt, ProblemError } from '../../domain/problems';
-import type { Unconfirmed } from '../../domain/unconfirmed';
-import {
-  unconfirmedChanged,
-  writeEnded,
-  writeLeftInDoubt,
-  writeStarted,
-  type WriteKind,
-} from '../../state/writes';
-import {
-  DROPPED,
-  persist,
-  withJira,
-  type JiraContext,
-  type Outcome,
-  type UseCase,
-} from '../useCase';
+import { dayOf } from '../../domain/days';
+import { standsFor } from '../../domain/draft';
+import { afterFailure, afterSend, withSaved, type PendingWrite } from '../../domain/pendingWrites';
+import { isDefiniteRefusal, ProblemError, type Problem } from '../../domain/problems';
+import { signatureOf, type Write } from '../../domain/writes';
+import type { RootState } from '../../state/root';
+import { toastShown, type Notice } from '../../state/toast';
+import { pendingChanged, requestChanged } from '../../state/writes';
+import { selectPending, selectShownPending } from '../../state/writeSelectors';
+import { loadIfStale, loadPeriod } from '../totals/loadPeriod';
+import { outcomeOf, persist, shared, type JiraContext, type UseCase } from '../useCase';
+import { checkPendingWrites, tellSaved } from './checkPending';
+import type { Answer, PreparedWrite } from './preparedWrite';
+import { closeIfSavedOnce, closePending, updatePending } from './records';
 
-/** Makes a second tap do nothing while the first is running. */
-export function oneAtATime<Value>(
-  kind: WriteKind,
-  useCase: UseCase<Promise<Outcome<Value>>>
-): UseCase<Promise<Outcome<Value>>> {
-  return async (dispatch, getState) => {
-    if (getState().writes.running[kind]) return DROPPED;
-    dispatch(writeStarted(kind));
-    let outcome: Outcome<Value> | undefined;
-    try {
-      outcome = await dispatch(useCase);
-      return outcome;
-    } finally {
-      // The next sign-in clears the flag itself, and a later write may own it by now.
-      if (outcome?.status !== 'dropped') dispatch(writeEnded(kind));
-    }
+const OVERDUE_MS = 15_000;
+
+function requestName(id: string): string {
+  return `request ${id}`;
+}
+
+/** Resolves when the record's open request has ended, or at once if there is none. */
+export async function requestEnd({ dispatch, running }: JiraContext, id: string): Promise<void> {
+  const request = running.get(requestName(id));
+  if (!request) return;
+  dispatch(requestChanged({ id, phase: 'awaited' }));
+  await request;
+}
+
+function noticeOf(
+  { draft, clock }: RootState,
+  write: Write,
+  { key, worklog }: Answer
+): Notice | null {
+  if (write.kind !== 'entry' || !worklog)
+    return key ? { code: 'subtaskCreated', issueKey: key } : null;
+  const { issueKey, timeText, work } = write;
+  const day = dayOf(work.started);
+  const date = day === clock.today ? null : day;
+  const startTime = standsFor(draft, write) ? draft.startTime : null;
+  return {
+    code: 'logged',
+    write,
+    undo: { worklog, draft: { issueKey, timeText, date, startTime, comment: work.comment } },
   };
 }
 
-/** Every write to Jira runs through this. None is repeated without a tap. */
-export function writeToJira<Value>(
-  kind: WriteKind,
-  work: (context: JiraContext) => Promise<Value>
-): UseCase<Promise<Outcome<Value>>> {
-  return oneAtATime<Value>(kind, async (dispatch) => {
-    const outcome = await dispatch(withJira(work));
-    if (outcome.status === 'failed' && leavesWriteInDoubt(outcome.problem)) {
-      dispatch(writeLeftInDoubt());
-    }
-    return outcome;
-  });
+/** The write's own answer is already in the cache, so no total waits for this. */
+function refreshAfter(write: Write): UseCase {
+  return (dispatch, getState) => {
+    if (write.kind === 'entry') void dispatch(loadPeriod(dayOf(write.work.started)));
+    if ('entry' in write) void dispatch(loadIfStale(dayOf(write.entry.started)));
+    void dispatch(loadIfStale(getState().clock.today));
+  };
+}
+
+function takeAnswer(
+  { dispatch, getState }: JiraContext,
+  id: string,
+  write: Write,
+  answer: Answer
+): void {
+  const notice = noticeOf(getState(), write, answer);
+  const item = { id: answer.id ?? id, key: answer.key, signature: signatureOf(write) };
+  dispatch(updatePending(id, (pending) => withSaved(pending, item)));
+  dispatch(closeIfSavedOnce(id));
+  dispatch(requestChanged({ id, phase: null }));
+  dispatch(tellSaved(id, write));
+  if (notice) dispatch(toastShown(notice));
+  dispatch(refreshAfter(write));
+}
+
+/** Records a failure, or the 15 seconds without an answer. */
+function takeProblem(
+  { dispatch, getState }: JiraContext,
+  id: string,
+  write: Write,
+  problem: Problem
+): void {
+  // If a check has found the write while its request was open, the lost reply does not matter.
+  const isFound = !!selectPending(getState(), id)?.saved.length;
+  if (isFound) dispatch(tellSaved(id, write));
+  if (!isFound || isDefiniteRefusal(problem))
+    dispatch(updatePending(id, (pending) => afterFailure(pending, problem)));
+}
+
+/** Reads Jira to learn what became of a write that failed. */
+function findOut(id: string, write: Write, { code }: Problem): UseCase<Promise<void>> {
+  return code === 'entryGone' && 'entry' in write
+    ? loadPeriod(dayOf(write.entry.started), { force: true })
+    : checkPendingWrites(id);
 }
 
 /**
- * Sends a write that a repeat would double. Its note is in storage before the request leaves,
- * and stays until Jira has given a definite answer or a check has found what it made.
+ * Sends one try of a write, once its record is in storage. This ends with the answer or after 15
+ * seconds, but a late answer still settles the record. It rejects only with a refusal that the
+ * form must show, because the write has no card to show it.
  */
-export async function sendTracked<Kind extends keyof Unconfirmed, Made>(
-  { dispatch }: JiraContext,
-  kind: Kind,
-  note: NonNullable<Unconfirmed[Kind]>,
-  steps: Readonly<{ send: () => Promise<Made>; keep?: (made: Made) => void }>
-): Promise<Made> {
-  dispatch(unconfirmedChanged({ [kind]: note }));
-  await dispatch(persist());
-  try {
-    const made = await steps.send();
-    steps.keep?.(made);
-    dispatch(unconfirmedChanged({ [kind]: null }));
-    return made;
-  } catch (error) {
-    if (error instanceof ProblemError && !leavesWriteInDoubt(error.problem)) {
-      dispatch(unconfirmedChanged({ [kind]: null }));
-    }
-    throw error;
+export function sendTracked(
+  context: JiraContext,
+  record: PendingWrite,
+  write: Write,
+  { knownIds, send }: PreparedWrite
+): Promise<void> {
+  const { dispatch, getState, running } = context;
+  const { id } = record;
+  let hasCard = selectShownPending(getState()).includes(record);
+  dispatch(requestChanged({ id, phase: 'sending' }));
+  dispatch(pendingChanged(afterSend(record, write, knownIds())));
+
+  async function storeThenSend(): Promise<Answer> {
+    if (!(await dispatch(persist()))) throw new ProblemError({ code: 'storageFailed' });
+    return send();
   }
+
+  async function deliver(): Promise<Problem | null> {
+    const outcome = await outcomeOf(storeThenSend());
+    if (outcome.status === 'done') takeAnswer(context, id, write, outcome.value);
+    if (outcome.status !== 'failed') return null;
+    const { problem } = outcome;
+    const isForForm = !hasCard && isDefiniteRefusal(problem);
+    takeProblem(context, id, write, problem);
+    if (isForForm) dispatch(closePending(id));
+    dispatch(requestChanged({ id, phase: null }));
+    void dispatch(findOut(id, write, problem));
+    return isForForm ? problem : null;
+  }
+
+  async function markOverdue(): Promise<void> {
+    hasCard = true;
+    if (getState().writes.requests[id] === 'sending')
+      dispatch(requestChanged({ id, phase: 'overdue' }));
+    takeProblem(context, id, write, { code: 'offline' });
+  }
+
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => markOverdue().then(resolve, reject), OVERDUE_MS);
+    shared(running, requestName(id), deliver)
+      .then((refusal) => (refusal ? reject(new ProblemError(refusal)) : resolve()), reject)
+      .finally(() => clearTimeout(timer));
+  });
 }

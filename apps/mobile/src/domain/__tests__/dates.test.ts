@@ -1,13 +1,12 @@
 import { flyTo } from '../../test-utils/zones';
 import { dayOf, daysIn, localSpan, localStamp, shiftMonth } from '../days';
+import { EMPTY_DRAFT, startOfDraft } from '../draft';
 import { searchDays, spanInAnyZone } from '../periods';
 import { shadeFor } from '../totals';
-import { endsAfterMidnight, startOfWork } from '../workStart';
+import { endsAfterMidnight } from '../workStart';
 
 function start(now: string, minutes: number, draft = {}) {
-  return localStamp(
-    startOfWork({ date: null, startTime: null, ...draft }, minutes * 60, Date.parse(now))
-  );
+  return localStamp(startOfDraft({ ...EMPTY_DRAFT, ...draft }, minutes * 60, Date.parse(now), []));
 }
 
 describe.each([
@@ -23,14 +22,14 @@ describe.each([
   });
 
   test('at 00:20 the start stays on today', () => {
-    expect(dayOf(at('10T00:20'))).toBe('2026-02-10');
+    expect(dayOf(Date.parse(at('10T00:20')))).toBe('2026-02-10');
     expect(start(at('10T00:20'), 90)).toBe(at('10T00:00'));
     expect(start(at('10T00:20'), 10)).toBe(at('10T00:10'));
   });
 
-  test('on another date the start keeps the time of day', () => {
-    expect(start(at('10T14:05'), 60, { date: '2026-02-03' })).toBe(at('03T13:05'));
-    expect(start(at('10T00:20'), 60, { date: '2026-02-09' })).toBe(at('09T00:00'));
+  test('on another date the start is 09:00, or early enough to end by midnight', () => {
+    expect(start(at('10T14:05'), 60, { date: '2026-02-03' })).toBe(at('03T09:00'));
+    expect(start(at('10T00:20'), 16 * 60, { date: '2026-02-09' })).toBe(at('09T08:00'));
   });
 
   test('ending at 24:00 is not after midnight', () => {

@@ -41,7 +41,19 @@ test.each<[string, (i18n: I18n) => string, string[]]>([
   [
     'length',
     ({ format }) => format.duration(5459),
-    ['1h 30m', '1時間30分', '1 小时 30 分钟', '1 小時 30 分鐘'],
+    ['1h 30m', '1時間30分', '1 小时 30 分', '1 小時 30 分'],
+  ],
+  ['minutes alone', ({ format }) => format.duration(2700), ['45m', '45分', '45 分钟', '45 分鐘']],
+  ['hours alone', ({ format }) => format.duration(7200), ['2h', '2時間', '2 小时', '2 小時']],
+  [
+    'total',
+    ({ format }) => format.total(2700),
+    ['0h 45m', '0時間45分', '0 小时 45 分', '0 小時 45 分'],
+  ],
+  [
+    'spoken hours',
+    ({ format }) => format.spokenDuration(28800),
+    ['8 hours', '8時間', '8 小时', '8 小時'],
   ],
   [
     'spoken length',
@@ -72,12 +84,12 @@ test('"as of" names the day when it is not today', () => {
   );
 });
 
-test('a calendar cell rounds down, but never to nothing', () => {
-  expect([0, 60, 27000, 28740].map(i18nFor('ja').format.cellHours)).toEqual([
-    '0h',
-    '<0.1h',
-    '7.5h',
-    '7.9h',
+test('a calendar cell is exact to the minute', () => {
+  expect([0, 60, 27900, 28799].map(i18nFor('ja').format.cellHours)).toEqual([
+    '0:00',
+    '0:01',
+    '7:45',
+    '7:59',
   ]);
 });
 

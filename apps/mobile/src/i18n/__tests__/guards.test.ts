@@ -20,10 +20,10 @@ function typeErrorLines(code: string) {
 
 test('a wrong key or a missing value is a type error', () => {
   const code = `declare const t: import('../messageTypes').Translate;
-    t('home.logDuration', { duration: '1h' }); t('home.log'); t('common.entries', { count: 1 });
+    t('home.toFullDay', { duration: '1h' }); t('home.log'); t('common.entries', { count: 1 });
     t('home.noSuchKey');
-    t('home.logDuration');
-    t('home.logDurationOn', { duration: '1h' });
+    t('home.toFullDay');
+    t('home.logEntry', { duration: '1h' });
     t('common.entries', { count: '1' });`;
   expect(typeErrorLines(code)).toEqual([2, 3, 4, 5]);
 });

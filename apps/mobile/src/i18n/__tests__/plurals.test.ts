@@ -7,5 +7,5 @@ test('plurals hold on an engine with no Intl.PluralRules', () => {
   expect(counts('en')).toEqual(['1 entry', '3 entries']);
   expect(counts('ja')).toEqual(['1件', '3件']);
   expect(counts('zh-Hans')).toEqual(['1 条记录', '3 条记录']);
-  expect(counts('zh-Hant')).toEqual(['1 筆記錄', '3 筆記錄']);
+  expect(counts('zh-Hant')).toEqual(['1 筆紀錄', '3 筆紀錄']);
 });

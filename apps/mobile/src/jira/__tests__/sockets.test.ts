@@ -8,7 +8,7 @@ import { jiraOver } from '../axiosClient';
 import type { JiraClient } from '../JiraClient';
 
 const WORK = {
-  started: '2026-03-19T09:00:00.000+08:00',
+  started: Date.parse('2026-03-19T09:00+08:00'),
   timeSpentSeconds: 5400,
   comment: '確認 "1"',
 };
@@ -28,16 +28,14 @@ afterEach(() => server.close());
 
 test('a worklog is added, found, changed and deleted under a context path', async () => {
   const { id } = await client.addWorklog('PRJ-12', WORK);
-  const [issue] = await client.findWorkedIssues('2026-03-17', '2026-03-21');
-  expect(issue?.ownWorklogs).toMatchObject([
-    { ...WORK, id, started: '2026-03-18T21:00:00.000-04:00' },
-  ]);
+  const [issue] = await client.findWorkedIssues(['2026-03-17', '2026-03-21'], []);
+  expect(issue?.ownWorklogs).toMatchObject([{ ...WORK, id }]);
   expect(await client.changeWorklog('PRJ-12', id, { comment: '' }, null)).toMatchObject({
     comment: '',
     timeSpentSeconds: 5400,
   });
   await client.deleteWorklog('PRJ-12', id);
-  expect(await client.listOwnWorklogs('PRJ-12')).toEqual([]);
+  expect(await client.listWorklogs('PRJ-12')).toEqual({ total: 0, worklogs: [], cutAfterId: null });
 });
 
 test('the token goes in its header only, and no cookie goes back', async () => {

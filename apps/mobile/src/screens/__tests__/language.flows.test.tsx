@@ -8,7 +8,7 @@ import { AppShell } from '../../navigation/AppShell';
 import { languageChosen } from '../../state/preferences';
 import { setDeviceSettings } from '../../test-utils/deviceSettings';
 import { POST, startPhone, type Phone } from '../../test-utils/phone';
-import { at, fill, heard, log, press, show, tap, wait } from '../../test-utils/screens';
+import { at, fill, heard, log, press, show, tap, textOf, wait } from '../../test-utils/screens';
 
 let phone: Phone;
 beforeEach(async () => {
@@ -64,8 +64,8 @@ test('a switch is one frame, with no remount and no request, and what is in flig
   );
   await wait();
   const release = phone.jira.inject({ on: POST, as: 'held' });
-  await log('PRJ-12', '30m');
-  await tap('log-date');
+  await fill({ 'log-key': 'PRJ-12', 'log-time': '30m' });
+  await tap('log-date', 'log-submit');
   const [nodes, requests] = [
     [...watched(), at('log-time'), at('pick-2026-03-01')],
     phone.jira.requests.length,
@@ -82,7 +82,7 @@ test('a switch is one frame, with no remount and no request, and what is in flig
 
   release();
   await wait();
-  expect(at('toast')).toHaveTextContent('PRJ-12に0時間30分を記録しました');
+  expect(textOf('toast')).toBe('PRJ-12に30分を記録しました');
 });
 
 test('what is already showing changes too', async () => {
@@ -90,17 +90,52 @@ test('what is already showing changes too', async () => {
   await log('PRJ-12', '1h30m');
   phone.jira.isReachable = false;
   await tap('summary-refresh');
-  await log('PRJ-12', '25h');
+  await fill({ 'log-time': '25h' });
+  await wait(600);
   await tap('tab-settings', 'language-zh-Hant', 'tab-home');
 
-  expect(at('toast')).toHaveTextContent('已在 PRJ-12 記錄 1 小時 30 分鐘');
+  expect(textOf('toast')).toBe('已記錄 1 小時 30 分到 PRJ-12');
   expect(at('banner')).toHaveTextContent(/請連線至公司 VPN/);
-  expect(at('log-time-error')).toHaveTextContent('請輸入 1 分鐘到 24 小時之間的時間');
-  expect(at('summary-count')).toHaveTextContent('1 筆記錄');
-  expect(at('summary-as-of')).toHaveTextContent('截至 下午2:05');
+  expect(textOf('log-time-error')).toBe('請輸入 1 分鐘到 24 小時之間的時間');
+  expect(at('summary-count')).toHaveTextContent('1 筆紀錄');
+  expect(textOf('summary-as-of')).toBe('截至 下午2:05');
   expect(at('summary-refresh')).toHaveAccessibleName('重新整理');
-  expect(at('log-comment').props.placeholder).toBe('選填');
+  expect(at('log-comment').props.placeholder).toBe('備註');
   expect(screen.getByRole('heading', { name: '3月19日週四' })).toBeOnTheScreen();
+});
+
+test('a switch renders no hidden tab, and a tab comes forward in the new language at once', async () => {
+  const headings = new Set<string>();
+  let isWatching = false;
+  const record = () =>
+    isWatching &&
+    screen.getAllByRole('heading').forEach((node) => headings.add(String(node.children)));
+  await render(
+    <Profiler id="app" onRender={record}>
+      <AppShell store={phone.store} demoSignIn={null} />
+    </Profiler>
+  );
+  await wait();
+  await tap('tab-report', 'tab-search', 'tab-favorites', 'tab-settings');
+  const hidden = () =>
+    ['summary-count', 'month-count', 'search-submit', 'favorite-add-submit'].map(
+      (id) => screen.getByTestId(id, { includeHiddenElements: true }).props
+    );
+  const before = hidden();
+  await tap('language-ja');
+  hidden().forEach((props, index) => expect(props).toBe(before[index]));
+
+  isWatching = true;
+  await tap('tab-report');
+  expect([...headings]).toEqual(['月次レポート']);
+});
+
+test('a duration is joined for the eye, and left plain for a screen reader', async () => {
+  await show(phone);
+  await tap('tab-settings', 'language-ja', 'tab-home');
+  await log('PRJ-12', '45m');
+  expect(at('toast')).toHaveTextContent(/4\u20605\u2060分/);
+  expect(at('toast')).toHaveAccessibleName('PRJ-12に45分を記録しました');
 });
 
 test('twenty quick switches end on the last one, on screen and in storage', async () => {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { html, refusal } from '../../stand-in/http';
 import { DEMO_TOKEN } from '../../stand-in/site';
 import { JIRA_URL, startPhone } from '../../test-utils/phone';
 import { at, fill, press, show, tap } from '../../test-utils/screens';
@@ -53,6 +54,49 @@ test('a dead token leads back to Setup with the URL, and the draft is there afte
   await fill({ 'setup-token': 'fresh' });
   await tap('setup-submit');
   expect(at('log-time')).toHaveDisplayValue('45m');
+});
+
+test('after a stray 401, one tap leads back in', async () => {
+  const phone = await startPhone();
+  await show(phone);
+  phone.jira.inject({ on: /./, as: refusal(401) });
+  await tap('summary-refresh');
+  expect(screen.getByText('Leave it empty to try the saved token again')).toBeOnTheScreen();
+  await press('Connect');
+  expect(at('summary-total')).toHaveTextContent('0h 0m');
+});
+
+test('after the token is revoked, Setup can remove the data, and says if it could not', async () => {
+  const phone = await startPhone();
+  phone.jira.site.tokens = {};
+  await show(phone);
+  phone.device.canRemove = false;
+  await tap('sign-out', 'confirm-yes');
+  expect(at('setup-error')).toHaveTextContent(/Couldn't remove the saved data/);
+  phone.device.canRemove = true;
+  await press('Retry');
+  expect([phone.device.rows.size, phone.device.secret, screen.queryByTestId('banner')]).toEqual([
+    0,
+    null,
+    null,
+  ]);
+  expect(at('setup-url')).toHaveDisplayValue('');
+});
+
+test("a gateway's 403 page suggests checking the URL", async () => {
+  const phone = await startPhone({ signedIn: false });
+  phone.jira.inject({ on: /myself/, as: html(403, '<html>Forbidden</html>') });
+  await show(phone, { url: JIRA_URL, token: DEMO_TOKEN });
+  await press('Connect');
+  expect(at('setup-error')).toHaveTextContent(/Check the URL/);
+});
+
+test('it says that a token is no password, and can reveal it', async () => {
+  await show(await startPhone({ signedIn: false }));
+  expect(screen.getByText(/It is not your password/)).toBeOnTheScreen();
+  expect(at('setup-token')).toHaveProp('secureTextEntry', true);
+  await press('Show token');
+  expect(at('setup-token')).toHaveProp('secureTextEntry', false);
 });
 
 test('Settings shows the account, and sign out asks first', async () => {

@@ -7,11 +7,11 @@ import { layout } from '../../components/layout';
 import { Panel } from '../../components/Panel';
 import { Touchable } from '../../components/Touchable';
 import { clockTimeOf } from '../../domain/days';
-import type { WorklogEntry } from '../../domain/records';
+import type { Worklog } from '../../domain/records';
 import { useI18n } from '../../i18n/I18nProvider';
 import { IssueHeading } from '../layout/IssueHeading';
 
-type Props = Readonly<{ entry: WorklogEntry; onPress: (entry: WorklogEntry) => void }>;
+type Props = Readonly<{ entry: Worklog; onPress: (entry: Worklog) => void }>;
 
 export const EntryCard = memo(function EntryCard({ entry, onPress }: Props): ReactElement {
   const { format } = useI18n();
@@ -19,7 +19,7 @@ export const EntryCard = memo(function EntryCard({ entry, onPress }: Props): Rea
     <Touchable testID={`entry-${entry.id}`} onPress={() => onPress(entry)}>
       <Panel style={layout.row}>
         <View style={[layout.fill, layout.tightStack]}>
-          <IssueHeading issue={{ key: entry.issueKey, summary: entry.issueSummary }} />
+          <IssueHeading idOrKey={entry.issueId} />
           <View style={[layout.wrappingRow, styles.times]}>
             <Label tone="inkMuted">{format.clock(clockTimeOf(entry.started))}</Label>
             <Label type="button">{format.duration(entry.timeSpentSeconds)}</Label>

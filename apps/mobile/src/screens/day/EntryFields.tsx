@@ -1,60 +1,90 @@
 import type { ReactElement } from 'react';
-import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
-import { PickerField } from '../../components/PickerField';
-import { dayOf, instantAt } from '../../domain/days';
-import type { WorklogEntry } from '../../domain/records';
+import { useAppSelector } from '../../application/hooks';
+import { layout } from '../../components/layout';
+import { PickerRow } from '../../components/PickerRow';
+import { instantAt } from '../../domain/days';
+import type { EntryEdit } from '../../domain/entryEdit';
+import type { ClockTime, DayKey, Worklog } from '../../domain/records';
 import { useI18n } from '../../i18n/I18nProvider';
 import { parseDuration } from '../../validation/duration';
-import type { EntryEdit, EntryForm } from '../../validation/workForms';
+import type { EntryForm } from '../../validation/workForms';
 import { FormField } from '../forms/FormField';
-import { IssueHeading } from '../layout/IssueHeading';
-import { MidnightWarning } from '../forms/MidnightWarning';
+import { StartWarning } from '../forms/StartWarning';
 import { TimeField } from '../forms/TimeField';
+import type { ValidatedForm } from '../forms/useValidatedForm';
+import { IssueHeading } from '../layout/IssueHeading';
 
 type Props = Readonly<{
-  entry: WorklogEntry;
-  form: UseFormReturn<EntryForm, unknown, EntryEdit>;
-  onPickStart: () => void;
+  entry: Worklog;
+  form: ValidatedForm<EntryForm, EntryEdit>;
+  date: DayKey;
+  startTime: ClockTime;
+  isLocked: boolean;
+  onEdit: () => void;
+  onPick: (step: 'date' | 'start') => void;
   onSubmit: () => void;
 }>;
 
-export function EntryFields({ entry, form, onPickStart, onSubmit }: Props): ReactElement {
+/** A field that the user has not touched shows the entry as it is now. */
+export function EntryFields(props: Props): ReactElement {
+  const { entry, form, date, startTime, isLocked, onEdit, onPick, onSubmit } = props;
   const { t, format } = useI18n();
-  const [timeText, startTime] = useWatch({
-    control: form.control,
-    name: ['timeText', 'startTime'],
-  });
-  const parsed = parseDuration(timeText);
+  const today = useAppSelector((state) => state.clock.today);
+  const [timeText, comment] = useWatch({ control: form.control, name: ['timeText', 'comment'] });
+  const parsed = parseDuration(timeText ?? '');
+  const field = { form, editable: !isLocked, onEdit };
+
   return (
     <>
-      <IssueHeading issue={{ key: entry.issueKey, summary: entry.issueSummary }} />
+      <IssueHeading idOrKey={entry.issueId} />
       <TimeField
-        form={form}
+        {...field}
         name="timeText"
         testID="edit-time"
+        value={timeText ?? format.duration(entry.timeSpentSeconds)}
+        onChangeText={(text) => form.setValue('timeText', text)}
+        isTyped={timeText !== null}
         selectTextOnFocus
         onSubmitEditing={() => onSubmit()}
       />
-      <PickerField
-        testID="edit-start"
-        label={t('field.start')}
-        value={format.clock(startTime)}
-        icon="clock-outline"
-        onPress={onPickStart}
-      />
-      <MidnightWarning
-        start={instantAt(dayOf(entry.started), startTime)}
-        seconds={parsed.ok ? parsed.value : 0}
+      <View style={[layout.wrappingRow, styles.when]}>
+        <PickerRow
+          testID="edit-date"
+          label={t('field.date')}
+          value={format.day(date, today)}
+          icon="calendar-blank-outline"
+          isDisabled={isLocked}
+          onPress={() => onPick('date')}
+        />
+        <PickerRow
+          testID="edit-start"
+          label={t('field.start')}
+          value={format.clock(startTime)}
+          icon="clock-outline"
+          isDisabled={isLocked}
+          onPress={() => onPick('start')}
+        />
+      </View>
+      <StartWarning
+        start={instantAt(date, startTime)}
+        seconds={parsed.ok ? parsed.value : entry.timeSpentSeconds}
       />
       <FormField
+        {...field}
         multiline
-        form={form}
         name="comment"
         testID="edit-comment"
+        value={comment ?? entry.comment}
         label={t('field.comment')}
         placeholder={t('field.optional')}
       />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  when: { rowGap: 0 },
+});

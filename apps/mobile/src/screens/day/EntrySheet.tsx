@@ -1,126 +1,132 @@
+import isEmpty from 'lodash/isEmpty';
+import isEqual from 'lodash/isEqual';
 import { useState, type ReactElement } from 'react';
-import { useFormState, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
+import { useWatch } from 'react-hook-form';
 
-import { changeEntry, changeFor, deleteEntry } from '../../application/writes/editEntry';
-import type { Outcome, UseCase } from '../../application/useCase';
+import { useAppSelector } from '../../application/hooks';
 import { ActionButton } from '../../components/ActionButton';
 import { ClockPicker } from '../../components/ClockPicker';
 import { Confirmation } from '../../components/Confirmation';
-import { layout } from '../../components/layout';
 import { Sheet } from '../../components/Sheet';
-import { clockTimeOf } from '../../domain/days';
-import type { Work, WorklogEntry } from '../../domain/records';
+import { clockTimeOf, dayOf } from '../../domain/days';
+import type { Worklog } from '../../domain/records';
 import { useI18n } from '../../i18n/I18nProvider';
-import { parseEntryForm } from '../../validation/workForms';
-import { ProblemBanner } from '../feedback/ProblemBanner';
-import { useRequest } from '../hooks/useRequest';
+import { selectWorklog } from '../../state/periodSelectors';
+import { parseEntryForm, type EntryForm } from '../../validation/workForms';
+import { DatePicker } from '../forms/DatePicker';
 import { useValidatedForm } from '../forms/useValidatedForm';
+import { useIssueKey } from '../hooks/useIssueKey';
+import { Banners } from '../writes/Banners';
+import { useWrite } from '../writes/useWrite';
+import { EntryActions } from './EntryActions';
 import { EntryFields } from './EntryFields';
 
-type Props = Readonly<{ entry: WorklogEntry; isOpen: boolean; onClose: () => void }>;
-type Step = 'edit' | 'start' | 'delete' | 'discard';
+type Props = Readonly<{ opened: Worklog; isOpen: boolean; onClose: () => void }>;
 
 const TITLES = {
   edit: 'day.edit',
+  date: 'field.date',
   start: 'field.start',
   delete: 'day.deleteQuestion',
   discard: 'common.discardQuestion',
 } as const;
 
-/** The picker and the question take the sheet over, since a second sheet cannot open above it. */
-export function EntrySheet({ entry, isOpen, onClose }: Props): ReactElement {
+const UNTOUCHED: EntryForm = { timeText: null, date: null, startTime: null, comment: null };
+
+/** The pickers and questions take the sheet over, since a second sheet cannot open above it. */
+export function EntrySheet({ opened, isOpen, onClose }: Props): ReactElement {
   const { t, format } = useI18n();
-  const duration = format.duration(entry.timeSpentSeconds);
-  const [initial] = useState({
-    timeText: duration,
-    startTime: clockTimeOf(entry.started),
-    comment: entry.comment,
-  });
-  const form = useValidatedForm(initial, (values) =>
-    parseEntryForm(values, values.timeText === initial.timeText)
+  const entry = useAppSelector((state) => selectWorklog(state, opened)) ?? opened;
+  const issueKey = useIssueKey(entry.issueId);
+  const form = useValidatedForm(
+    UNTOUCHED,
+    parseEntryForm,
+    isOpen ? `entry ${entry.id}` : undefined
   );
-  const { isDirty } = useFormState({ control: form.control });
-  const startTime = useWatch({ control: form.control, name: 'startTime' });
-  const request = useRequest();
-  const [step, setStep] = useState<Step>('edit');
-  const [tried, setTried] = useState<Partial<Work>>({});
+  const values = { ...UNTOUCHED, ...useWatch({ control: form.control }) };
+  const write = useWrite({ onSaved: onClose, isShown: isOpen });
+  const [step, setStep] = useState<keyof typeof TITLES>('edit');
+  const date = values.date ?? dayOf(entry.started);
+  const startTime = values.startTime ?? clockTimeOf(entry.started);
 
-  async function closeAfter(write: UseCase<Promise<Outcome<void>>>): Promise<void> {
-    if ((await request.run(write)).status === 'done') onClose();
-  }
-  const remove = (): void => void closeAfter(deleteEntry(entry));
-  const save = form.handleSubmit(async (edit) => {
-    const change = changeFor(entry, edit, tried);
-    setTried(change);
-    await closeAfter(changeEntry(entry, change));
-  });
+  const parsed = parseEntryForm(values);
+  const sent = write.pending?.closedAt === null ? write.pending.write : undefined;
+  // What has been sent is kept on its card, so closing the sheet loses nothing.
+  const isSent =
+    write.isBusy || (sent?.kind === 'edit' && parsed.ok && isEqual(sent.edit, parsed.value));
+  const hasUnsent = !isEqual(values, UNTOUCHED) && !isSent;
 
-  function goTo(next: Step): void {
-    request.forget();
+  const remove = (): void => void write.submit({ kind: 'delete', issueKey, entry });
+  const save = (): void =>
+    void form.handleSubmit((edit) =>
+      isEmpty(edit) ? onClose() : write.submit({ kind: 'edit', issueKey, entry, edit })
+    )();
+
+  function goTo(next: typeof step): void {
+    write.forget();
     setStep(next);
   }
 
   function goBack(): void {
-    if (request.isBusy) return;
-    if (step !== 'edit') goTo('edit');
-    else if (isDirty) goTo('discard');
+    if (step !== 'edit' && !write.isBusy) goTo('edit');
+    else if (hasUnsent) goTo('discard');
     else onClose();
   }
 
+  const footers: Partial<Record<typeof step, ReactElement>> = {
+    edit: <EntryActions isBusy={write.isBusy} onSave={save} onDelete={() => goTo('delete')} />,
+    start: <ActionButton testID="pick-done" label={t('action.done')} onPress={goBack} />,
+  };
+
   return (
-    <Sheet isOpen={isOpen} title={t(TITLES[step])} step={step} onRequestClose={goBack}>
-      <ProblemBanner problem={request.problem} onRetry={step === 'delete' ? remove : save} />
+    <Sheet
+      isOpen={isOpen}
+      title={t(TITLES[step])}
+      step={step}
+      onRequestClose={goBack}
+      footer={footers[step]}
+    >
+      {isOpen && (step === 'edit' || step === 'delete') && (
+        <Banners
+          shows={(pending) => 'entry' in pending && pending.entry.id === entry.id}
+          form={{ problem: write.problem, onRetry: step === 'delete' ? remove : save }}
+          onRetryEdited={hasUnsent && sent?.kind === 'edit' ? save : undefined}
+        />
+      )}
       {step === 'edit' && (
-        <>
-          <EntryFields
-            entry={entry}
-            form={form}
-            onPickStart={() => goTo('start')}
-            onSubmit={save}
-          />
-          <ActionButton
-            testID="edit-save"
-            label={t('action.save')}
-            isBusy={request.isBusy}
-            onPress={save}
-          />
-          <View style={layout.row}>
-            <ActionButton
-              testID="edit-delete"
-              isDisabled={request.isBusy}
-              look="plainDestructive"
-              label={t('action.delete')}
-              onPress={() => goTo('delete')}
-              style={layout.fill}
-            />
-            <ActionButton
-              testID="edit-cancel"
-              isDisabled={request.isBusy}
-              look="plain"
-              label={t('action.cancel')}
-              onPress={goBack}
-              style={layout.fill}
-            />
-          </View>
-        </>
+        <EntryFields
+          entry={entry}
+          form={form}
+          date={date}
+          startTime={startTime}
+          isLocked={write.isBusy}
+          onEdit={write.forgetRefusal}
+          onPick={goTo}
+          onSubmit={save}
+        />
+      )}
+      {step === 'date' && (
+        <DatePicker
+          value={date}
+          onPick={(day) => {
+            form.setValue('date', day);
+            goBack();
+          }}
+        />
       )}
       {step === 'start' && (
-        <>
-          <ClockPicker
-            value={startTime}
-            onChange={(time) => form.setValue('startTime', time, { shouldDirty: true })}
-          />
-          <ActionButton testID="pick-done" label={t('action.done')} onPress={() => goTo('edit')} />
-        </>
+        <ClockPicker value={startTime} onChange={(time) => form.setValue('startTime', time)} />
       )}
       {step === 'delete' && (
         <Confirmation
-          consequence={t('day.deleteHint', { issueKey: entry.issueKey, duration })}
+          consequence={t('day.deleteHint', {
+            issueKey,
+            duration: format.duration(entry.timeSpentSeconds),
+          })}
           action={t('action.delete')}
-          isBusy={request.isBusy}
+          isBusy={write.isBusy}
           onConfirm={remove}
-          onCancel={() => goTo('edit')}
+          onCancel={goBack}
         />
       )}
       {step === 'discard' && (

@@ -1,8 +1,9 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import Animated, { useAnimatedRef, type AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
-import { moveFavorite } from '../../application/issues/favorites';
+import { moveFavorite, selectAreFavoritesUnread } from '../../application/issues/favorites';
 import { useAppDispatch, useAppSelector } from '../../application/hooks';
 import { EmptyState } from '../../components/EmptyState';
 import { Label } from '../../components/Label';
@@ -10,6 +11,7 @@ import { layout } from '../../components/layout';
 import type { Favorite } from '../../domain/records';
 import { useI18n } from '../../i18n/I18nProvider';
 import { HEIGHT, SPACE } from '../../theme/metrics';
+import { UnreadDataNotice } from '../feedback/UnreadDataNotice';
 import { FavoriteRow } from './FavoriteRow';
 import { useGrowingCount } from './useGrowingCount';
 
@@ -51,6 +53,8 @@ export function FavoriteList({ children }: Readonly<{ children: ReactNode }>): R
   const { t } = useI18n();
   const favorites = useAppSelector((state) => state.favorites);
   const scroller = useAnimatedRef<Animated.ScrollView>();
+  useScrollToTop(scroller);
+  const isUnread = useAppSelector(selectAreFavoritesUnread);
   const [count, onScroll] = useGrowingCount(favorites.length);
 
   return (
@@ -63,7 +67,11 @@ export function FavoriteList({ children }: Readonly<{ children: ReactNode }>): R
     >
       {children}
       {favorites.length === 0 ? (
-        <EmptyState icon="star-outline" message={t('favorites.empty')} />
+        isUnread ? (
+          <UnreadDataNotice />
+        ) : (
+          <EmptyState icon="star-outline" message={t('favorites.empty')} />
+        )
       ) : (
         <>
           <Label type="note" tone="inkMuted">

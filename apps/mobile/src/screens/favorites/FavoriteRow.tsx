@@ -12,6 +12,7 @@ import type { Favorite } from '../../domain/records';
 import { useI18n } from '../../i18n/I18nProvider';
 import { HEIGHT, RADIUS, SPACE } from '../../theme/metrics';
 import { IssueHeading } from '../layout/IssueHeading';
+import { useIssueKey } from '../hooks/useIssueKey';
 import { useLogOn } from '../hooks/useLogOn';
 import { useStack } from '../routes';
 
@@ -37,20 +38,22 @@ function FavoriteButton({
   const stack = useStack();
   const logOn = useLogOn();
 
-  const showDetails = (): void => stack.navigate('issue', { issueKey: favorite.key });
+  const issueKey = useIssueKey(favorite.id);
+
+  const showDetails = (): void => stack.navigate('issue', { issueId: favorite.id });
   const move = (by: number): void =>
     void dispatch(moveFavorite(favorite.id, favorite.position + by));
   const actions = [
     { name: 'details', label: t('issue.title'), run: showDetails },
     { name: 'moveUp', label: t('favorites.moveUp'), run: () => move(-1) },
     { name: 'moveDown', label: t('favorites.moveDown'), run: () => move(1) },
-    { name: 'delete', label: t('action.delete'), run: () => dispatch(removeFavorite(favorite)) },
+    { name: 'delete', label: t('action.delete'), run: () => dispatch(removeFavorite(favorite.id)) },
   ];
 
   return (
     <Touchable
-      testID={`favorite-${favorite.key}`}
-      onPress={() => !swipedRef.current && logOn(favorite.key)}
+      testID={`favorite-${issueKey}`}
+      onPress={() => !swipedRef.current && logOn(issueKey)}
       onLongPress={() => !swipedRef.current && showDetails()}
       accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
       onAccessibilityAction={({ nativeEvent }) =>
@@ -58,13 +61,14 @@ function FavoriteButton({
       }
       style={styles.issue}
     >
-      <IssueHeading issue={favorite} />
+      <IssueHeading idOrKey={favorite.id} />
     </Touchable>
   );
 }
 
 export const FavoriteRow = memo(function FavoriteRow({ favorite }: Props): ReactElement {
   const dispatch = useAppDispatch();
+  const issueKey = useIssueKey(favorite.id);
   // A swipe with a mouse ends in a click on the row.
   const swipedRef = useRef(false);
   const endSwipe = (): void => void (swipedRef.current = false);
@@ -75,13 +79,13 @@ export const FavoriteRow = memo(function FavoriteRow({ favorite }: Props): React
       rightThreshold={SWIPE_TO_DELETE}
       onSwipeableOpenStartDrag={() => (swipedRef.current = true)}
       onSwipeableClose={endSwipe}
-      onSwipeableOpen={() => dispatch(removeFavorite(favorite))}
+      onSwipeableOpen={() => dispatch(removeFavorite(favorite.id))}
       containerStyle={styles.clip}
     >
       <Panel style={styles.row} onTouchStart={endSwipe} onPointerDown={endSwipe}>
         <FavoriteButton favorite={favorite} swipedRef={swipedRef} />
         <Sortable.Handle>
-          <View testID={`drag-${favorite.key}`} style={styles.handle}>
+          <View testID={`drag-${issueKey}`} style={styles.handle}>
             <AppIcon name="drag-horizontal-variant" />
           </View>
         </Sortable.Handle>

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 
 import { addFavoriteByKey } from '../../application/issues/favorites';
 import { ActionButton } from '../../components/ActionButton';
@@ -15,10 +16,11 @@ import { FavoriteList } from './FavoriteList';
 
 export function FavoritesScreen(): ReactElement {
   const { t } = useI18n();
-  const form = useValidatedForm({ issueKey: '' }, parseKeyForm);
+  const form = useValidatedForm({ issueKey: '' }, parseKeyForm, 'favorite');
   const request = useRequest();
 
   const add = form.handleSubmit(async ({ issueKey }) => {
+    Keyboard.dismiss();
     const outcome = await request.run(addFavoriteByKey(issueKey));
     const isStillTyped = tidyIssueKey(form.getValues('issueKey')) === issueKey;
     if (outcome.status === 'done' && outcome.value && isStillTyped) form.setValue('issueKey', '');
@@ -36,8 +38,9 @@ export function FavoritesScreen(): ReactElement {
             form={form}
             name="issueKey"
             testID="favorite-add-key"
+            onEdit={request.forgetRefusal}
             returnKeyType="done"
-            onSubmitEditing={() => add()}
+            onSubmitEditing={() => void add()}
             beside={
               <ActionButton
                 testID="favorite-add-submit"

@@ -4,6 +4,7 @@ import { useAppSelector } from '../../application/hooks';
 import { Label } from '../../components/Label';
 import { layout } from '../../components/layout';
 import { useI18n } from '../../i18n/I18nProvider';
+import { MAX_SCALE } from '../../theme/metrics';
 import type { Tone } from '../../theme/palette';
 
 type Props = Readonly<{ instant: number; tone?: Tone; testID: string }>;
@@ -13,7 +14,13 @@ export function AsOfNote({ instant, tone = 'inkMuted', testID }: Props): ReactEl
   const { format } = useI18n();
   const today = useAppSelector((state) => state.clock.today);
   return (
-    <Label testID={testID} type="note" tone={tone} style={layout.shrink}>
+    <Label
+      testID={testID}
+      type="note"
+      tone={tone}
+      maxFontSizeMultiplier={MAX_SCALE.wide}
+      style={layout.shrink}
+    >
       {format.asOf(instant, today)}
     </Label>
   );

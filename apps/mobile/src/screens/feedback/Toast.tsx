@@ -1,60 +1,71 @@
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { useAppDispatch, useAppSelector } from '../../application/hooks';
+import { useAppSelector, useAppStore } from '../../application/hooks';
+import { insertFavorite } from '../../application/issues/favorites';
+import { undoLog } from '../../application/logForm/undoLog';
+import { ActionButton } from '../../components/ActionButton';
 import { Label } from '../../components/Label';
+import { layout } from '../../components/layout';
 import { Panel } from '../../components/Panel';
-import { LIMITS } from '../../domain/limits';
-import type { DayKey } from '../../domain/records';
-import { announce } from '../../i18n/screenReader';
-import { useI18n, type I18n } from '../../i18n/I18nProvider';
-import { toastExpired, type Notice } from '../../state/toast';
-import { RADIUS, SPACE } from '../../theme/metrics';
+import { useI18n } from '../../i18n/I18nProvider';
+import { HEIGHT, MAX_SCALE, RADIUS, SPACE } from '../../theme/metrics';
+import { describeNotice } from './describeNotice';
 
-const MS_A_LINE = 5000;
-
-function describeNotice({ t, format }: I18n, notice: Notice, today: DayKey): string {
-  if ('day' in notice) {
-    const values = { issueKey: notice.issueKey, duration: format.duration(notice.seconds) };
-    return notice.day === today
-      ? t(`notice.${notice.code}`, values)
-      : t(`notice.${notice.code}On`, { ...values, day: format.day(notice.day, today) });
-  }
-  if ('issueKey' in notice) return t(`notice.${notice.code}`, { issueKey: notice.issueKey });
-  return t(`notice.${notice.code}`, { limit: LIMITS.favorites });
-}
-
-/** At the top, where no keyboard covers it and it covers no total. */
+/** It takes room of its own at the foot of the page, so that it covers no control. */
 export function Toast(): ReactElement | null {
   const i18n = useI18n();
-  const dispatch = useAppDispatch();
-  const { top } = useSafeAreaInsets();
-  const notices = useAppSelector((state) => state.toast);
+  const { dispatch, getState } = useAppStore();
+  const notice = useAppSelector((state) => state.toast);
   const today = useAppSelector((state) => state.clock.today);
-  const text = notices.map((notice) => describeNotice(i18n, notice, today)).join('\n');
+  if (!notice) return null;
 
-  const readOut = useEffectEvent(() => announce(text));
-  useEffect(() => {
-    if (notices.length === 0) return undefined;
-    readOut();
-    const timer = setTimeout(() => dispatch(toastExpired()), MS_A_LINE * notices.length);
-    return () => clearTimeout(timer);
-  }, [dispatch, notices]);
+  function undo(): void {
+    const shown = getState().toast;
+    if (shown?.code === 'logged') void dispatch(undoLog(shown.undo));
+    if (shown?.code === 'favoriteRemoved') dispatch(insertFavorite(shown.undo));
+  }
 
-  if (notices.length === 0) return null;
   return (
-    <View style={[styles.place, { top: top + SPACE.tight }]}>
-      <Panel ground="ink" style={styles.toast}>
-        <Label testID="toast" type="row" tone="canvas">
-          {text}
-        </Label>
-      </Panel>
-    </View>
+    <Panel role="alert" ground="ink" style={[layout.wrappingRow, styles.toast]}>
+      <Label
+        testID="toast"
+        type="row"
+        tone="canvas"
+        maxFontSizeMultiplier={MAX_SCALE.tight}
+        style={styles.text}
+      >
+        {describeNotice(i18n, notice, today)}
+      </Label>
+      {'undo' in notice && (
+        <ActionButton
+          testID="toast-undo"
+          look="onInk"
+          label={i18n.t('action.undo')}
+          onPress={undo}
+        />
+      )}
+    </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  place: { position: 'absolute', left: SPACE.gutter, right: SPACE.gutter, pointerEvents: 'none' },
-  toast: { paddingVertical: SPACE.gap, borderRadius: RADIUS.field },
+  toast: {
+    minHeight: HEIGHT.field,
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    gap: 0,
+    padding: 0,
+    marginHorizontal: SPACE.gutter,
+    marginVertical: SPACE.tight,
+    borderRadius: RADIUS.field,
+  },
+  text: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 200,
+    paddingLeft: SPACE.gutter,
+    paddingRight: SPACE.tight,
+    paddingVertical: SPACE.tight,
+  },
 });

@@ -1,81 +1,99 @@
 import type { ReactElement } from 'react';
-import type { FieldValues, PathValue } from 'react-hook-form';
-import { Platform, View } from 'react-native';
+import type { FieldError, FieldValues } from 'react-hook-form';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../components/ActionButton';
+import { Announcement } from '../../components/Announcement';
 import { FieldNote } from '../../components/FieldNote';
 import { Label } from '../../components/Label';
 import { layout } from '../../components/layout';
 import { VERBATIM } from '../../components/TextField';
 import { useI18n } from '../../i18n/I18nProvider';
-import { clockFormAlternative, parseDuration } from '../../validation/duration';
-import { FormField, type FormFieldProps } from './FormField';
+import { MAX_SCALE, SPACE } from '../../theme/metrics';
+import { parseDuration } from '../../validation/duration';
+import { secondReading } from '../../validation/secondReading';
 import { useTypingPause } from '../hooks/useTypingPause';
+import { FormField, type FormFieldProps } from './FormField';
 
-type ParsedTimeProps = Readonly<{
-  text: string;
-  wasRefused: boolean;
-  onReplace: (text: string) => void;
-  id: string | undefined;
-}>;
+type Props<Form extends FieldValues, Value> = Omit<FormFieldProps<Form, Value>, 'label'> &
+  Readonly<{
+    value: string;
+    onChangeText: (text: string) => void;
+    /** False for a time that came from Jira, which may be past the app's own limit. */
+    isTyped?: boolean;
+  }>;
 
-/** How the typed time was read, or why it was not. */
-function ParsedTime({ text, wasRefused, onReplace, id }: ParsedTimeProps): ReactElement {
+/** Shows how it reads what was typed, or why it cannot. */
+export function TimeField<Form extends FieldValues, Value>({
+  isTyped = true,
+  ...props
+}: Props<Form, Value>): ReactElement {
   const { t, format } = useI18n();
+  const { form, name, value, onChangeText, onEdit, testID, editable } = props;
   // `0.5` passes through `0`, so a problem waits for a pause.
-  const hasPaused = useTypingPause(text);
-  const parsed = parseDuration(text);
-  const alternative = clockFormAlternative(text);
+  const hasPaused = useTypingPause(value);
+  const parsed = parseDuration(value);
+  const other = secondReading(value);
+  const offer = other && t('field.timeAlternative', { duration: format.duration(other.seconds) });
 
-  return (
-    <View style={layout.wrappingRow}>
-      <View style={layout.shrink}>
-        {parsed.ok ? (
-          <Label testID={`${id}-reading`} type="caption" tone="brand">
-            {t('field.timeReading', { duration: format.duration(parsed.value) })}
-          </Label>
-        ) : (
-          <FieldNote
-            errorID={`${id}-error`}
-            problem={wasRefused || (hasPaused && text.trim()) ? parsed.problem : undefined}
-            hint={t('field.timeHint')}
-          />
-        )}
-      </View>
-      {alternative && (
-        <ActionButton
-          testID={`${id}-alternative`}
-          look="tinted"
-          label={t('field.timeAlternative', { duration: format.duration(alternative.seconds) })}
-          onPress={() => onReplace(alternative.text)}
+  function renderNote(error: FieldError | undefined): ReactElement {
+    const isDue = !!error || (isTyped && hasPaused && value.trim() !== '');
+    return (
+      <>
+        <FieldNote
+          errorID={`${testID}-error`}
+          problem={!parsed.ok && isDue ? parsed.problem : undefined}
+          refusal={error}
         />
-      )}
-    </View>
-  );
-}
-
-export function TimeField<Form extends FieldValues, Value>(
-  props: Omit<FormFieldProps<Form, Value>, 'label'>
-): ReactElement {
-  const { t } = useI18n();
-  const { form, name, testID } = props;
-
-  function replace(text: string): void {
-    form.setValue(name, text as PathValue<Form, typeof name>, { shouldDirty: true });
-    form.clearErrors(name);
+        {other && offer && (
+          <Announcement message={offer} cause={other.seconds} style={layout.wrappingRow}>
+            <ActionButton
+              testID={`${testID}-alternative`}
+              look="outlined"
+              icon="help-circle-outline"
+              label={offer}
+              isDisabled={editable === false}
+              onPress={() => {
+                onChangeText(other.text);
+                onEdit?.();
+                form.clearErrors(name);
+              }}
+            />
+          </Announcement>
+        )}
+      </>
+    );
   }
 
   return (
     <FormField
       {...props}
       {...VERBATIM}
+      type="large"
       label={t('field.time')}
+      placeholder={t('field.timeHint')}
       // Opens on the digits, with the letters one key away. Android has no such keypad.
       keyboardType={Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'default'}
       returnKeyType="done"
-      renderNote={(text, isInvalid) => (
-        <ParsedTime text={text} wasRefused={isInvalid} onReplace={replace} id={testID} />
-      )}
+      renderNote={renderNote}
+      trailing={
+        parsed.ok && (
+          <View style={styles.reading}>
+            <Label
+              testID={`${testID}-reading`}
+              type="caption"
+              tone="brand"
+              maxFontSizeMultiplier={MAX_SCALE.tight}
+            >
+              {t('field.timeReading', { duration: format.duration(parsed.value) })}
+            </Label>
+          </View>
+        )
+      }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  reading: { paddingRight: SPACE.gap },
+});

@@ -1,4 +1,5 @@
 import mapValues from 'lodash/mapValues';
+import { useEffect } from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -7,23 +8,46 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 
+import { useAppStore } from '../../application/hooks';
+import { formKept, formRestored } from '../../state/keptForms';
+import { toastClosed } from '../../state/toast';
 import type { FormResult } from '../../validation/parseResult';
 
-/** A form whose rules come from `validation`. Its errors are codes, translated when shown. */
+export type ValidatedForm<Form extends FieldValues, Value> = UseFormReturn<Form, unknown, Value>;
+
+/**
+ * A form whose rules come from `validation`. Its errors are codes, translated when shown.
+ * Under a `name`, what was typed outlives a rejected token, which closes every screen.
+ */
 export function useValidatedForm<Form extends FieldValues, Value>(
   initial: Form,
-  read: (form: Form) => FormResult<Form, Value>
-): UseFormReturn<Form, unknown, Value> {
-  return useForm<Form, unknown, Value>({
-    defaultValues: initial as DefaultValues<Form>,
+  parse: (form: Form) => FormResult<Form, Value>,
+  name?: string
+): ValidatedForm<Form, Value> {
+  const { dispatch, getState } = useAppStore();
+  const kept = name === undefined ? undefined : getState().keptForms[name];
+  const form = useForm<Form, unknown, Value>({
+    defaultValues: (kept ?? initial) as DefaultValues<Form>,
     reValidateMode: 'onSubmit',
-    resolver(form) {
-      const parsed = read(form);
+    resolver(values) {
+      const parsed = parse(values);
       if (parsed.ok) return { values: parsed.value, errors: {} };
+      dispatch(toastClosed());
       return {
         values: {},
         errors: mapValues(parsed.problems, (type) => ({ type })) as FieldErrors<Form>,
       };
     },
   });
+
+  useEffect(() => {
+    if (name === undefined) return undefined;
+    dispatch(formRestored(name));
+    return () => {
+      if (getState().session.status === 'tokenRejected')
+        dispatch(formKept({ name, values: { ...form.getValues() } }));
+    };
+  }, [dispatch, getState, form, name]);
+
+  return form;
 }

@@ -1,25 +1,28 @@
 import { memo, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import { useAppDispatch, useAppSelector } from '../../application/hooks';
+import { selectAreFavoritesUnread } from '../../application/issues/favorites';
+import { editDraft } from '../../application/logForm/editDraft';
 import { AppIcon } from '../../components/AppIcon';
 import { Label, RawText } from '../../components/Label';
 import { layout } from '../../components/layout';
 import { Touchable } from '../../components/Touchable';
-import type { Favorite } from '../../domain/records';
+import { titleOf } from '../../domain/titles';
 import { useI18n } from '../../i18n/I18nProvider';
-import { draftEdited } from '../../state/draft';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
 
-type Props = Readonly<{ onFilled: () => void }>;
+type Props = Readonly<{ isLocked: boolean }>;
 
 const FavoriteChip = memo(function FavoriteChip({
-  favorite,
-  onFilled,
-}: Props & Readonly<{ favorite: Favorite }>): ReactElement {
+  id,
+  isLocked,
+}: Props & Readonly<{ id: string }>): ReactElement {
   const palette = usePalette();
   const dispatch = useAppDispatch();
+  const favorite = useAppSelector((state) => titleOf(state.titles, id), shallowEqual);
   const isInForm = useAppSelector((state) => state.draft.issueKey === favorite.key);
   const colors = isInForm
     ? { borderColor: palette.brand, backgroundColor: palette.brandTint }
@@ -27,10 +30,11 @@ const FavoriteChip = memo(function FavoriteChip({
   return (
     <Touchable
       testID={`chip-${favorite.key}`}
+      disabled={isLocked}
       style={[styles.chip, colors]}
       onPress={() => {
-        dispatch(draftEdited({ issueKey: favorite.key }));
-        onFilled();
+        Keyboard.dismiss();
+        dispatch(editDraft({ issueKey: favorite.key }));
       }}
     >
       <RawText type="caption" tone={isInForm ? 'brand' : 'ink'}>
@@ -43,9 +47,10 @@ const FavoriteChip = memo(function FavoriteChip({
   );
 });
 
-export function FavoriteChips({ onFilled }: Props): ReactElement {
+export function FavoriteChips({ isLocked }: Props): ReactElement | null {
   const { t } = useI18n();
   const favorites = useAppSelector((state) => state.favorites);
+  if (useAppSelector(selectAreFavoritesUnread)) return null;
   if (favorites.length === 0) {
     return (
       <View style={layout.row}>
@@ -60,7 +65,7 @@ export function FavoriteChips({ onFilled }: Props): ReactElement {
     <FlatList
       horizontal
       data={favorites}
-      renderItem={({ item }) => <FavoriteChip favorite={item} onFilled={onFilled} />}
+      renderItem={({ item }) => <FavoriteChip id={item.id} isLocked={isLocked} />}
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
@@ -74,10 +79,10 @@ const styles = StyleSheet.create({
   chips: { paddingHorizontal: SPACE.gutter, gap: SPACE.tight },
   chip: {
     justifyContent: 'center',
-    paddingHorizontal: SPACE.gutter,
+    paddingHorizontal: SPACE.gap,
     paddingVertical: 6,
     borderRadius: RADIUS.panel,
     borderWidth: 1,
   },
-  summary: { maxWidth: 132 },
+  summary: { maxWidth: 120 },
 });

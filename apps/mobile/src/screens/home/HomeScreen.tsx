@@ -1,33 +1,43 @@
-import { use, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
+import { useRoute, type RouteProp } from '@react-navigation/native';
+import { use, useEffect, type ReactElement } from 'react';
 
 import { useAppDispatch, useAppSelector } from '../../application/hooks';
-import { logWork, type Tap } from '../../application/writes/logWork';
+import { refreshFavoriteTitles } from '../../application/totals/backgroundReads';
 import { Label } from '../../components/Label';
 import { useI18n } from '../../i18n/I18nProvider';
 import { DemoContext } from '../DemoContext';
+import { UnreadDataNotice } from '../feedback/UnreadDataNotice';
 import { Page } from '../layout/Page';
-import { TotalPanel } from '../totals/TotalPanel';
+import type { TabRoutes } from '../routes';
 import { usePeriodLoader } from '../totals/usePeriodLoader';
+import { AddAnotherSheet } from '../writes/AddAnotherSheet';
+import { Banners } from '../writes/Banners';
 import { FavoriteChips } from './FavoriteChips';
-import { HomeBanner } from './HomeBanner';
-import { IdenticalWarning } from './IdenticalWarning';
 import { LogButton } from './LogButton';
 import { LogFields } from './LogFields';
-import { useDraftForm } from './useDraftForm';
+import { OtherDayNotice } from './OtherDayNotice';
+import { TodayPanel } from './TodayPanel';
+import { useBackgroundReads } from './useBackgroundReads';
+import { useLogForm } from './useLogForm';
 
 export function HomeScreen(): ReactElement {
   const { t, format } = useI18n();
   const dispatch = useAppDispatch();
   const isDemo = use(DemoContext) !== null;
   const today = useAppSelector((state) => state.clock.today);
-  const refresh = usePeriodLoader(today);
-  const form = useDraftForm();
+  const attemptId = useAppSelector((state) => state.draft.attempt?.id);
+  const load = usePeriodLoader(today);
+  const { form, write, submit } = useLogForm();
+  useBackgroundReads(today);
 
-  function log(tap: Tap): void {
-    // It runs on a faulty form too, to check an entry that is still unconfirmed.
-    void dispatch(logWork(tap));
-    void form.handleSubmit(() => Keyboard.dismiss())();
+  const focusTime = useRoute<RouteProp<TabRoutes, 'home'>>().params?.focusTime;
+  useEffect(() => {
+    if (focusTime) form.setFocus('timeText');
+  }, [form, focusTime]);
+
+  function refresh(): void {
+    load.refresh();
+    void dispatch(refreshFavoriteTitles());
   }
 
   return (
@@ -40,13 +50,27 @@ export function HomeScreen(): ReactElement {
           </Label>
         )
       }
-      banner={<HomeBanner today={today} onResend={() => log('retry')} onRefresh={refresh} />}
-      footer={<LogButton onPress={() => log('submit')} />}
+      banner={
+        <>
+          <UnreadDataNotice />
+          <Banners
+            shows={() => true}
+            form={{
+              problem: write.problem,
+              onRetry: submit,
+              standsFor: (pending) => pending.kind === 'entry' && pending.attemptId === attemptId,
+            }}
+            load={load}
+          />
+        </>
+      }
+      footer={<LogButton isBusy={write.isBusy} onPress={submit} />}
     >
-      <TotalPanel id="summary" caption={t('home.total')} period={today} onRefresh={refresh} />
-      <IdenticalWarning today={today} />
-      <LogFields form={form} onSubmit={() => log('submit')} />
-      <FavoriteChips onFilled={() => form.setFocus('timeText')} />
+      <TodayPanel today={today} onRefresh={refresh} />
+      <LogFields form={form} isLocked={write.isBusy} onSubmit={submit} />
+      <OtherDayNotice isLocked={write.isBusy} />
+      <FavoriteChips isLocked={write.isBusy} />
+      <AddAnotherSheet state={write} />
     </Page>
   );
 }

@@ -1,26 +1,37 @@
 import type { ReactElement } from 'react';
 
-import { selectDraftAsSent } from '../../application/writes/pendingDraft';
 import { useAppSelector } from '../../application/hooks';
+import { selectDraftDay, selectDraftSeconds } from '../../application/logForm/editDraft';
 import { ActionButton } from '../../components/ActionButton';
 import { useI18n } from '../../i18n/I18nProvider';
-import { parseDuration } from '../../validation/duration';
+import { parseIssueKey } from '../../validation/issueKey';
+
+type Props = Readonly<{ isBusy: boolean; onPress: () => void }>;
 
 /** Names what a tap will log. */
-export function LogButton({ onPress }: Readonly<{ onPress: () => void }>): ReactElement {
+export function LogButton({ isBusy, onPress }: Props): ReactElement {
   const { t, format } = useI18n();
-  const { timeText, date } = useAppSelector(selectDraftAsSent);
+  const seconds = useAppSelector(selectDraftSeconds);
+  const typedKey = useAppSelector((state) => state.draft.issueKey);
+  const day = useAppSelector(selectDraftDay);
   const today = useAppSelector((state) => state.clock.today);
-  const isBusy = useAppSelector((state) => state.writes.running.work);
+  const isUndoing = useAppSelector((state) => state.writes.isUndoing);
 
   function label(): string {
-    const parsed = parseDuration(timeText);
-    if (!parsed.ok) return t('home.log');
-    const duration = format.duration(parsed.value);
-    return date && date !== today
-      ? t('home.logDurationOn', { duration, day: format.day(date, today) })
-      : t('home.logDuration', { duration });
+    const key = parseIssueKey(typedKey);
+    if (seconds === null || !key.ok) return t('home.log');
+    const values = { duration: format.duration(seconds), issueKey: key.value };
+    return day === today
+      ? t('home.logEntry', values)
+      : t('home.logEntryOn', { ...values, day: format.day(day, today) });
   }
 
-  return <ActionButton testID="log-submit" label={label()} isBusy={isBusy} onPress={onPress} />;
+  return (
+    <ActionButton
+      testID="log-submit"
+      label={label()}
+      isBusy={isBusy || isUndoing}
+      onPress={onPress}
+    />
+  );
 }

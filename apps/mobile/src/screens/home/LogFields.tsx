@@ -1,37 +1,85 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { useAppDispatch, useAppSelector } from '../../application/hooks';
+import { editDraft } from '../../application/logForm/editDraft';
 import { Panel } from '../../components/Panel';
 import { useI18n } from '../../i18n/I18nProvider';
+import { SPACE } from '../../theme/metrics';
+import { usePalette } from '../../theme/palette';
 import { FormField } from '../forms/FormField';
-import { KeyField } from '../forms/KeyField';
 import { TimeField } from '../forms/TimeField';
-import type { DraftForm } from './useDraftForm';
+import { LogKeyField } from './LogKeyField';
+import { QuickDurations } from './QuickDurations';
+import type { LogFormState } from './useLogForm';
 import { WhenFields } from './WhenFields';
 
-type Props = Readonly<{ form: DraftForm; onSubmit: () => void }>;
+type FieldProps = Pick<LogFormState, 'form'> & Readonly<{ isLocked: boolean; onFocus: () => void }>;
+type Props = Omit<FieldProps, 'onFocus'> & Readonly<{ onSubmit: () => void }>;
 
-export function LogFields({ form, onSubmit }: Props): ReactElement {
-  const { t } = useI18n();
+function LogTimeField({ form, isLocked, onFocus, onSubmit }: FieldProps & Props): ReactElement {
+  const dispatch = useAppDispatch();
   return (
-    <Panel>
-      <KeyField
+    <TimeField
+      form={form}
+      name="timeText"
+      testID="log-time"
+      value={useAppSelector((state) => state.draft.timeText)}
+      onChangeText={(timeText) => dispatch(editDraft({ timeText }))}
+      editable={!isLocked}
+      onFocus={onFocus}
+      onSubmitEditing={onSubmit}
+    />
+  );
+}
+
+function CommentField({ form, isLocked, onFocus }: FieldProps): ReactElement {
+  const { t } = useI18n();
+  const dispatch = useAppDispatch();
+  return (
+    <FormField
+      form={form}
+      name="comment"
+      testID="log-comment"
+      icon="comment-text-outline"
+      label={t('field.comment')}
+      placeholder={t('field.comment')}
+      value={useAppSelector((state) => state.draft.comment)}
+      onChangeText={(comment) => dispatch(editDraft({ comment }))}
+      editable={!isLocked}
+      onFocus={onFocus}
+      returnKeyType="done"
+    />
+  );
+}
+
+/** Each field reads its own part of the draft, so that a keystroke renders only that field. */
+export function LogFields({ form, isLocked, onSubmit }: Props): ReactElement {
+  const palette = usePalette();
+  // Not closed on blur: the list would vanish between the press and the release of a tap below it.
+  const [isSuggesting, setIsSuggesting] = useState(false);
+  const field = { form, isLocked, onFocus: () => setIsSuggesting(false) };
+  return (
+    <Panel style={styles.panel}>
+      <LogKeyField
         form={form}
-        name="issueKey"
-        testID="log-key"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('timeText')}
+        isLocked={isLocked}
+        isSuggesting={isSuggesting}
+        onSuggestingChange={setIsSuggesting}
       />
-      <TimeField form={form} name="timeText" testID="log-time" onSubmitEditing={onSubmit} />
-      <WhenFields />
-      <FormField
-        form={form}
-        name="comment"
-        testID="log-comment"
-        label={t('field.comment')}
-        placeholder={t('field.optional')}
-        returnKeyType="done"
-      />
+      <LogTimeField {...field} onSubmit={onSubmit} />
+      <QuickDurations isLocked={isLocked} onFill={field.onFocus} />
+      <View>
+        <WhenFields isLocked={isLocked} />
+        <View style={[styles.divided, { borderColor: palette.hairline }]}>
+          <CommentField {...field} />
+        </View>
+      </View>
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({
+  panel: { paddingTop: SPACE.gap, paddingBottom: 2, gap: SPACE.tight },
+  divided: { borderTopWidth: 1 },
+});

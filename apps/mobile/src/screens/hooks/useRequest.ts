@@ -1,45 +1,61 @@
 import { useCallback, useRef, useState } from 'react';
 
-import { useAppDispatch } from '../../application/hooks';
+import { useAppSelector, useAppStore } from '../../application/hooks';
 import { DROPPED, type Outcome, type UseCase } from '../../application/useCase';
-import type { Problem } from '../../domain/problems';
+import { isWorthRetrying, type Problem } from '../../domain/problems';
+import { toastClosed } from '../../state/toast';
 
 export type RequestState = Readonly<{
   isBusy: boolean;
+  /** A passing problem goes as soon as Jira answers any request. */
   problem: Problem | null;
   /** A later run takes over from an earlier one, whose outcome is then `dropped`. */
   run: <Value>(useCase: UseCase<Promise<Outcome<Value>>>) => Promise<Outcome<Value>>;
   forget: () => void;
+  /** For an edit of the input. A passing problem is not about the input, so its Retry stays. */
+  forgetRefusal: () => void;
 }>;
 
-const IDLE = { isBusy: false, problem: null };
+type Failure = Readonly<{ problem: Problem; recoveries: number }>;
 
 /** The progress and failure of a use case that a screen starts. */
 export function useRequest(): RequestState {
-  const dispatch = useAppDispatch();
-  const [state, setState] = useState<Pick<RequestState, 'isBusy' | 'problem'>>(IDLE);
-  const inFlight = useRef<object[]>([]);
+  const { dispatch, getState } = useAppStore();
+  const [isBusy, setIsBusy] = useState(false);
+  const [failure, setFailure] = useState<Failure | null>(null);
+  const lastRun = useRef(0);
 
   const run: RequestState['run'] = useCallback(
     async (useCase) => {
-      const ticket = {};
-      inFlight.current.push(ticket);
-      setState({ isBusy: true, problem: null });
+      const thisRun = (lastRun.current += 1);
+      setIsBusy(true);
+      setFailure(null);
       const outcome = await dispatch(useCase);
-
-      // A dropped run, such as a second tap on a write, hands back to the one before it.
-      if (outcome.status === 'dropped' || inFlight.current.at(-1) !== ticket) {
-        inFlight.current = inFlight.current.filter((each) => each !== ticket);
-        if (inFlight.current.length === 0) setState((now) => ({ ...now, isBusy: false }));
-        return DROPPED;
+      if (lastRun.current !== thisRun) return DROPPED;
+      setIsBusy(false);
+      if (outcome.status === 'failed') {
+        setFailure({ problem: outcome.problem, recoveries: getState().contact.recoveries });
+        dispatch(toastClosed());
       }
-      inFlight.current = [];
-      setState({ isBusy: false, problem: outcome.status === 'failed' ? outcome.problem : null });
       return outcome;
     },
-    [dispatch]
+    [dispatch, getState]
   );
 
-  const forget = useCallback(() => setState((now) => ({ ...now, problem: null })), []);
-  return { ...state, run, forget };
+  const hasPassed = useAppSelector(
+    ({ contact }) =>
+      !!failure && isWorthRetrying(failure.problem) && contact.recoveries !== failure.recoveries
+  );
+  const forget = useCallback(() => setFailure(null), []);
+  const forgetRefusal = useCallback(
+    () => setFailure((last) => (last && isWorthRetrying(last.problem) ? last : null)),
+    []
+  );
+  return {
+    isBusy,
+    problem: failure && !hasPassed ? failure.problem : null,
+    run,
+    forget,
+    forgetRefusal,
+  };
 }

@@ -1,48 +1,79 @@
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { shallowEqual } from 'react-redux';
 
 import { useAppSelector } from '../../application/hooks';
-import { loadIssue } from '../../application/issues/issues';
-import { EmptyState } from '../../components/EmptyState';
+import { loadIssue } from '../../application/issues/loadIssue';
+import { ActionButton } from '../../components/ActionButton';
+import { Panel } from '../../components/Panel';
+import type { Problem } from '../../domain/problems';
+import { titleOf } from '../../domain/titles';
 import { useI18n } from '../../i18n/I18nProvider';
-import { selectIssue } from '../../state/issueSelectors';
-import { Page } from '../layout/Page';
-import { ProblemBanner } from '../feedback/ProblemBanner';
+import { DiscardGuard } from '../forms/DiscardGuard';
+import { FormField } from '../forms/FormField';
 import { useRequest } from '../hooks/useRequest';
+import { Page } from '../layout/Page';
 import type { StackProps } from '../routes';
-import { IssueEditor } from './IssueEditor';
+import { Banners } from '../writes/Banners';
+import { IssueFacts } from './IssueFacts';
+import { useSummaryEditor } from './useSummaryEditor';
+
+const NOT_SAVED: Problem = { code: 'notSaved' };
 
 export function IssueScreen({ route, navigation }: StackProps<'issue'>): ReactElement {
   const { t } = useI18n();
-  const { issueKey } = route.params;
-  // A moved issue answers under a new key, so it is followed by its id.
-  const [id, setId] = useState<string>();
-  const issue = useAppSelector((state) => selectIssue(state, id ?? issueKey));
-  const { run, problem } = useRequest();
+  const { issueId } = route.params;
+  const title = useAppSelector((state) => titleOf(state.titles, issueId), shallowEqual);
+  const { form, write, text, isEdited, unsent, onEdit, save } = useSummaryEditor(title);
 
-  const load = useCallback((): void => {
-    void run(loadIssue(issueKey)).then(
-      (outcome) => outcome.status === 'done' && setId(outcome.value.id)
-    );
-  }, [run, issueKey]);
+  const { run, problem } = useRequest();
+  const [isStale, setIsStale] = useState(false);
+  const load = useCallback(
+    () => void run(loadIssue(issueId)).then(({ status }) => setIsStale(status === 'failed')),
+    [run, issueId]
+  );
   useEffect(load, [load]);
 
-  const loadBanner = <ProblemBanner problem={problem} onRetry={load} />;
-  if (issue)
-    return (
-      <IssueEditor
-        issue={issue}
-        isStale={problem !== null}
-        loadBanner={loadBanner}
-        onBack={navigation.goBack}
-      />
-    );
   return (
-    <Page title={t('issue.title')} onBack={navigation.goBack} banner={loadBanner}>
-      <EmptyState
-        icon="file-document-outline"
-        isLoading={!problem}
-        message={t('common.notLoaded')}
-      />
+    <Page
+      title={t('issue.title')}
+      onBack={navigation.goBack}
+      banner={
+        <Banners
+          shows={(pending) => pending.kind === 'summary' && pending.issueId === issueId}
+          form={{
+            problem: write.problem ?? (unsent === null ? null : NOT_SAVED),
+            unsent: unsent === null ? undefined : { note: t('issue.restored'), text: unsent },
+            onRetry: save,
+          }}
+          load={{ problem, onRetry: load }}
+          onRetryEdited={isEdited ? save : undefined}
+        />
+      }
+      footer={
+        <ActionButton
+          testID="issue-save"
+          label={t('action.save')}
+          isBusy={write.isBusy}
+          onPress={save}
+        />
+      }
+    >
+      <Panel>
+        <FormField
+          multiline
+          form={form}
+          name="summary"
+          testID="issue-summary"
+          label={t('field.summary')}
+          value={text}
+          editable={!write.isBusy}
+          onEdit={onEdit}
+          returnKeyType="done"
+          submitBehavior="blurAndSubmit"
+        />
+      </Panel>
+      <IssueFacts issueId={issueId} isStale={isStale} />
+      <DiscardGuard isActive={isEdited || unsent !== null} />
     </Page>
   );
 }

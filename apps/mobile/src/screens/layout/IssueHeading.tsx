@@ -1,18 +1,25 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useAppSelector } from '../../application/hooks';
 import { RawText } from '../../components/Label';
-import type { IssueRef } from '../../domain/records';
+import { selectTitle } from '../../state/issueSelectors';
 
-type Props = Readonly<{ issue: Omit<IssueRef, 'id'> }>;
+type Props = Readonly<{ idOrKey: string; isCompact?: boolean }>;
 
-export function IssueHeading({ issue: { key, summary } }: Props): ReactElement {
+/** An issue's key over its title, as the app knows them now. */
+export function IssueHeading({ idOrKey, isCompact = false }: Props): ReactElement {
+  const title = useAppSelector((state) => selectTitle(state, idOrKey));
   return (
     <View>
       <RawText type="caption" tone="brand">
-        {key}
+        {title?.key ?? idOrKey}
       </RawText>
-      {summary !== '' && <RawText type="row">{summary}</RawText>}
+      {!!title?.summary && (
+        <RawText type={isCompact ? 'note' : 'row'} numberOfLines={isCompact ? 2 : undefined}>
+          {title.summary}
+        </RawText>
+      )}
     </View>
   );
 }

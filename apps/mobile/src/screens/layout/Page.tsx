@@ -1,22 +1,29 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useScrollToTop } from '@react-navigation/native';
+import { use, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../../components/IconButton';
 import { Label } from '../../components/Label';
 import { layout } from '../../components/layout';
+import { ScrollArea } from '../../components/ScrollArea';
 import { useI18n } from '../../i18n/I18nProvider';
-import { HEIGHT, SPACE } from '../../theme/metrics';
+import { HEIGHT, MAX_SCALE, SPACE } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
+import { Toast } from '../feedback/Toast';
 import { WhileFocused } from './WhileFocused';
 
 type Props = Readonly<{
   title: string;
   onBack?: () => void;
   action?: ReactNode;
-  /** Stays in view under the title. */
+  /** Before the title. */
+  mark?: ReactNode;
+  /** Above the banner, which therefore never moves it. */
+  toolbar?: ReactNode;
+  /** At the top of what scrolls, or fixed above a list. */
   banner?: ReactNode;
   /** Stays in view above the keyboard. */
   footer?: ReactNode;
@@ -29,6 +36,8 @@ export function Page({
   title,
   onBack,
   action,
+  mark,
+  toolbar,
   banner,
   footer,
   holdsList = false,
@@ -39,6 +48,8 @@ export function Page({
   const insets = useSafeAreaInsets();
   const tabBarHeight = use(BottomTabBarHeightContext);
   const [footerHeight, setFooterHeight] = useState(0);
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollRef);
   const ground = { backgroundColor: palette.canvas };
   const clearance = {
     paddingTop: insets.top,
@@ -53,37 +64,46 @@ export function Page({
             <IconButton testID="back" icon="arrow-left" label={t('action.back')} onPress={onBack} />
           </WhileFocused>
         )}
-        <Label role="heading" type={onBack ? 'header' : 'title'} style={layout.fill}>
+        {mark}
+        <Label
+          role="heading"
+          maxFontSizeMultiplier={MAX_SCALE.tight}
+          type={onBack ? 'header' : 'title'}
+          style={layout.fill}
+        >
           {title}
         </Label>
         {action}
       </View>
-      {banner && (
-        <WhileFocused>
-          <View style={styles.banner}>{banner}</View>
-        </WhileFocused>
-      )}
+      {toolbar && <View style={styles.fixed}>{toolbar}</View>}
       {holdsList ? (
-        children
+        <>
+          <WhileFocused>
+            <View style={[layout.stack, styles.fixed]}>{banner}</View>
+          </WhileFocused>
+          {children}
+        </>
       ) : (
-        <KeyboardAwareScrollView
+        <ScrollArea
+          scrollRef={scrollRef}
           bottomOffset={footerHeight + HEIGHT.field}
-          keyboardShouldPersistTaps="handled"
           contentContainerStyle={layout.page}
         >
+          <WhileFocused>{banner}</WhileFocused>
           {children}
-        </KeyboardAwareScrollView>
+        </ScrollArea>
       )}
-      {footer && (
-        <KeyboardStickyView offset={{ opened: tabBarHeight ?? insets.bottom }}>
-          <View
-            style={[styles.footer, ground]}
-            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-          >
-            {footer}
-          </View>
-        </KeyboardStickyView>
-      )}
+      <KeyboardStickyView offset={{ opened: tabBarHeight ?? insets.bottom }}>
+        <View
+          style={ground}
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+        >
+          <WhileFocused>
+            <Toast />
+          </WhileFocused>
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </View>
+      </KeyboardStickyView>
     </View>
   );
 }
@@ -98,6 +118,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.hair,
   },
   headingWithBack: { paddingLeft: SPACE.hair },
-  banner: { paddingHorizontal: SPACE.gutter },
-  footer: { paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.gap, gap: SPACE.tight },
+  fixed: { paddingHorizontal: SPACE.gutter },
+  footer: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.hair, paddingBottom: SPACE.gap },
 });

@@ -1,49 +1,30 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useAppSelector } from '../../application/hooks';
 import { CalendarGrid, type DayLook } from '../../components/CalendarGrid';
 import { Label } from '../../components/Label';
 import { layout } from '../../components/layout';
 import type { DayKey, MonthKey } from '../../domain/records';
-import { secondsByDay, shadeFor, type DayShade } from '../../domain/totals';
+import type { DayShade } from '../../domain/totals';
 import { useI18n } from '../../i18n/I18nProvider';
-import { selectEntries } from '../../state/periodSelectors';
 import { SPACE } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
-import { UNKNOWN } from '../totals/TotalPanel';
 import { useStack } from '../routes';
-
-const SHADES: Record<DayShade, DayLook> = {
-  empty: { ground: 'surface', text: 'inkMuted' },
-  partial: { ground: 'dayPartial', text: 'ink' },
-  full: { ground: 'brand', text: 'onBrand' },
-};
+import { SHADES, UNKNOWN, useDayLooks } from '../totals/useDayLooks';
 
 type Props = Readonly<{ month: MonthKey; today: DayKey }>;
 
 export function MonthCalendar({ month, today }: Props): ReactElement {
-  const { t, format } = useI18n();
+  const { t } = useI18n();
   const palette = usePalette();
   const stack = useStack();
-  const entries = useAppSelector((state) => selectEntries(state, month));
-  const byDay = useMemo(() => entries && secondsByDay(entries), [entries]);
-
-  function lookOf(day: DayKey): DayLook {
-    if (!byDay)
-      return {
-        ground: 'canvas',
-        text: 'inkMuted',
-        note: UNKNOWN,
-        spokenNote: t('common.notLoaded'),
-      };
-    const seconds = byDay[day] ?? 0;
-    return {
-      ...SHADES[shadeFor(seconds)],
-      note: format.cellHours(seconds),
-      spokenNote: format.spokenDuration(seconds),
-    };
-  }
+  const lookOf = useDayLooks(month, 'canvas');
+  const unread: DayLook = {
+    ground: 'canvas',
+    text: 'inkMuted',
+    note: UNKNOWN,
+    spokenNote: t('common.notLoaded'),
+  };
 
   return (
     <>
@@ -51,7 +32,8 @@ export function MonthCalendar({ month, today }: Props): ReactElement {
         id="day"
         month={month}
         today={today}
-        lookOf={lookOf}
+        hasTallCells
+        lookOf={(day) => lookOf(day) ?? unread}
         onPress={(day) => stack.navigate('day', { day })}
       />
       <View style={[layout.wrappingRow, styles.legend]}>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useAppDispatch, useAppSelector } from '../../application/hooks';
+import { selectReportMonth, viewMonth } from '../../application/session/settings';
 import { ActionButton } from '../../components/ActionButton';
 import { MonthStepper } from '../../components/MonthStepper';
 import { ProgressLine } from '../../components/ProgressLine';
@@ -8,8 +9,7 @@ import { monthOf } from '../../domain/days';
 import type { MonthKey } from '../../domain/records';
 import { useI18n } from '../../i18n/I18nProvider';
 import { selectLoad } from '../../state/periodSelectors';
-import { monthViewed } from '../../state/preferences';
-import { LoadBanner } from '../feedback/LoadBanner';
+import { ProblemBanner } from '../feedback/ProblemBanner';
 import { Page } from '../layout/Page';
 import { TotalPanel } from '../totals/TotalPanel';
 import { usePeriodLoader } from '../totals/usePeriodLoader';
@@ -24,9 +24,9 @@ export function ReportScreen(): ReactElement {
   const { t } = useI18n();
   const dispatch = useAppDispatch();
   const today = useAppSelector((state) => state.clock.today);
-  const month = useAppSelector((state) => state.preferences.lastMonthViewed) ?? monthOf(today);
-  const refresh = usePeriodLoader(month);
-  const show = (shown: MonthKey): void => void dispatch(monthViewed(shown));
+  const month = useAppSelector(selectReportMonth);
+  const load = usePeriodLoader(month);
+  const show = (shown: MonthKey): void => dispatch(viewMonth(shown));
 
   return (
     <Page
@@ -41,10 +41,10 @@ export function ReportScreen(): ReactElement {
           />
         )
       }
-      banner={<LoadBanner period={month} onRetry={refresh} />}
+      toolbar={<MonthStepper id="month" month={month} onChange={show} />}
+      banner={<ProblemBanner {...load} scrollsIntoView={false} />}
     >
-      <TotalPanel id="month" caption={t('report.total')} period={month} onRefresh={refresh} />
-      <MonthStepper id="month" month={month} onChange={show} />
+      <TotalPanel id="month" caption={t('report.total')} period={month} onRefresh={load.refresh} />
       <MonthProgress month={month} />
       <MonthCalendar month={month} today={today} />
     </Page>

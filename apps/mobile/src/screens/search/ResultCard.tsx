@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { addFavorite, removeFavorite } from '../../application/issues/favorites';
+import { removeFavorite, starIssue } from '../../application/issues/favorites';
 import { useAppDispatch, useAppSelector } from '../../application/hooks';
 import { ActionButton } from '../../components/ActionButton';
 import { IconButton } from '../../components/IconButton';
@@ -11,33 +11,32 @@ import { Panel } from '../../components/Panel';
 import { Touchable } from '../../components/Touchable';
 import type { Issue } from '../../domain/records';
 import { useI18n } from '../../i18n/I18nProvider';
-import { selectIsFavorite, selectIssue } from '../../state/issueSelectors';
+import { selectIsFavorite } from '../../state/issueSelectors';
 import { SPACE } from '../../theme/metrics';
 import { IssueHeading } from '../layout/IssueHeading';
+import { useIssueKey } from '../hooks/useIssueKey';
 import { useLogOn } from '../hooks/useLogOn';
 import { useStack } from '../routes';
 
 export const ResultCard = memo(function ResultCard({
-  found,
-}: Readonly<{ found: Issue }>): ReactElement {
+  issue,
+}: Readonly<{ issue: Issue }>): ReactElement {
   const { t } = useI18n();
   const dispatch = useAppDispatch();
   const stack = useStack();
   const logOn = useLogOn();
-  // The synced copy has any title that was edited since the search.
-  const issue: Issue = useAppSelector((state) => selectIssue(state, found.id)) ?? found;
   const isFavorite = useAppSelector((state) => selectIsFavorite(state, issue.id));
-  const { key: issueKey } = issue;
+  const issueKey = useIssueKey(issue.id);
 
   return (
     <Panel style={styles.card}>
       <View style={styles.top}>
         <Touchable
           testID={`result-${issueKey}`}
-          onPress={() => stack.navigate('issue', { issueKey })}
+          onPress={() => stack.navigate('issue', { issueId: issue.id })}
           style={[layout.fill, layout.tightStack]}
         >
-          <IssueHeading issue={issue} />
+          <IssueHeading idOrKey={issue.id} />
           <RawText type="note" tone="inkMuted">
             {[issue.issueType, issue.status, issue.assignee ?? ''].join(' · ')}
             {issue.assignee === null && (
@@ -53,7 +52,7 @@ export const ResultCard = memo(function ResultCard({
           tone={isFavorite ? 'brand' : 'inkMuted'}
           label={t(isFavorite ? 'search.unstar' : 'search.star', { issueKey })}
           onPress={() =>
-            isFavorite ? dispatch(removeFavorite(issue)) : dispatch(addFavorite(issue))
+            isFavorite ? dispatch(removeFavorite(issue.id)) : dispatch(starIssue(issue))
           }
         />
       </View>

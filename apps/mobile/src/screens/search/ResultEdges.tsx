@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { ActionButton } from '../../components/ActionButton';
+import { Announcement } from '../../components/Announcement';
 import { Label } from '../../components/Label';
 import { layout } from '../../components/layout';
 import { LIMITS } from '../../domain/limits';
@@ -11,19 +11,17 @@ import type { SearchResults } from '../hooks/useIssueSearch';
 
 type Props = Readonly<{ results: SearchResults }>;
 
-export function ResultCount({
-  results,
-  isStale,
-}: Props & Readonly<{ isStale: boolean }>): ReactElement | null {
+export function ResultCount({ results }: Props): ReactElement | null {
   const { t } = useI18n();
   if (results.issues.length === 0) return null;
+  const count = t('search.count', { count: Math.max(results.total, results.issues.length) });
   return (
-    <View style={layout.wrappingRow}>
+    <Announcement message={count} cause={results} style={layout.wrappingRow}>
       <Label testID="search-count" role="heading" type="section">
-        {t('search.count', { count: Math.max(results.total, results.issues.length) })}
+        {count}
       </Label>
-      {isStale && <AsOfNote testID="search-as-of" instant={results.foundAt} />}
-    </View>
+      {results.isCached && <AsOfNote testID="search-as-of" instant={results.foundAt} />}
+    </Announcement>
   );
 }
 

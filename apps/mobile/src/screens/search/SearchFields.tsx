@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ActionButton } from '../../components/ActionButton';
 import { AppIcon } from '../../components/AppIcon';
@@ -11,27 +11,27 @@ import { VERBATIM } from '../../components/TextField';
 import { Touchable } from '../../components/Touchable';
 import type { IssueQuery } from '../../domain/records';
 import { useI18n } from '../../i18n/I18nProvider';
-import { parseSearchForm, type SearchForm } from '../../validation/issueForms';
+import type { SearchForm } from '../../validation/issueForms';
 import { FormField } from '../forms/FormField';
-import { useValidatedForm } from '../forms/useValidatedForm';
+import type { ValidatedForm } from '../forms/useValidatedForm';
 
-const BLANK: SearchForm = { keyword: '', manager: '', storiesOnly: false };
+type Props = Readonly<{
+  form: ValidatedForm<SearchForm, IssueQuery>;
+  isBusy: boolean;
+  onSubmit: () => void;
+  onEdit: () => void;
+  onFilter: () => void;
+}>;
 
-export function SearchFields({
-  onSearch,
-}: Readonly<{ onSearch: (query: IssueQuery) => void }>): ReactElement {
+export function SearchFields({ form, isBusy, onSubmit, onEdit, onFilter }: Props): ReactElement {
   const { t } = useI18n();
-  const form = useValidatedForm(BLANK, parseSearchForm);
   const { field: storiesOnly } = useController({ control: form.control, name: 'storiesOnly' });
-  const submit = form.handleSubmit((query) => {
-    Keyboard.dismiss();
-    onSearch(query);
-  });
   const searchable = {
     ...VERBATIM,
     form,
     returnKeyType: 'search',
-    onSubmitEditing: () => submit(),
+    onEdit,
+    onSubmitEditing: onSubmit,
   } as const;
 
   return (
@@ -55,27 +55,29 @@ export function SearchFields({
           testID="search-stories-only"
           role="checkbox"
           aria-checked={storiesOnly.value}
-          onPress={() => storiesOnly.onChange(!storiesOnly.value)}
-          style={[layout.row, styles.grow]}
+          onPress={() => {
+            storiesOnly.onChange(!storiesOnly.value);
+            onFilter();
+          }}
+          style={[layout.row, layout.grow, layout.shrink]}
         >
           <AppIcon
             name={storiesOnly.value ? 'checkbox-marked' : 'checkbox-blank-outline'}
             tone={storiesOnly.value ? 'brand' : 'outline'}
           />
-          <Label type="row">{t('search.storiesOnly')}</Label>
+          <Label type="row" style={layout.shrink}>
+            {t('search.storiesOnly')}
+          </Label>
         </Touchable>
         <ActionButton
           testID="search-submit"
           icon="magnify"
           label={t('search.submit')}
-          onPress={submit}
-          style={styles.grow}
+          isWorking={isBusy}
+          onPress={onSubmit}
+          style={layout.grow}
         />
       </View>
     </Panel>
   );
 }
-
-const styles = StyleSheet.create({
-  grow: { flexGrow: 1 },
-});

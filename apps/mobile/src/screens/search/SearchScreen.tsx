@@ -1,11 +1,18 @@
-import type { ReactElement } from 'react';
-import { FlatList } from 'react-native';
+import { useScrollToTop } from '@react-navigation/native';
+import isEqual from 'lodash/isEqual';
+import { useRef, type ReactElement } from 'react';
+import { FlatList, Keyboard } from 'react-native';
 
+import { useAppStore } from '../../application/hooks';
+import { Announcement } from '../../components/Announcement';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { layout } from '../../components/layout';
 import type { Issue } from '../../domain/records';
 import { useI18n } from '../../i18n/I18nProvider';
+import { managerSearched } from '../../state/preferences';
+import { parseSearchForm } from '../../validation/issueForms';
+import { useValidatedForm } from '../forms/useValidatedForm';
 import { Page } from '../layout/Page';
 import { ProblemBanner } from '../feedback/ProblemBanner';
 import { useIssueSearch } from '../hooks/useIssueSearch';
@@ -15,13 +22,30 @@ import { MoreResults, ResultCount } from './ResultEdges';
 import { SearchFields } from './SearchFields';
 
 function renderResult({ item }: Readonly<{ item: Issue }>): ReactElement {
-  return <ResultCard found={item} />;
+  return <ResultCard issue={item} />;
 }
 
 export function SearchScreen(): ReactElement {
   const { t } = useI18n();
   const stack = useStack();
-  const { results, isBusy, problem, search, retry } = useIssueSearch();
+  const { dispatch, getState } = useAppStore();
+  const blank = { keyword: '', manager: getState().preferences.manager, storiesOnly: false };
+  const form = useValidatedForm(blank, parseSearchForm, 'search');
+  const { results, isBusy, problem, search, forgetRefusal } = useIssueSearch();
+  const list = useRef<FlatList<Issue>>(null);
+  useScrollToTop(list);
+
+  /** `resumes` keeps the pages already shown, if the form still asks the same. */
+  function submit(resumes = false): void {
+    void form.handleSubmit((query) => {
+      Keyboard.dismiss();
+      dispatch(managerSearched(query.manager));
+      const hasMore = resumes && results?.nextAt && isEqual(results.query, query);
+      return search(query, hasMore ? results : undefined);
+    })();
+  }
+
+  const emptyText = t(results?.isCached ? 'search.emptyOffline' : 'search.empty');
 
   return (
     <Page
@@ -35,9 +59,10 @@ export function SearchScreen(): ReactElement {
           onPress={() => stack.navigate('subtask', {})}
         />
       }
-      banner={<ProblemBanner problem={problem} onRetry={retry} />}
+      banner={<ProblemBanner problem={problem} onRetry={() => submit(true)} />}
     >
       <FlatList
+        ref={list}
         data={results?.issues}
         keyExtractor={(issue) => issue.id}
         renderItem={renderResult}
@@ -48,17 +73,23 @@ export function SearchScreen(): ReactElement {
         ListHeaderComponentStyle={layout.stack}
         ListHeaderComponent={
           <>
-            <SearchFields onSearch={search} />
-            {results && <ResultCount results={results} isStale={problem !== null} />}
+            <SearchFields
+              form={form}
+              isBusy={isBusy}
+              onSubmit={() => submit()}
+              onEdit={forgetRefusal}
+              onFilter={() => (results || isBusy) && submit()}
+            />
+            {results && <ResultCount results={results} />}
           </>
         }
         ListEmptyComponent={
-          problem ? null : (
-            <EmptyState
-              icon="magnify"
-              isLoading={isBusy}
-              message={t(results ? 'search.empty' : 'search.prompt')}
-            />
+          results && !isBusy ? (
+            <Announcement message={emptyText} cause={results}>
+              <EmptyState icon="magnify" message={emptyText} />
+            </Announcement>
+          ) : problem ? null : (
+            <EmptyState icon="magnify" isLoading={isBusy} message={t('search.prompt')} />
           )
         }
         ListFooterComponent={

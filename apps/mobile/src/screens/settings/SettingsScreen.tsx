@@ -2,8 +2,6 @@ import { useState, type ReactElement } from 'react';
 
 import { useAppDispatch, useAppSelector } from '../../application/hooks';
 import { clearCache } from '../../application/session/settings';
-import { signOut } from '../../application/session/signIn';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { AppIcon } from '../../components/AppIcon';
 import { Label } from '../../components/Label';
 import { Panel } from '../../components/Panel';
@@ -13,13 +11,13 @@ import { useI18n } from '../../i18n/I18nProvider';
 import { FactRow } from '../layout/FactRow';
 import { LanguageList } from './LanguageList';
 import { Page } from '../layout/Page';
+import { SignOutSheet } from './SignOutSheet';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useI18n();
   const dispatch = useAppDispatch();
   const connection = useAppSelector((state) => state.session.connection);
   const [isAsking, setIsAsking] = useState(false);
-  const stopAsking = (): void => setIsAsking(false);
 
   return (
     <Page title={t('tab.settings')}>
@@ -58,14 +56,7 @@ export function SettingsScreen(): ReactElement {
         </PanelRow>
       </Panel>
 
-      <ConfirmSheet
-        isOpen={isAsking}
-        title={t('settings.signOutQuestion')}
-        consequence={t('settings.signOutHint')}
-        action={t('settings.signOut')}
-        onConfirm={() => void dispatch(signOut())}
-        onCancel={stopAsking}
-      />
+      <SignOutSheet isOpen={isAsking} onClose={() => setIsAsking(false)} />
     </Page>
   );
 }

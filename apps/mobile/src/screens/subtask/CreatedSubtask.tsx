@@ -1,24 +1,33 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { addFavorite, type Starrable } from '../../application/issues/favorites';
+import { addFavorite } from '../../application/issues/favorites';
 import { useAppDispatch, useAppSelector } from '../../application/hooks';
+import { loadIssue } from '../../application/issues/loadIssue';
 import { ActionButton } from '../../components/ActionButton';
 import { Announcement } from '../../components/Announcement';
 import { AppIcon } from '../../components/AppIcon';
 import { Label, RawText } from '../../components/Label';
 import { layout } from '../../components/layout';
 import { Panel } from '../../components/Panel';
+import type { IssueRef } from '../../domain/records';
 import { useI18n } from '../../i18n/I18nProvider';
 import { selectIsFavorite, selectIssue } from '../../state/issueSelectors';
 import { useLogOn } from '../hooks/useLogOn';
 
-export function CreatedSubtask({ created }: Readonly<{ created: Starrable }>): ReactElement {
+type Props = Readonly<{ created: IssueRef }>;
+
+export function CreatedSubtask({ created }: Props): ReactElement {
   const { t } = useI18n();
   const dispatch = useAppDispatch();
   const logOn = useLogOn();
-  const issue: Starrable = useAppSelector((state) => selectIssue(state, created.id)) ?? created;
+  const issue = useAppSelector((state) => selectIssue(state, created.id)) ?? {
+    ...created,
+    issueType: '',
+  };
   const isFavorite = useAppSelector((state) => selectIsFavorite(state, created.id));
+  // Jira's reply has only the key. The rest arrives with this read, which may fail harmlessly.
+  useEffect(() => void dispatch(loadIssue(created.key)), [dispatch, created.key]);
 
   return (
     <>
@@ -28,7 +37,7 @@ export function CreatedSubtask({ created }: Readonly<{ created: Starrable }>): R
           <Label type="section" tone="brand" style={layout.centredText}>
             {t('subtask.created')}
           </Label>
-          <RawText testID="subtask-created" type="figure">
+          <RawText testID="subtask-created" type="title" style={layout.centredText}>
             {issue.key}
           </RawText>
           <RawText style={layout.centredText}>{issue.summary}</RawText>

@@ -1,14 +1,18 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import uniqBy from 'lodash/uniqBy';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useAppSelector } from '../../application/hooks';
 import { EmptyState } from '../../components/EmptyState';
 import { FieldNote } from '../../components/FieldNote';
+import { Label } from '../../components/Label';
 import { Panel } from '../../components/Panel';
 import { PanelRow } from '../../components/PanelRow';
 import { TextField, VERBATIM } from '../../components/TextField';
-import { parentsMatching } from '../../domain/parents';
+import { matchIssues } from '../../domain/issueMatching';
+import type { Problem } from '../../domain/problems';
 import { useI18n } from '../../i18n/I18nProvider';
+import { selectSyncedIssues } from '../../state/issueSelectors';
 import { parseKeyword } from '../../validation/issueForms';
 import { tidyIssueKey } from '../../validation/issueKey';
 import { IssueHeading } from '../layout/IssueHeading';
@@ -16,28 +20,41 @@ import { ProblemBanner } from '../feedback/ProblemBanner';
 import { useIssueSearch } from '../hooks/useIssueSearch';
 import { useTypingPause } from '../hooks/useTypingPause';
 
-const SHOWN_PARENTS = 8;
+// Few before anything is typed, so that the rest of the form is in view.
+const SHOWN = { untyped: 2, typed: 8 };
 
-/** Looks among the synced issues as the user types, and asks Jira when that finds nothing. */
+const IS_SUBTASK: Problem = { code: 'parentIsSubtask' };
+
+/** Looks among the synced issues as the user types, and adds Jira's matches after a pause. */
 export function ParentSearch({
   onPick,
 }: Readonly<{ onPick: (parentKey: string) => void }>): ReactElement {
   const { t } = useI18n();
   const [typed, setTyped] = useState('');
-  const synced = useAppSelector((state) => state.issues);
-  const { results, problem, search, retry } = useIssueSearch();
+  const synced = useAppSelector(selectSyncedIssues);
+  const { results, problem, search } = useIssueSearch();
 
   const parsed = parseKeyword(typed);
   const keyword = parsed.ok ? parsed.value : '';
-  const known = parsed.ok ? parentsMatching(synced, keyword, tidyIssueKey(keyword)) : [];
-  const needsJira = keyword !== '' && known.length === 0;
   const hasPaused = useTypingPause(keyword);
+  const askJira = useCallback(
+    () => void search({ keyword, manager: '', only: 'parents' }),
+    [search, keyword]
+  );
   useEffect(() => {
-    if (needsJira && hasPaused) void search({ keyword, manager: '', only: 'parents' });
-  }, [needsJira, hasPaused, keyword, search]);
+    if (keyword !== '' && hasPaused) askJira();
+  }, [keyword, hasPaused, askJira]);
 
-  const answer = results?.query.keyword === keyword ? results.issues : null;
-  const parents = (needsJira ? (answer ?? []) : known).slice(0, SHOWN_PARENTS);
+  const known = parsed.ok ? matchIssues(synced, tidyIssueKey(keyword)) : [];
+  const answer = results?.query.keyword === keyword ? results : null;
+  const all = uniqBy([...known, ...(answer?.issues ?? [])], ({ id }) => id).filter(
+    (issue) => !issue.isSubtask
+  );
+  const parents = all.slice(0, keyword === '' ? SHOWN.untyped : SHOWN.typed);
+  const namesSubtask = known.some(
+    (issue) => issue.isSubtask && issue.key === tidyIssueKey(keyword)
+  );
+  const isSearching = keyword !== '' && !problem && !namesSubtask;
 
   return (
     <Panel>
@@ -45,14 +62,19 @@ export function ParentSearch({
         {...VERBATIM}
         testID="subtask-parent-search"
         label={t('field.parent')}
+        placeholder={t('subtask.parentHint')}
         value={typed}
         onChangeText={setTyped}
       />
-      <FieldNote problem={parsed.ok ? undefined : parsed.problem} hint={t('subtask.parentHint')} />
-      {needsJira && (
-        <ProblemBanner testID="subtask-parent-problem" problem={problem} onRetry={retry} />
+      <FieldNote problem={parsed.ok ? undefined : parsed.problem} />
+      {keyword !== '' && (
+        <ProblemBanner
+          testID="subtask-parent-problem"
+          problem={namesSubtask ? IS_SUBTASK : problem}
+          onRetry={askJira}
+        />
       )}
-      {needsJira && !problem && parents.length === 0 && (
+      {isSearching && parents.length === 0 && (
         <EmptyState icon="magnify" isLoading={!answer} message={t('search.empty')} />
       )}
       {parents.length > 0 && (
@@ -63,10 +85,15 @@ export function ParentSearch({
               testID={`parent-${issue.key}`}
               onPress={() => onPick(issue.key)}
             >
-              <IssueHeading issue={issue} />
+              <IssueHeading idOrKey={issue.id} isCompact />
             </PanelRow>
           ))}
         </View>
+      )}
+      {all.length > parents.length && (
+        <Label testID="subtask-parent-more" type="note" tone="inkMuted">
+          {t('subtask.moreParents')}
+        </Label>
       )}
     </Panel>
   );

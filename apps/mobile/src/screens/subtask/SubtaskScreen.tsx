@@ -1,64 +1,74 @@
+import isEqual from 'lodash/isEqual';
 import { useState, type ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 
-import { createSubtask } from '../../application/writes/createSubtask';
-import type { Starrable } from '../../application/issues/favorites';
 import { useAppStore } from '../../application/hooks';
+import { closeIfSavedOnce } from '../../application/writes/records';
 import { ActionButton } from '../../components/ActionButton';
 import { FieldNote } from '../../components/FieldNote';
 import { Panel } from '../../components/Panel';
+import { useShieldOnChange } from '../../components/TapShield';
 import { VERBATIM } from '../../components/TextField';
-import type { SubtaskDraft } from '../../domain/records';
+import { isOpen, type PendingWrite } from '../../domain/pendingWrites';
+import type { IssueRef, SubtaskDraft } from '../../domain/records';
+import type { Write } from '../../domain/writes';
 import { useI18n } from '../../i18n/I18nProvider';
-import type { RootState } from '../../state/root';
+import { toastClosed } from '../../state/toast';
 import { parseSubtaskForm } from '../../validation/issueForms';
 import { DiscardGuard } from '../forms/DiscardGuard';
 import { FormField } from '../forms/FormField';
-import { Page } from '../layout/Page';
-import { useRequest } from '../hooks/useRequest';
 import { useValidatedForm } from '../forms/useValidatedForm';
+import { Page } from '../layout/Page';
 import type { StackProps } from '../routes';
+import { AddAnotherSheet } from '../writes/AddAnotherSheet';
+import { Banners } from '../writes/Banners';
+import { useWrite } from '../writes/useWrite';
 import { CreatedSubtask } from './CreatedSubtask';
 import { ParentField } from './ParentField';
-import { SubtaskBanner } from './SubtaskBanner';
-
-/** An unconfirmed sub-task comes back into the form, so that Retry means that one. */
-function firstDraft({ writes, session }: RootState, parentKey: string | undefined): SubtaskDraft {
-  const earlier = writes.unconfirmed.subtask?.draft;
-  if (earlier && (!parentKey || parentKey === earlier.parentKey)) return earlier;
-  return {
-    parentKey: parentKey ?? '',
-    summary: '',
-    description: '',
-    assignee: session.connection?.accountName ?? '',
-  };
-}
+import { TypeChoice } from './TypeChoice';
 
 export function SubtaskScreen({ route, navigation }: StackProps<'subtask'>): ReactElement {
   const { t } = useI18n();
-  const form = useValidatedForm(
-    firstDraft(useAppStore().getState(), route.params.parentKey),
-    parseSubtaskForm
-  );
+  const { dispatch, getState } = useAppStore();
+  const blank: SubtaskDraft = {
+    parentKey: route.params.parentKey ?? '',
+    typeId: null,
+    summary: '',
+    description: '',
+    assignee: getState().session.connection?.accountName ?? '',
+  };
+  const form = useValidatedForm(blank, parseSubtaskForm, `subtask ${blank.parentKey}`);
+  const values = { ...blank, ...useWatch({ control: form.control }) };
   const { errors } = useFormState({ control: form.control, name: 'parentKey' });
-  const request = useRequest();
-  const [created, setCreated] = useState<Starrable | null>(null);
-  const parentKey = useWatch({ control: form.control, name: 'parentKey' });
-  const hasText = useWatch({
-    control: form.control,
-    compute: ({ summary, description }) => summary + description !== '',
-  });
+  const [created, setCreated] = useState<IssueRef | null>(null);
+  useShieldOnChange(created);
 
-  const create = form.handleSubmit(async (draft) => {
-    Keyboard.dismiss();
-    const outcome = await request.run(createSubtask(draft));
-    if (outcome.status === 'done') setCreated(outcome.value);
-  });
+  const parsed = parseSubtaskForm(values);
+  const standsFor = (write: Write): boolean =>
+    write.kind === 'subtask' && parsed.ok && isEqual(write.draft, parsed.value);
 
-  function chooseParent(key: string): void {
-    form.setValue('parentKey', key);
+  function showCreated({ id, write, saved: [item] }: PendingWrite): void {
+    // A form that was edited since keeps its text; the card or the toast tells of the sub-task.
+    if (!item?.key || !standsFor(write)) return;
+    setCreated({ id: item.id, key: item.key, summary: item.signature });
+    dispatch(closeIfSavedOnce(id));
+    dispatch(toastClosed());
+  }
+
+  const write = useWrite({ onSaved: showCreated });
+  const create = (): void =>
+    void form.handleSubmit((draft) =>
+      write.submit({ kind: 'subtask', issueKey: draft.parentKey, draft })
+    )();
+  // What has been sent is kept on its card, so leaving loses nothing.
+  const isSent =
+    write.isBusy || (!!write.pending && isOpen(write.pending) && standsFor(write.pending.write));
+
+  function choose(change: Pick<SubtaskDraft, 'parentKey' | 'typeId'>): void {
+    form.setValue('parentKey', change.parentKey);
+    form.setValue('typeId', change.typeId);
     form.clearErrors('parentKey');
+    write.forgetRefusal();
   }
 
   const frame = { title: t('subtask.title'), onBack: navigation.goBack };
@@ -69,41 +79,66 @@ export function SubtaskScreen({ route, navigation }: StackProps<'subtask'>): Rea
       </Page>
     );
   }
+  const { parentKey, typeId } = values;
+  const field = { form, editable: !write.isBusy, onEdit: write.forgetRefusal };
   return (
     <Page
       {...frame}
-      banner={<SubtaskBanner request={request} onRetry={create} />}
+      banner={
+        <Banners
+          shows={({ kind }) => kind === 'subtask'}
+          form={{ problem: write.problem, onRetry: create, standsFor }}
+        />
+      }
       footer={
         <ActionButton
           testID="subtask-submit"
           label={t('subtask.create')}
-          isBusy={request.isBusy}
+          isBusy={write.isBusy}
           onPress={create}
         />
       }
     >
-      <ParentField parentKey={parentKey} onChange={chooseParent} />
-      <FieldNote errorID="subtask-parent-error" problem={errors.parentKey && 'parentMissing'} />
+      <ParentField
+        parentKey={parentKey}
+        isLocked={write.isBusy}
+        onChange={(key) => choose({ parentKey: key, typeId: null })}
+      />
+      <FieldNote
+        errorID="subtask-parent-error"
+        problem={errors.parentKey && 'parentMissing'}
+        refusal={errors.parentKey}
+      />
       <Panel>
-        <FormField form={form} name="summary" testID="subtask-summary" label={t('field.summary')} />
+        <FormField {...field} name="summary" testID="subtask-summary" label={t('field.summary')} />
+        {parentKey !== '' && (
+          <TypeChoice
+            key={parentKey}
+            parentKey={parentKey}
+            value={typeId}
+            isLocked={write.isBusy}
+            onChange={(id) => choose({ parentKey, typeId: id })}
+          />
+        )}
         <FormField
+          {...field}
           multiline
-          form={form}
           name="description"
           testID="subtask-description"
           label={t('field.description')}
           placeholder={t('field.optional')}
         />
         <FormField
+          {...field}
           {...VERBATIM}
-          form={form}
           name="assignee"
           testID="subtask-assignee"
           label={t('field.assignee')}
           hint={t('subtask.assigneeHint')}
         />
       </Panel>
-      <DiscardGuard isActive={hasText} />
+      <DiscardGuard isActive={values.summary + values.description !== '' && !isSent} />
+      <AddAnotherSheet state={write} />
     </Page>
   );
 }

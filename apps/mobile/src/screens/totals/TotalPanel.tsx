@@ -1,76 +1,92 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppSelector } from '../../application/hooks';
+import { AppIcon } from '../../components/AppIcon';
 import { IconButton } from '../../components/IconButton';
 import { Label } from '../../components/Label';
 import { layout } from '../../components/layout';
 import { Panel } from '../../components/Panel';
+import { Touchable } from '../../components/Touchable';
 import type { Period } from '../../domain/periods';
 import { totalSeconds } from '../../domain/totals';
 import { useI18n } from '../../i18n/I18nProvider';
 import { selectAsOf, selectEntries, selectLoad } from '../../state/periodSelectors';
-import { SPACE } from '../../theme/metrics';
+import { HEIGHT, SPACE } from '../../theme/metrics';
 import { AsOfNote } from '../feedback/AsOfNote';
+import { TotalFigure } from './TotalFigure';
+import { useWithheldKeys } from './useWithheldKeys';
 
 type Props = Readonly<{
   caption: string;
   period: Period;
-  /** The period whose read fills this one, where that is wider. */
-  loadedWith?: Period;
   onRefresh: () => void;
-  /** Its parts are `<id>-total`, `<id>-count`, `<id>-as-of` and `<id>-refresh`. */
+  /** Makes the panel a button. */
+  onOpen?: () => void;
+  /** Under the figure. */
+  progress?: ReactNode;
+  /** Beside the count, while the total is current and whole. */
+  remark?: string;
+  /** Its parts are `<id>-total`, `-count`, `-as-of`, `-at-least`, `-open` and `-refresh`. */
   id: string;
 }>;
 
-export const UNKNOWN = '–';
-
-/** A period's total: current, dated with "as of", or a dash where it was never read whole. */
+/** A period's total: current, "as of", "at least", or a dash where it was never read. */
 export function TotalPanel({
   caption,
   period,
-  loadedWith = period,
   onRefresh,
+  onOpen,
+  progress,
+  remark,
   id,
 }: Props): ReactElement {
-  const { t, format } = useI18n();
+  const { t } = useI18n();
   const entries = useAppSelector((state) => selectEntries(state, period));
-  const asOf = useAppSelector((state) => selectAsOf(state, period, loadedWith));
-  const isLoading = useAppSelector((state) => selectLoad(state, loadedWith).ticket !== null);
-  const seconds = entries && totalSeconds(entries);
+  const asOf = useAppSelector((state) => selectAsOf(state, period));
+  const isLoading = useAppSelector((state) => selectLoad(state, period).ticket !== null);
+  const withheldKeys = useWithheldKeys(period);
+  const Frame = onOpen ? Touchable : View;
 
   function countText(): string {
     if (!entries) return t(isLoading ? 'common.loading' : 'common.notLoaded');
-    return entries.length === 0
-      ? t('common.noHours')
-      : t('common.entries', { count: entries.length });
+    const isEmpty = entries.length === 0 && !withheldKeys;
+    return isEmpty ? t('common.noHours') : t('common.entries', { count: entries.length });
   }
 
   return (
-    <Panel ground="brand" style={styles.panel}>
-      <Label type="caption" tone="onBrand">
-        {caption}
-      </Label>
-      <Label
-        testID={`${id}-total`}
-        accessibilityLabel={seconds === null ? countText() : format.spokenDuration(seconds)}
-        type="figure"
-        tone="onBrand"
-        style={layout.figures}
-      >
-        {seconds === null ? UNKNOWN : format.duration(seconds)}
-      </Label>
-      <View style={[layout.wrappingRow, styles.footing]}>
-        <Label testID={`${id}-count`} type="row" tone="onBrand" style={layout.shrink}>
-          {countText()}
+    <Panel ground="total" style={styles.panel}>
+      <Frame {...(onOpen && { testID: `${id}-open`, onPress: onOpen })} style={styles.content}>
+        <Label type="caption" tone="onTotal" style={styles.caption}>
+          {withheldKeys ? t('total.captionAtLeast', { caption }) : caption}
         </Label>
-        {asOf !== null && <AsOfNote testID={`${id}-as-of`} instant={asOf} tone="onBrand" />}
-      </View>
+        <TotalFigure testID={`${id}-total`} seconds={entries && totalSeconds(entries)} />
+        {progress}
+        <View style={[layout.wrappingRow, styles.footing]}>
+          <View style={styles.count}>
+            <Label testID={`${id}-count`} type="row" tone="onTotal" style={layout.shrink}>
+              {countText()}
+            </Label>
+            {onOpen && <AppIcon name="chevron-right" tone="onTotal" size={20} />}
+          </View>
+          {asOf !== null && <AsOfNote testID={`${id}-as-of`} instant={asOf} tone="onTotal" />}
+          {asOf === null && !withheldKeys && remark && (
+            <Label testID={`${id}-remark`} type="note" tone="onTotal" style={layout.shrink}>
+              {remark}
+            </Label>
+          )}
+        </View>
+        {withheldKeys !== '' && (
+          <Label testID={`${id}-at-least`} type="note" tone="onTotal">
+            {t('total.atLeast', { issueKeys: withheldKeys })}
+          </Label>
+        )}
+      </Frame>
       <View style={styles.refresh}>
         <IconButton
           testID={`${id}-refresh`}
           icon="refresh"
-          tone="onBrand"
+          tone="onTotal"
           label={t('action.refresh')}
           isBusy={isLoading}
           onPress={onRefresh}
@@ -81,7 +97,10 @@ export function TotalPanel({
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: 2 },
+  panel: { padding: 0 },
+  content: { paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.gap, gap: 2 },
+  caption: { marginRight: HEIGHT.touch - SPACE.gap },
   footing: { justifyContent: 'space-between', rowGap: 0 },
-  refresh: { position: 'absolute', top: SPACE.hair, right: SPACE.hair },
+  count: { flexDirection: 'row', alignItems: 'center', flexShrink: 1 },
+  refresh: { position: 'absolute', top: 0, right: SPACE.hair },
 });

@@ -6,7 +6,8 @@ import range from 'lodash/range';
 import { LANGUAGE_CODES } from '../../i18n/languages';
 import { readCases } from '../../test-utils/cases';
 import { i18nFor } from '../../test-utils/i18n';
-import { clockFormAlternative, parseDuration } from '../duration';
+import { parseDuration } from '../duration';
+import { secondReading } from '../secondReading';
 
 function read(text: string) {
   const parsed = parseDuration(text);
@@ -69,6 +70,8 @@ test.each([
       '十五、六分',
       '2，3小时',
       '二，三小时',
+      '10 15分',
+      '4 5個小時',
       '1〜2時間',
       '两三个小时',
       '約1時間',
@@ -107,16 +110,31 @@ test.each([
   expect(texts.map(read)).toEqual(texts.map(() => problem));
 });
 
+test.each([
+  ...readCases(join(__dirname, 'offers.tsv')),
+  ['０９３０', '55800', '34200'],
+  ['2 75', '16500', '9900'],
+  ['1　5時間', '54000', '5400'],
+  ['。15', '540', '900'],
+  ['1030', '61800', 'none'],
+  ['1 5m', '900', 'none'],
+])('"%s" logs %s, and offers %s', (text, seconds, offer) => {
+  const result = read(text);
+  expect(typeof result === 'number' ? String(result) : 'refuse').toBe(seconds);
+  const other = secondReading(text);
+  expect(other ? String(read(other.text)) : 'none').toBe(offer);
+});
+
 test('H:MM is offered only where it may have been meant', () => {
   const offered = ['1 30', '1.30', '１，３０', '2.15h', '1.5', '1.75', '130', '2.00', '1:30'].map(
-    (text) => clockFormAlternative(text)?.text
+    (text) => secondReading(text)?.text
   );
   expect(offered.slice(0, 4)).toEqual(['1:30', '1:30', '1:30', '2:15']);
   expect(offered.slice(4).filter(Boolean)).toEqual([]);
 });
 
 test.each(['1 30min', '1 30分', '1.30hrs', '1.30時間'])('H:MM is offered for "%s" too', (text) => {
-  expect(clockFormAlternative(text)?.text).toBe('1:30');
+  expect(secondReading(text)?.text).toBe('1:30');
 });
 
 test('any text gives whole minutes in range or a problem', () => {
@@ -136,5 +154,6 @@ test.each(LANGUAGE_CODES)('every length, as shown and spoken in %s, reads back',
   const { format } = i18nFor(language);
   const lengths = range(60, 86400 + 1, 60);
   expect(lengths.map(format.duration).map(read)).toEqual(lengths);
+  expect(lengths.map(format.total).map(read)).toEqual(lengths);
   expect(lengths.map(format.spokenDuration).map(read)).toEqual(lengths);
 });

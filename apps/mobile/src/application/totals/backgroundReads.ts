@@ -1,0 +1,41 @@
+// Reads that no screen waits for. They raise no banner, and a failure is tried again later.
+import { monthOf, shiftDay } from '../../domain/days';
+import { selectRead } from '../../state/periodSelectors';
+import { titlesSeen } from '../../state/titles';
+import { withJira, type UseCase } from '../useCase';
+import { loadIfStale, loadNewBusyIssues } from './loadPeriod';
+import { meetIssues } from './readWorklogs';
+
+const RECENT_DAYS = 7;
+const FRESH_MS = 12 * 3_600_000;
+
+/** Looks for busy issues before a total can miss one. Resolves to whether Jira answered. */
+export function findBusyIssues(): UseCase<Promise<boolean>> {
+  return async (dispatch, getState) => {
+    const favoriteIds = getState().favorites.map(({ id }) => id);
+    const { status } = await dispatch(
+      withJira(async (context) =>
+        meetIssues(context, await context.jira.findMostWorkedIssues(favoriteIds))
+      )
+    );
+    await dispatch(loadNewBusyIssues());
+    return status === 'done';
+  };
+}
+
+export function refreshFavoriteTitles(): UseCase<Promise<unknown>> {
+  return withJira(async ({ jira, dispatch, getState }) => {
+    dispatch(titlesSeen(await jira.findTitles(getState().favorites.map(({ id }) => id))));
+  });
+}
+
+/** Home reads only today. The suggestions and the date picker need the days before it. */
+export function loadRecentDays(): UseCase {
+  return (dispatch, getState, { now }) => {
+    const { today } = getState().clock;
+    for (const month of new Set([today, shiftDay(today, -RECENT_DAYS)].map(monthOf))) {
+      const readAt = selectRead(getState(), month)?.readAt ?? 0;
+      if (now() - readAt > FRESH_MS) void dispatch(loadIfStale(month));
+    }
+  };
+}

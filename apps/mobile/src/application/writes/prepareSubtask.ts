@@ -1,0 +1,55 @@
+import { hasProblem, ProblemError } from '../../domain/problems';
+import type { SubtaskType } from '../../domain/records';
+import { placeholderTitle } from '../../domain/titles';
+import type { SubtaskWrite } from '../../domain/writes';
+import type { JiraClient, SubtaskTarget } from '../../jira/JiraClient';
+import { titlesSeen } from '../../state/titles';
+import { fetchIssue } from '../totals/readWorklogs';
+import { withJira, type JiraContext, type Outcome, type UseCase } from '../useCase';
+import type { PreparedWrite } from './preparedWrite';
+
+/** Where there are several types and none is the plain one, the user must choose. */
+export function defaultType(types: readonly SubtaskType[]): SubtaskType | undefined {
+  return types.length === 1 ? types[0] : types.find(({ isPlain }) => isPlain);
+}
+
+export function loadSubtaskTypes(projectKey: string): UseCase<Promise<Outcome<SubtaskType[]>>> {
+  return withJira(({ jira }) => jira.listSubtaskTypes(projectKey));
+}
+
+/** Jira keys its field errors by id, such as `customfield_10310`. */
+async function nameRefusedFields(
+  jira: JiraClient,
+  target: SubtaskTarget,
+  error: unknown
+): Promise<never> {
+  if (!hasProblem(error, 'refused') || !error.problem.fields) throw error;
+  const names = await jira.subtaskFieldNames(target).catch((): Record<string, string> => ({}));
+  const fields = error.problem.fields.map((field) => ({ ...field, name: names[field.id] }));
+  throw new ProblemError({ ...error.problem, fields });
+}
+
+export async function prepareSubtask(
+  context: JiraContext,
+  { issueKey, draft }: SubtaskWrite
+): Promise<PreparedWrite> {
+  const { jira, dispatch } = context;
+  const { isSubtask, projectKey, subtasks } = await fetchIssue(context, issueKey);
+  if (isSubtask) throw new ProblemError({ code: 'parentIsSubtask' });
+  const types = await jira.listSubtaskTypes(projectKey);
+  if (types.length === 0) throw new ProblemError({ code: 'subtasksDisabled' });
+  const type = draft.typeId ? types.find(({ id }) => id === draft.typeId) : defaultType(types);
+  if (!type) throw new ProblemError({ code: 'subtaskTypeMissing' });
+
+  const target = { projectKey, typeId: type.id };
+  return {
+    knownIds: () => subtasks.map(({ id }) => id),
+    async send() {
+      const { id, key } = await jira
+        .createSubtask(target, draft)
+        .catch((error: unknown) => nameRefusedFields(jira, target, error));
+      dispatch(titlesSeen([placeholderTitle(id, key, draft.summary)]));
+      return { id, key };
+    },
+  };
+}

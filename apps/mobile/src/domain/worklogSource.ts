@@ -1,0 +1,32 @@
+import type { WorkedIssue, Worklog } from './records';
+import { EMPTY_LIST, type WorklogCache } from './worklogCache';
+
+export type WorklogSource = 'embedded' | 'cached' | 'list';
+
+/** The index trails writes: a search can lack a new worklog, or hold an old or deleted one. */
+function isBehind(
+  embedded: readonly Worklog[],
+  cached: readonly Worklog[],
+  deletedIds: readonly string[]
+): boolean {
+  return (
+    embedded.some(({ id }) => deletedIds.includes(id)) ||
+    cached.some(
+      ({ id, updated }) => !embedded.some((each) => each.id === id && each.updated >= updated)
+    )
+  );
+}
+
+/** Where the user's worklogs on an issue come from. Only `list` costs a request. */
+export function chooseSource(
+  issue: WorkedIssue,
+  cache: WorklogCache,
+  force: boolean
+): WorklogSource {
+  const { worklogs, version } = cache.lists[issue.id] ?? EMPTY_LIST;
+  if (issue.ownWorklogs) {
+    return isBehind(issue.ownWorklogs, worklogs, cache.deletedIds) ? 'list' : 'embedded';
+  }
+  const isUnchanged = version?.updated === issue.updated && version.total === issue.worklogTotal;
+  return isUnchanged && !force ? 'cached' : 'list';
+}

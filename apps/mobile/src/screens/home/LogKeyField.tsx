@@ -1,0 +1,113 @@
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { Keyboard, View } from 'react-native';
+
+import { useAppDispatch, useAppSelector } from '../../application/hooks';
+import { editDraft } from '../../application/logForm/editDraft';
+import { loadRecentDays } from '../../application/totals/backgroundReads';
+import { IconButton } from '../../components/IconButton';
+import { useScroller } from '../../components/ScrollArea';
+import { shieldTaps } from '../../components/TapShield';
+import { useI18n } from '../../i18n/I18nProvider';
+import { KeyField } from '../forms/KeyField';
+import { KeyTitle } from './KeyTitle';
+import { Suggestions } from './Suggestions';
+import type { LogFormState } from './useLogForm';
+
+type Props = Pick<LogFormState, 'form'> &
+  Readonly<{
+    isLocked: boolean;
+    isSuggesting: boolean;
+    onSuggestingChange: (isSuggesting: boolean) => void;
+  }>;
+
+/** The issue key, with the issue's title in its box and suggestions under it. */
+export function LogKeyField({
+  form,
+  isLocked,
+  isSuggesting,
+  onSuggestingChange,
+}: Props): ReactElement {
+  const { t } = useI18n();
+  const dispatch = useAppDispatch();
+  const scroller = useScroller();
+  const ref = useRef<View>(null);
+  const value = useAppSelector((state) => state.draft.issueKey);
+  // Until the user types, the key left from the last entry does not narrow the suggestions.
+  const [typed, setTyped] = useState('');
+
+  useEffect(() => {
+    if (isLocked) onSuggestingChange(false);
+    if (!isSuggesting) return undefined;
+    const makeRoom = (): void => void (ref.current && scroller?.moveToTop(ref.current));
+    if (Keyboard.isVisible()) makeRoom();
+    const listeners = [
+      Keyboard.addListener('keyboardDidShow', makeRoom),
+      Keyboard.addListener('keyboardDidHide', () => onSuggestingChange(false)),
+    ];
+    return () => listeners.forEach((listener) => listener.remove());
+  }, [isSuggesting, isLocked, scroller, onSuggestingChange]);
+
+  function change(issueKey: string): void {
+    setTyped(issueKey);
+    dispatch(editDraft({ issueKey }));
+  }
+
+  function finish(): void {
+    onSuggestingChange(false);
+    form.setFocus('timeText');
+  }
+
+  return (
+    <View
+      ref={ref}
+      collapsable={false}
+      onLayout={() => isSuggesting && ref.current && scroller?.reveal(ref.current)}
+    >
+      <KeyField
+        form={form}
+        name="issueKey"
+        testID="log-key"
+        type="strong"
+        value={value}
+        onChangeText={change}
+        editable={!isLocked}
+        selectTextOnFocus
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={finish}
+        onFocus={() => {
+          setTyped('');
+          onSuggestingChange(true);
+          dispatch(loadRecentDays());
+        }}
+        subtitle={<KeyTitle typed={value} />}
+        trailing={
+          value !== '' && (
+            <IconButton
+              testID="log-key-clear"
+              icon="close-circle"
+              tone="inkMuted"
+              label={t('home.clearKey')}
+              isDisabled={isLocked}
+              onPress={() => {
+                change('');
+                form.setFocus('issueKey');
+              }}
+            />
+          )
+        }
+      />
+      {isSuggesting && (
+        <Suggestions
+          typed={typed === value ? typed : ''}
+          current={value}
+          onPick={(issueKey) => {
+            shieldTaps();
+            change(issueKey);
+            finish();
+          }}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { useAppDispatch, useAppSelector } from '../../application/hooks';
+import { editDraft, selectDraftDay, selectDraftSeconds } from '../../application/logForm/editDraft';
+import { ChoiceChip } from '../../components/ChoiceChip';
+import { layout } from '../../components/layout';
+import { secondsToFullDay } from '../../domain/totals';
+import { useI18n } from '../../i18n/I18nProvider';
+import { selectEntries, selectRead } from '../../state/periodSelectors';
+import type { RootState } from '../../state/root';
+
+const QUICK_MINUTES = [15, 30, 60, 120];
+
+type Props = Readonly<{ isLocked: boolean; onFill: () => void }>;
+
+/** What the form's day lacks of 8 hours. Zero where that is not known. */
+function selectRest(state: RootState): number {
+  const day = selectDraftDay(state);
+  const entries = selectEntries(state, day);
+  return entries && selectRead(state, day)?.withheldIds.length === 0
+    ? secondsToFullDay(entries)
+    : 0;
+}
+
+/** They fill the time field without a keyboard, which may open in kana or Zhuyin. */
+export function QuickDurations({ isLocked, onFill }: Props): ReactElement {
+  const { t, format } = useI18n();
+  const dispatch = useAppDispatch();
+  const typed = useAppSelector(selectDraftSeconds);
+  const rest = useAppSelector(selectRest);
+  const choices = [
+    ...QUICK_MINUTES.map((minutes) => ({ id: String(minutes), seconds: minutes * 60 })),
+    ...(rest > 0 ? [{ id: 'rest', seconds: rest }] : []),
+  ];
+
+  return (
+    <View style={[layout.wrappingRow, styles.row]}>
+      {choices.map(({ id, seconds }) => {
+        const duration = format.duration(seconds);
+        // Two chips with one text would look like a mistake.
+        const isRepeat = id === 'rest' && QUICK_MINUTES.includes(seconds / 60);
+        return (
+          <ChoiceChip
+            key={id}
+            testID={`quick-${id}`}
+            aria-label={id === 'rest' ? t('home.restOfDay', { duration }) : duration}
+            isChosen={seconds === typed && !isRepeat}
+            isOutlined={id === 'rest'}
+            disabled={isLocked}
+            onPress={() => {
+              Keyboard.dismiss();
+              dispatch(editDraft({ timeText: duration }));
+              onFill();
+            }}
+            text={isRepeat ? t('home.fillDay') : duration}
+          />
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: 6 },
+});

@@ -1,0 +1,34 @@
+import { createSelector } from '@reduxjs/toolkit';
+import partition from 'lodash/partition';
+
+import type { IssueTitle, Titles } from '../domain/records';
+import { selectFavoriteIds, selectRecentIds } from './issueSelectors';
+import type { RootState } from './root';
+
+const RECENT_ISSUES = 30;
+
+function titlesOf(titles: Titles, ids: readonly string[]): IssueTitle[] {
+  return [...new Set(ids)].flatMap((id) => titles[id] ?? []);
+}
+
+/** Every issue that typing can find: favorites, then those logged on lately, then synced ones. */
+export const selectSuggestible = createSelector(
+  [
+    (state: RootState) => state.titles,
+    selectFavoriteIds,
+    selectRecentIds,
+    (state: RootState) => state.issues,
+  ],
+  (titles, favoriteIds, recentIds, synced): readonly IssueTitle[] =>
+    titlesOf(titles, [...favoriteIds, ...recentIds, ...synced.map(({ id }) => id)])
+);
+
+/** What an empty field offers. Favorites come last, since they have chips of their own. */
+export const selectRecentIssues = createSelector(
+  [(state: RootState) => state.titles, selectFavoriteIds, selectRecentIds],
+  (titles, favoriteIds, recentIds): readonly IssueTitle[] =>
+    titlesOf(
+      titles,
+      partition(recentIds.slice(0, RECENT_ISSUES), (id) => !favoriteIds.has(id)).flat()
+    )
+);

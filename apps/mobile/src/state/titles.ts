@@ -1,0 +1,11 @@
+import { createAction, type UnknownAction } from '@reduxjs/toolkit';
+
+import type { IssueTitle, Titles } from '../domain/records';
+import { withTitles } from '../domain/titles';
+
+export const titlesSeen = createAction<readonly IssueTitle[]>('titles/seen');
+
+/** The one home of every issue's key and title, by issue id. */
+export function titlesReducer(titles: Titles = {}, action: UnknownAction): Titles {
+  return titlesSeen.match(action) ? withTitles(titles, action.payload) : titles;
+}
