@@ -50,6 +50,8 @@ for (const [name, show] of Object.entries(SCENES)) {
 
     for (const size of [page.viewportSize()!, SMALLEST]) {
       await page.setViewportSize(size);
+      // The list that can be dragged measures itself, which takes a few frames.
+      await page.waitForTimeout(name === 'favorites' ? 1000 : 0);
       for (const language of LANGUAGE_CODES) {
         await app.setDeviceLanguage(language);
         await expect(page.locator('html')).toHaveAttribute('lang', language);

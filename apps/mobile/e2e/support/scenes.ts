@@ -59,7 +59,11 @@ const morning = [
   favorites,
   'tab-home',
 ];
-const offline = inJira((app) => (app.jira.isReachable = false));
+const offline: Step = async (app) => {
+  // Lets the background reads end first, so that the app has not yet noticed.
+  await app.page.waitForTimeout(500);
+  app.jira.isReachable = false;
+};
 const losesReply = (afterSaving: boolean) =>
   inJira((app) => app.jira.inject({ on: POST, as: 'reset', afterSaving }));
 const hidesWorklogs = inJira((app) => (app.jira.site.projects.PRJ!.hidesWorklogs = true));

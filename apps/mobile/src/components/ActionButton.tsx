@@ -74,7 +74,8 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: SPACE.gutter,
     paddingVertical: SPACE.hair,
-    borderRadius: RADIUS.round,
+    // Fully round on one line. On more, a rounder end would cut into the text.
+    borderRadius: RADIUS.sheet,
     borderWidth: 1,
   },
   main: { minHeight: HEIGHT.field },

@@ -4,7 +4,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useI18n } from '../i18n/I18nProvider';
-import { HEIGHT, RADIUS, SPACE } from '../theme/metrics';
+import { HEIGHT, MAX_SCALE, RADIUS, SPACE } from '../theme/metrics';
 import { usePalette } from '../theme/palette';
 import { IconButton } from './IconButton';
 import { Label } from './Label';
@@ -54,7 +54,12 @@ export function Sheet(props: Props): ReactElement {
           style={[styles.sheet, { backgroundColor: palette.surface, paddingBottom: bottom }]}
         >
           <View style={styles.heading}>
-            <Label role="heading" type="header" style={layout.fill}>
+            <Label
+              role="heading"
+              type="header"
+              maxFontSizeMultiplier={MAX_SCALE.wide}
+              style={layout.fill}
+            >
               {title}
             </Label>
             <IconButton

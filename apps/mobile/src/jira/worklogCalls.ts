@@ -26,7 +26,7 @@ type WorklogCalls = Pick<
   | 'deleteWorklog'
 >;
 
-const ISSUES_A_PAGE = 500;
+const ISSUES_A_PAGE = 1000;
 // Most servers send the whole list whatever is asked. Some page it, 20 at a time by default.
 const WORKLOGS_A_PAGE = 10_000;
 const MOST_WORKED_ISSUES = 20;

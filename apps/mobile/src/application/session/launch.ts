@@ -1,12 +1,13 @@
 import { configureStore, type Store } from '@reduxjs/toolkit';
 
 import type { OpenJira } from '../../jira/JiraClient';
-import { rootReducer, selectDataToStore, stateAtLaunch, type RootState } from '../../state/root';
+import { rootReducer, stateAtLaunch, type RootState } from '../../state/root';
 import { createPersistence } from '../../storage/persistence';
 import type { KeyValueStore } from '../../storage/rowStore';
 import { createTokenStore, type Keychain } from '../../storage/tokenStore';
+import { keepStored } from './keepStored';
 import { resumeSignIn } from './signIn';
-import { persist, type AppDispatch, type Services } from '../useCase';
+import { type AppDispatch, type Services } from '../useCase';
 
 export type Device = Readonly<{
   openJira: OpenJira;
@@ -16,17 +17,6 @@ export type Device = Readonly<{
 }>;
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
-
-function keepStored(store: AppStore): void {
-  const storedParts = (): unknown[] => Object.values(selectDataToStore(store.getState()));
-  let before = storedParts();
-  store.subscribe(() => {
-    const after = storedParts();
-    if (after.every((part, index) => part === before[index])) return;
-    before = after;
-    void store.dispatch(persist());
-  });
-}
 
 /** Builds the store from what the phone holds. It makes no request. */
 export async function launch({ openJira, storage, keychain, now }: Device): Promise<AppStore> {

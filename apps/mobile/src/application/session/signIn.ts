@@ -91,6 +91,7 @@ export function signIn({ url, token: typed }: SignInForm): UseCase<Promise<Outco
       throw new ProblemError({ code: 'wipeFailed' });
     }
     dispatch(resumeSignIn(connection, token));
+    await dispatch(persist());
   };
   return (dispatch, _, { session }) =>
     shared(session.running, 'sign in', () => outcomeOf(dispatch(connect)));
