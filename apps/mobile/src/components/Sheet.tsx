@@ -91,5 +91,5 @@ const styles = StyleSheet.create({
     paddingLeft: SPACE.gutter,
     paddingRight: SPACE.hair,
   },
-  footer: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.gap, gap: SPACE.tight },
+  footer: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.hair, paddingBottom: SPACE.gap },
 });

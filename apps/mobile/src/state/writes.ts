@@ -1,5 +1,4 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
-import omit from 'lodash/omit';
 
 import { isExpired, withClaims, type PendingWrite } from '../domain/pendingWrites';
 import { signedIn } from './session';
@@ -40,10 +39,8 @@ export function writesReducer(state: WritesState = NO_WRITES, action: UnknownAct
   }
   if (requestChanged.match(action)) {
     const { id, phase } = action.payload;
-    return {
-      ...state,
-      requests: phase ? { ...state.requests, [id]: phase } : omit(state.requests, id),
-    };
+    const { [id]: _earlier, ...others } = state.requests;
+    return { ...state, requests: phase ? { ...others, [id]: phase } : others };
   }
   if (undoingChanged.match(action)) return { ...state, isUndoing: action.payload };
   // The earlier sign-in's requests were aborted with it.

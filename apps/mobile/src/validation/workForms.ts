@@ -1,4 +1,4 @@
-import omitBy from 'lodash/omitBy';
+import pickBy from 'lodash/pickBy';
 
 import type { EntryEdit } from '../domain/entryEdit';
 import type { ClockTime, DayKey, LogDraft } from '../domain/records';
@@ -51,5 +51,5 @@ export function parseEntryForm(form: EntryForm): FormResult<EntryForm, EntryEdit
   });
   if (!fields.ok) return fields;
   const { timeText: timeSpentSeconds, ...rest } = fields.value;
-  return { ok: true, value: omitBy({ timeSpentSeconds, ...rest }, (value) => value === undefined) };
+  return { ok: true, value: pickBy({ timeSpentSeconds, ...rest }, (value) => value !== undefined) };
 }

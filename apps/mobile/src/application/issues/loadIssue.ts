@@ -1,3 +1,5 @@
+import pick from 'lodash/pick';
+
 import type { Issue, SyncedIssue } from '../../domain/records';
 import { issuesSynced } from '../../state/issues';
 import { titlesSeen } from '../../state/titles';
@@ -5,32 +7,21 @@ import { loadNewBusyIssues } from '../totals/loadPeriod';
 import { fetchIssue } from '../totals/readWorklogs';
 import { shared, withJira, type JiraContext, type Outcome, type UseCase } from '../useCase';
 
+const FACTS = [
+  'id',
+  'issueType',
+  'isSubtask',
+  'isStory',
+  'status',
+  'assignee',
+  'people',
+  'parentKey',
+  'projectKey',
+] as const;
+
 export function syncIssues({ dispatch, now }: JiraContext, issues: readonly Issue[]): void {
   const fetchedAt = new Date(now()).toISOString();
-  const synced = issues.map(
-    ({
-      id,
-      issueType,
-      isSubtask,
-      isStory,
-      status,
-      assignee,
-      people,
-      parentKey,
-      projectKey,
-    }): SyncedIssue => ({
-      id,
-      issueType,
-      isSubtask,
-      isStory,
-      status,
-      assignee,
-      people,
-      parentKey,
-      projectKey,
-      fetchedAt,
-    })
-  );
+  const synced = issues.map((issue): SyncedIssue => ({ ...pick(issue, FACTS), fetchedAt }));
   dispatch(titlesSeen(issues));
   dispatch(issuesSynced(synced));
 }

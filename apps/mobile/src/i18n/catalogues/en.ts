@@ -42,6 +42,7 @@ export const messages = {
   'common.entries_other': '{{count}} entries',
   'common.labelled': '{{label}}: {{value}}',
   'common.discardQuestion': 'Discard what you typed?',
+  'common.listSeparator': ', ',
 
   'duration.spoken': '{{hours}} {{minutes}}',
   'duration.hours_one': '{{count}} hour',
@@ -149,7 +150,7 @@ export const messages = {
   'issue.title': 'Issue details',
   'issue.unassigned': 'Unassigned',
   'issue.noParent': 'None',
-  'issue.restored': 'The old summary is back. Retry sends this one:',
+  'issue.restored': 'The old summary is back. Retry sends the one below.',
 
   'subtask.title': 'New sub-task',
   'subtask.parentHint': 'Key or summary',
@@ -186,7 +187,7 @@ export const messages = {
   'settings.signOutQuestion': 'Sign out?',
   'settings.signOutHint':
     'This removes your token, favorites and cached data from this device. Your hours stay in Jira.',
-  'settings.signOutPending': 'These are unfinished, and will be forgotten:',
+  'settings.signOutPending': 'These are unfinished, and will be forgotten',
 
   'total.captionAtLeast': '{{caption}}, at least',
   'total.atLeast': 'At least this much. Jira would not give all the hours on {{issueKeys}}.',
@@ -202,7 +203,7 @@ export const messages = {
   'status.notLogged': 'Not logged',
   'status.notCreated': 'Not created',
   'status.notSaved': 'Not saved',
-  'status.notDeleted': 'Not deleted',
+  'status.notDeleted': 'Not done',
   'status.cannotTell': 'Cannot tell',
   'status.loggedAfterAll': 'Logged after all',
   'status.created': 'Created',
@@ -254,13 +255,14 @@ export const messages = {
   'problem.timeAmbiguousColon': 'Type two digits after the colon, as in 1:05 or 1:50',
   'problem.timeAmbiguousComma':
     'That comma could be a decimal point. Type 1.2h for hours or 1200m for minutes.',
-  'problem.timeInexact': 'That is a range or an estimate. Enter one length, such as 2h or 2h30m.',
+  'problem.timeInexact':
+    'That is a range or an estimate. Enter one exact time, such as 2h or 2h30m.',
   'problem.timeInDays': 'The length of a day or week is a Jira setting. Enter hours, such as 8h.',
   'problem.timeInSeconds': "Seconds can't be logged. Enter hours and minutes, such as 1h30m.",
-  'problem.timeOfDay': 'That is a time of day. Enter a length, such as 1h30m.',
+  'problem.timeOfDay': 'That is a time of day. Enter how long you worked, such as 1h30m.',
   'problem.timeNegative': "Time can't be negative. To reduce your hours, edit the entry.",
   'problem.timeColonMinutes': 'Minutes after the colon go from 00 to 59',
-  'problem.timeUnreadable': 'That is not a length of time. Type it as 1h30m, 90m, 1.5 or 1:30.',
+  'problem.timeUnreadable': 'Type the time as 1h30m, 90m, 1.5 or 1:30',
   'problem.dateInFuture': "You can't log time on a future date",
   'problem.textTooLong': 'Enter {{limit}} characters or fewer',
   'problem.summaryLength': 'Enter a summary of 1 to {{limit}} characters',
@@ -286,7 +288,7 @@ export const messages = {
   'problem.cloudAddress':
     'That is a Jira Cloud address. This app needs Jira Server or Data Center.',
   'problem.keychain': "Couldn't store the token securely. Unlock the device and try again.",
-  'problem.serverError': 'Jira is not answering properly. Try again in a moment.',
+  'problem.serverError': 'Jira reported an error. Try again in a moment.',
   'problem.badReply': "Jira's answer was incomplete. Try again.",
   'problem.rateLimited': 'Jira is limiting requests. Try again in a moment.',
   'problem.refused': 'Jira refused this',

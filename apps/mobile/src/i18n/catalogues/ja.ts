@@ -44,6 +44,7 @@ export const messages: Messages = {
   'common.entries_other': '{{count}}件',
   'common.labelled': '{{label}}：{{value}}',
   'common.discardQuestion': '入力内容を破棄しますか？',
+  'common.listSeparator': '、',
 
   'duration.spoken': '{{hours}}{{minutes}}',
   'duration.hours_other': '{{count}}時間',

@@ -45,6 +45,7 @@ export const messages: Messages = {
   'common.entries_other': '{{count}} 条记录',
   'common.labelled': '{{label}}：{{value}}',
   'common.discardQuestion': '要放弃已输入的内容吗？',
+  'common.listSeparator': '、',
 
   'duration.spoken': '{{hours}} {{minutes}}',
   'duration.hours_other': '{{count}} 小时',

@@ -45,6 +45,7 @@ export const messages: Messages = {
   'common.entries_other': '{{count}} 筆紀錄',
   'common.labelled': '{{label}}：{{value}}',
   'common.discardQuestion': '要捨棄已輸入的內容嗎？',
+  'common.listSeparator': '、',
 
   'duration.spoken': '{{hours}} {{minutes}}',
   'duration.hours_other': '{{count}} 小時',

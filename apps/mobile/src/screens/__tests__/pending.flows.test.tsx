@@ -100,7 +100,7 @@ test("a 500 shows Jira's reason, not the VPN, and the entry can be discarded", a
   phone.jira.inject({ on: POST, as: refusal(500, 'Listener failed') });
   await log('PRJ-12', '30m');
   expect(at('banner')).toHaveTextContent(
-    /Jira is not answering properly.*Not logged: 30m.*Listener failed/
+    /Jira reported an error.*Not logged: 30m.*Listener failed/
   );
   expect(heard().at(-1)).toMatch(/Not logged: 30m on PRJ-12/);
   expect(buttonsOn('banner')).toEqual(['Discard', 'Retry']);
