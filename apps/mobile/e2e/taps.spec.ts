@@ -67,6 +67,8 @@ test('an issue from this week that is no favorite is 2 taps, in view above a key
   await expect(app.at('log-key')).toBeInViewport({ ratio: 1 });
   await app.tap('suggest-PRJ-4');
   await expect(app.at('log-key')).toHaveValue('PRJ-4');
+  await app.tap('log-key-clear');
+  await expect(app.at('log-key')).toBeFocused();
 });
 
 test("the editor of today's entry is 2 taps away", async ({ app }) => {

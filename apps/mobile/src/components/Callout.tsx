@@ -77,5 +77,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.gap,
     paddingVertical: SPACE.tight,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 210, minHeight: 28 },
+  // A browser wraps by the basis, and a phone by the least width.
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 210, minWidth: 210, minHeight: 28 },
 });

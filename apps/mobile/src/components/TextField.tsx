@@ -112,6 +112,8 @@ export function TextField(props: TextFieldProps): ReactElement {
               key={input.serial}
               aria-label={label}
               defaultValue={input.initial}
+              // Android would select all again at the next layout, which is the first keystroke.
+              selectTextOnFocus={rest.selectTextOnFocus && !input.isFocused}
               onChangeText={(text) => {
                 setInput((now) => ({ ...now, text }));
                 onChangeText(text);

@@ -1,3 +1,5 @@
+import { URL } from 'node:url';
+
 import type { Request } from '../stand-in/http';
 import type { StandIn } from '../stand-in/standIn';
 

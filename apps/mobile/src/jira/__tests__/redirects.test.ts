@@ -74,3 +74,12 @@ test('nor is "anonymous" on a 500', async () => {
   await expect(open().whoAmI()).rejects.toMatchObject({ problem: { code: 'serverError' } });
   expect(onTokenRejected).not.toHaveBeenCalled();
 });
+
+test("a host in Japanese is not another address, although Expo's URL leaves it as typed", async () => {
+  const client = open({}, jira.exchange, 'https://ジラ.example.com/jira');
+  const expoUrl = jest.requireActual('whatwg-url-minimum').URL;
+  const nodeUrl = URL;
+  globalThis.URL = expoUrl;
+  const account = await client.whoAmI().finally(() => (globalThis.URL = nodeUrl));
+  expect(account).toEqual(ACCOUNT);
+});

@@ -7,6 +7,7 @@ import { POST, startPhone, type Phone } from '../../test-utils/phone';
 import {
   at,
   fill,
+  focus,
   heard,
   log,
   pressBack,
@@ -76,6 +77,13 @@ test('Back closes a picker, but asks before it discards an edit', async () => {
   await pressBack();
   await tap('confirm-yes');
   expect(screen.queryByTestId('edit-time')).toBeNull();
+});
+
+test('a field selects its text on focus, but not again at the first keystroke', async () => {
+  await show(phone);
+  expect(at('log-key')).toHaveProp('selectTextOnFocus', true);
+  await focus('log-key');
+  expect(at('log-key')).toHaveProp('selectTextOnFocus', false);
 });
 
 describe('a screen reader hears', () => {

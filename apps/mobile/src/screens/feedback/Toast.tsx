@@ -64,6 +64,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexShrink: 1,
     flexBasis: 200,
+    minWidth: 200,
     paddingLeft: SPACE.gutter,
     paddingRight: SPACE.tight,
     paddingVertical: SPACE.tight,

@@ -91,7 +91,8 @@ export function LogKeyField({
               isDisabled={isLocked}
               onPress={() => {
                 change('');
-                form.setFocus('issueKey');
+                // The emptied field is a new input, which exists only after this render.
+                setTimeout(() => form.setFocus('issueKey'));
               }}
             />
           )

@@ -20,7 +20,6 @@ export function TotalFigure({ seconds, testID }: Props): ReactElement {
       type="figure"
       tone="onTotal"
       numberOfLines={1}
-      adjustsFontSizeToFit
       maxFontSizeMultiplier={MAX_SCALE.tight}
       style={layout.figures}
     >
