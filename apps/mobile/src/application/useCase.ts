@@ -15,7 +15,7 @@ export type Services = Readonly<{
   tokenStore: TokenStore;
   now: () => number;
   /** The signed-in client. It holds the token, so it stays out of the state. */
-  session: { jira: JiraClient | null; running: Running };
+  session: { jira: JiraClient | null; running: Running; listFailures: Map<string, number> };
 }>;
 
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
@@ -27,6 +27,8 @@ export type JiraContext = Readonly<{
   getState: () => RootState;
   now: () => number;
   running: Running;
+  /** How many times in a row each issue's list has failed, by issue id. */
+  listFailures: Map<string, number>;
 }>;
 
 /** `dropped`: the sign-in ended, or a later request took over. */
@@ -52,13 +54,13 @@ export function withJira<Value>(
   work: (context: JiraContext) => Promise<Value>
 ): UseCase<Promise<Outcome<Value>>> {
   return async (anyDispatch, getState, { session, now }) => {
-    const { jira, running } = session;
+    const { jira, running, listFailures } = session;
     if (!jira) return DROPPED;
     const dispatch = ((action: UnknownAction) => {
       if (session.jira !== jira) throw new AbandonedError();
       return anyDispatch(action);
     }) as AppDispatch;
-    const outcome = await outcomeOf(work({ jira, dispatch, getState, now, running }));
+    const outcome = await outcomeOf(work({ jira, dispatch, getState, now, running, listFailures }));
     return session.jira === jira ? outcome : DROPPED;
   };
 }

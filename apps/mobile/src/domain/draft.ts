@@ -8,7 +8,7 @@ export type Draft = LogDraft &
   Readonly<{
     /** The day on which the start was chosen. An automatic date stays on it past midnight. */
     startDate: DayKey | null;
-    /** The last submit, while it has not succeeded and only the comment has been edited. */
+    /** The last submit, while it has not succeeded and its issue, duration and date are unedited. */
     attempt: Readonly<{ id: string; started: number }> | null;
     /** Set while the comment is one that was already sent, on this day. */
     commentSentOn: DayKey | null;

@@ -21,7 +21,7 @@ function words(comment: string): string {
   return comment.replace(/\s+/g, ' ').trim();
 }
 
-export function hasChange(work: Work, change: Partial<Work>): boolean {
+export function alreadyHas(work: Work, change: Partial<Work>): boolean {
   const changed = { ...work, ...change };
   return (
     changed.started === work.started &&

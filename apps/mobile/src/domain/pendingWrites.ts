@@ -29,13 +29,18 @@ const STATUS_AFTER_CHECK = {
 
 const WATCH_MS = 24 * 3_600_000;
 
-export function statusOf({ saved, lastCheck }: PendingWrite): PendingStatus {
-  if (saved.length === 0) return STATUS_AFTER_CHECK[lastCheck];
+export function statusOf({ tries, saved, lastCheck }: PendingWrite): PendingStatus {
+  if (saved.length === 0) return tries.length === 0 ? 'notSaved' : STATUS_AFTER_CHECK[lastCheck];
   return saved.length === 1 ? 'saved' : 'savedTwice';
 }
 
 export function isOpen({ closedAt }: PendingWrite): boolean {
   return closedAt === null;
+}
+
+/** Whether a try has left the phone, and nothing of the write is known to be in Jira. */
+export function isUnsettled({ tries, saved }: PendingWrite): boolean {
+  return tries.length > 0 && saved.length === 0;
 }
 
 /** Whether Jira could still change what there is to tell. */
@@ -55,7 +60,7 @@ export function unsentWrite(id: string, write: Write, now: number): PendingWrite
     tries: [],
     knownIds: [],
     saved: [],
-    lastCheck: 'notFound',
+    lastCheck: 'none',
     problem: null,
     closedAt: null,
   };

@@ -79,6 +79,12 @@ function replaced(worklogs: readonly Worklog[], id: string, by: Worklog | null):
   return [...worklogs.filter((worklog) => worklog.id !== id), ...(by ? [by] : [])];
 }
 
+/** A late answer can arrive after the worklog has been changed again, or deleted. */
+function isOvertaken({ lists, deletedIds }: WorklogCache, answer: Worklog): boolean {
+  const cached = lists[answer.issueId]?.worklogs.find(({ id }) => id === answer.id);
+  return cached ? cached.updated > answer.updated : deletedIds.includes(answer.id);
+}
+
 /** Applies a write that Jira has confirmed. A null worklog is a deletion. */
 export function withWrite(
   cache: WorklogCache,
@@ -86,6 +92,7 @@ export function withWrite(
   worklog: Worklog | null,
   at: Sequence
 ): WorklogCache {
+  if (worklog && isOvertaken(cache, worklog)) return cache;
   const list = cache.lists[issueId] ?? EMPTY_LIST;
   const written: CachedList = {
     ...list,

@@ -1,7 +1,7 @@
 import isEqual from 'lodash/isEqual';
 
 import { dayOf } from './days';
-import { changeFor, hasChange, type EntryEdit } from './entryEdit';
+import { changeFor, alreadyHas, type EntryEdit } from './entryEdit';
 import type { IssueRef, SubtaskDraft, Work, Worklog } from './records';
 
 export type EntryWrite = Readonly<{
@@ -76,18 +76,21 @@ export function targetOf(write: Write): string {
   }
 }
 
-/** For two writes with one target: whether the later is another try at the earlier. */
-export function isSameIntent(one: Write, other: Write): boolean {
-  if (one.kind === 'entry' && other.kind === 'entry') {
-    return one.work.timeSpentSeconds === other.work.timeSpentSeconds;
+/** For two writes with one target: whether the later one leaves nothing of the earlier undone. */
+export function isSameIntent(earlier: Write, later: Write): boolean {
+  if (earlier.kind === 'entry' && later.kind === 'entry') {
+    return earlier.work.timeSpentSeconds === later.work.timeSpentSeconds;
   }
-  return !isAddition(one) || signatureOf(one) === signatureOf(other);
+  if (earlier.kind === 'edit' && later.kind === 'edit') {
+    return Object.keys(earlier.edit).every((field) => field in later.edit);
+  }
+  return later.kind === 'delete' || signatureOf(earlier) === signatureOf(later);
 }
 
 /** For two writes with one target: whether the form was left as it was. */
 export function isUnchanged(one: Write, other: Write): boolean {
   if (one.kind === 'entry' && other.kind === 'entry') {
-    return one.attemptId === other.attemptId && one.work.comment === other.work.comment;
+    return one.attemptId === other.attemptId && isEqual(one.work, other.work);
   }
   if (one.kind === 'edit' && other.kind === 'edit') return isEqual(one.edit, other.edit);
   return one.kind === 'delete' ? other.kind === 'delete' : isEqual(one, other);
@@ -107,5 +110,5 @@ export function isApplied(
   if (write.kind === 'summary') return issue.summary === write.summary;
   const entry = issue.worklogs.find(({ id }) => id === write.entry.id);
   if (write.kind === 'delete') return issue.hasAllWorklogs && !entry;
-  return !!entry && issue.hasAllWorklogs && hasChange(entry, changeFor(entry, write.edit));
+  return !!entry && issue.hasAllWorklogs && alreadyHas(entry, changeFor(entry, write.edit));
 }

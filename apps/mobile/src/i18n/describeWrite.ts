@@ -1,7 +1,8 @@
 import { dayOf } from '../domain/days';
+import { changeFor } from '../domain/entryEdit';
 import type { PendingStatus } from '../domain/pendingWrites';
-import type { DayKey } from '../domain/records';
-import type { Write } from '../domain/writes';
+import type { DayKey, Work } from '../domain/records';
+import type { DeleteWrite, EditWrite, EntryWrite, Write } from '../domain/writes';
 import type { I18n } from './I18nProvider';
 import type { PlainKey } from './messageTypes';
 
@@ -23,11 +24,17 @@ const KEYS_OF_KIND: Partial<Record<Write['kind'], Partial<typeof STATUS_KEYS>>> 
   delete: { notSaved: 'status.notDeleted' },
 };
 
+/** An edit is named by what it would make of the entry, since that is what Retry sends. */
+function workOf(write: EntryWrite | EditWrite | DeleteWrite): Work {
+  if (write.kind === 'edit') return { ...write.entry, ...changeFor(write.entry, write.edit) };
+  return write.kind === 'entry' ? write.work : write.entry;
+}
+
 export function describeWrite({ t, format }: I18n, write: Write, today: DayKey): string {
   const { issueKey } = write;
   if (write.kind === 'subtask' || write.kind === 'summary')
     return t(`write.${write.kind}`, { issueKey });
-  const { started, timeSpentSeconds } = write.kind === 'entry' ? write.work : write.entry;
+  const { started, timeSpentSeconds } = workOf(write);
   const duration = format.duration(timeSpentSeconds);
   return t(`write.${write.kind}`, { issueKey, duration, day: format.day(dayOf(started), today) });
 }
@@ -45,5 +52,6 @@ export function describeStatus(
 /** The user's own words in the write, where they are what tells it from another. */
 export function quotesOf(write: Write): string[] {
   if (write.kind === 'subtask') return [write.draft.summary];
+  if (write.kind === 'edit') return write.edit.comment ? [write.edit.comment] : [];
   return write.kind === 'summary' ? [write.summary] : [];
 }

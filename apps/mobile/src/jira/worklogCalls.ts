@@ -1,4 +1,4 @@
-import { hasChange } from '../domain/entryEdit';
+import { alreadyHas } from '../domain/entryEdit';
 import { LIMITS } from '../domain/limits';
 import { hasProblem, ProblemError } from '../domain/problems';
 import type { DayKey, Work, WorkedIssue, Worklog } from '../domain/records';
@@ -113,7 +113,7 @@ export function worklogCalls({ send }: Transport, replies: WorklogReplies): Work
       send({
         ...SAVED_WORKLOG,
         // A redirect back to this address turns the PUT into a GET, which answers 200 as well.
-        reply: worklogReply.assert((saved) => hasChange(saved, change)),
+        reply: worklogReply.assert((saved) => alreadyHas(saved, change)),
         method: 'PUT',
         path: path`/issue/${issueKey}/worklog/${id}`,
         status: 200,

@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import maxBy from 'lodash/maxBy';
 import sortBy from 'lodash/sortBy';
+import uniqBy from 'lodash/uniqBy';
 
 import { localSpan, monthOf } from '../domain/days';
 import { firstAndLastDay, type Period } from '../domain/periods';
@@ -25,8 +26,15 @@ export const selectKnownEntries = createSelector(
     (_: RootState, period: Period) => period,
     (state: RootState) => state.clock.zoneOffset,
   ],
-  (lists, period, _zoneOffset): readonly Worklog[] =>
-    sortBy(worklogsWithin(lists, localSpan(...firstAndLastDay(period))), ({ started }) => started)
+  (lists, period, _zoneOffset): readonly Worklog[] => {
+    const within = worklogsWithin(lists, localSpan(...firstAndLastDay(period)));
+    // A worklog that was moved is on both issues until the old one is read again.
+    const newestFirst = within.sort((one, other) => other.updated - one.updated);
+    return sortBy(
+      uniqBy(newestFirst, ({ id }) => id),
+      [({ started }) => started, ({ id }) => Number(id)]
+    );
+  }
 );
 
 /** Null for a period that was never read. */

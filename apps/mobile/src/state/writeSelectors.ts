@@ -12,10 +12,7 @@ export function selectPending(state: RootState, id: string | undefined): Pending
 export const selectShownPending = createSelector(
   [(state: RootState) => state.writes.pending, (state: RootState) => state.writes.requests],
   (all, requests): readonly PendingWrite[] =>
-    all.filter(
-      (pending) =>
-        isOpen(pending) && !(requests[pending.id] === 'sending' && pending.tries.length <= 1)
-    )
+    all.filter((pending) => isOpen(pending) && requests[pending.id] !== 'sending')
 );
 
 /** Whether Jira may hold a change to the user's hours that the app has not seen. */

@@ -3,8 +3,15 @@ import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 import { isExpired, withClaims, type PendingWrite } from '../domain/pendingWrites';
 import { signedIn } from './session';
 
-/** `overdue` after 15 seconds; `awaited` once a Retry or a submit is waiting for it to end. */
-export type RequestPhase = 'sending' | 'overdue' | 'awaited';
+/**
+ * `resending` where the write already has a card; `overdue` after 15 seconds; `awaited` once a
+ * Retry or a submit is waiting for it to end.
+ */
+export type RequestPhase = 'sending' | 'resending' | 'overdue' | 'awaited';
+
+export function isOnTime(phase: RequestPhase | undefined): boolean {
+  return phase === 'sending' || phase === 'resending';
+}
 
 export type WritesState = Readonly<{
   /** Oldest first. */

@@ -12,6 +12,7 @@ import {
   TODAY,
   type Phone,
 } from '../../test-utils/phone';
+import { lookUpIssue } from '../issues/loadIssue';
 import { submitWrite } from '../writes/submitWrite';
 
 const VISIBILITY = { type: 'group', value: 'leads' };
@@ -53,6 +54,17 @@ test.each([
 test('the day and the month follow an edit', async () => {
   await edit({ timeSpentSeconds: 2700 });
   expect([phone.total(), phone.total(MONTH)]).toEqual([current(45, 1), current(45, 1)]);
+});
+
+test.each([
+  ['edit', () => editing({ timeSpentSeconds: 1800 }), current(30, 1)],
+  ['delete', () => submitWrite({ kind: 'delete', issueKey: 'PRJ-12', entry }), current(0, 0)],
+])("an edit's late reply does not undo a later %s", async (_, writeAgain, total) => {
+  const release = phone.jira.inject({ on: /^PUT/, as: 'held' });
+  await phone.start(editing({ timeSpentSeconds: 2700 }), 15_000);
+  await phone.start(writeAgain());
+  await phone.start(release);
+  expect(phone.total()).toEqual(total);
 });
 
 test.each([0, 22])(
@@ -194,4 +206,21 @@ test('a 404 after our own unconfirmed delete is a success', async () => {
     'entryDeleted',
     current(0, 0),
   ]);
+});
+
+test.each([
+  ['an edit of another field', () => edit({ comment: 'New' }), ['notSaved']],
+  ['an edit of the same field and more', () => edit({ timeSpentSeconds: 60, comment: 'New' }), []],
+  ['a delete', remove, []],
+])('after an edit that was not saved, %s leaves these cards: %#', async (_, write, statuses) => {
+  phone.jira.inject({ on: /^PUT/, as: 'reset' });
+  await edit({ timeSpentSeconds: 2700 });
+  await write();
+  expect(phone.statuses()).toEqual(statuses);
+});
+
+test('an entry that was moved to another issue counts once, before its old issue is read', async () => {
+  phone.jira.issue('PRJ-7').worklogs = phone.jira.issue('PRJ-12').worklogs.splice(0);
+  await phone.run(lookUpIssue('PRJ-7'));
+  expect(phone.total()).toEqual(current(60, 1));
 });

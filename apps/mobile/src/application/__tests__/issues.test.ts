@@ -11,6 +11,7 @@ import { loadIssue } from '../issues/loadIssue';
 import { searchIssues } from '../issues/searchIssues';
 import { clearCache } from '../session/settings';
 import { refreshFavoriteTitles } from '../totals/backgroundReads';
+import { closeIfSavedOnce } from '../writes/records';
 import { retryPending } from '../writes/retryPending';
 import { submitWrite } from '../writes/submitWrite';
 
@@ -229,19 +230,25 @@ describe('a sub-task', () => {
     const draft = { ...DRAFT, ...more };
     return submitWrite({ kind: 'subtask', issueKey: draft.parentKey, draft }, isConfirmed);
   }
-  const create = (more = {}, isConfirmed = false) => phone.run(creating(more, isConfirmed));
+  /** Creates, and closes the record as the form does when it shows the new key. */
+  async function create(more = {}, isConfirmed = false) {
+    const outcome = await phone.run(creating(more, isConfirmed));
+    if (phone.toast() === 'subtaskCreated' && outcome.status === 'done')
+      await phone.run(closeIfSavedOnce(outcome.value.pendingId));
+    return outcome;
+  }
   const children = () => phone.jira.site.issues.filter(({ parentId }) => parentId);
   const project = () => phone.jira.site.projects.PRJ!;
 
   test("takes its type from the parent's project, whatever it is called", async () => {
     phone.jira.site.types[2]!.name = 'Unteraufgabe';
-    await create();
+    await phone.run(creating());
     expect(children()).toMatchObject([
       { key: 'PRJ-13', parentId: phone.jira.issue('PRJ-3').id, assignee: 'demo.user' },
     ]);
-    expect([phone.state().toast, phone.cards()]).toEqual([
+    expect([phone.state().toast, phone.statuses()]).toEqual([
       { code: 'subtaskCreated', issueKey: 'PRJ-13' },
-      [],
+      ['saved'],
     ]);
     expect(phone.jira.sent(CREATE)[0]!.body).not.toContain('description');
   });
@@ -310,7 +317,7 @@ describe('a sub-task', () => {
     phone.jira.inject({ on: CREATE, as: 'late', savesAfterMs: 19_000 });
     await phone.start(creating(), 15_000);
     await phone.run(retryPending(phone.cards()[0]!.id));
-    expect([children().length, phone.cards()]).toEqual([1, []]);
+    expect([children().length, phone.statuses()]).toEqual([1, ['saved']]);
   });
 
   test('that Jira makes after a resend is shown as made twice', async () => {

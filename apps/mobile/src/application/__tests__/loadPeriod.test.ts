@@ -292,6 +292,24 @@ describe('where Jira withholds hours, the total is "at least" and names the issu
     }
   );
 
+  test.each([BAD_GATEWAY, 'timeout'] as const)(
+    'a list that fails three times in a row (%#)',
+    async (as) => {
+      crowd('PRJ-12');
+      phone.jira.seed('PRJ-12', 60);
+      const end = phone.jira.inject({ on: LIST, as, times: 99 });
+      const totals = [];
+      for (let count = 0; count < 3; count += 1)
+        totals.push(await phone.refresh().then(() => phone.total()));
+      expect(totals).toEqual([null, null, current(15, 1, 'PRJ-12')]);
+      end();
+      await phone.refresh();
+      phone.jira.inject({ on: LIST, as, times: 2 });
+      await phone.refresh(TODAY, true);
+      expect(phone.total()).toEqual(asOf(75, 2));
+    }
+  );
+
   test('but not an issue that was deleted between the search and its list', async () => {
     crowd('PRJ-12');
     phone.jira.seed('PRJ-12', 60);

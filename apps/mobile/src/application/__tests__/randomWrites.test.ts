@@ -39,7 +39,15 @@ const step = fc.oneof(
   ),
   weighted(
     2,
-    fc.record({ edit: fc.constantFrom({}, {}, { comment: 'fixed' }, { timeText: '45m' }) })
+    fc.record({
+      edit: fc.constantFrom(
+        {},
+        {},
+        { comment: 'fixed' },
+        { timeText: '45m' },
+        { startTime: '07:00' }
+      ),
+    })
   ),
   weighted(4, fc.record({ card: fc.nat(2), action: fc.constantFrom('retry', 'retry', 'close') })),
   weighted(4, fc.record({ fault })),

@@ -59,9 +59,12 @@ export function chooseDate(day: DayKey): UseCase {
 /** `day` is the one that the form showed when the picker opened. A null start is automatic. */
 export function chooseStart(startTime: ClockTime | null, day: DayKey): UseCase {
   return (dispatch, getState) => {
-    const { draft, clock } = getState();
-    const chosen = { ...draft, startTime, startDate: startTime && day, attempt: null };
-    dispatch(draftChanged(onDay(chosen, clock.today)));
+    const state = getState();
+    const chosen = { ...state.draft, startTime, startDate: startTime && day };
+    const onItsDay = { ...state, draft: { ...chosen, date: day, attempt: null } };
+    const started = selectDraftStart(onItsDay, selectDraftSeconds(state) ?? 0);
+    const attempt = chosen.attempt && { ...chosen.attempt, started };
+    dispatch(draftChanged(onDay({ ...chosen, attempt }, state.clock.today)));
   };
 }
 

@@ -2,7 +2,8 @@ import { toastShown, type LoggedEntry } from '../../state/toast';
 import { undoingChanged } from '../../state/writes';
 import { selectPending } from '../../state/writeSelectors';
 import type { UseCase } from '../useCase';
-import { submitWrite, tellAbsentUser } from '../writes/submitWrite';
+import { submitWrite } from '../writes/submitWrite';
+import { tellAbsentUser } from '../writes/tellAbsentUser';
 import { chooseDate, chooseStart, editDraft, selectDraftDay } from './editDraft';
 
 /** Deletes the entry and, once Jira has confirmed that, gives its form back. */

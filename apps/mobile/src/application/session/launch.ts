@@ -32,7 +32,7 @@ export async function launch({ openJira, storage, keychain, now }: Device): Prom
     persistence,
     tokenStore,
     now,
-    session: { jira: null, running: new Map() },
+    session: { jira: null, running: new Map(), listFailures: new Map() },
   };
   const store = configureStore({
     reducer: rootReducer,

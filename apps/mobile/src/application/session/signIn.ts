@@ -13,6 +13,7 @@ function closeClient({ session }: Services): void {
   session.jira?.close();
   session.jira = null;
   session.running = new Map();
+  session.listFailures = new Map();
 }
 
 /** Removes all but the language. Resolves to whether storage let it go. */

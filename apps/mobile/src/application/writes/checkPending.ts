@@ -1,52 +1,30 @@
 import uniq from 'lodash/uniq';
 
-import { withAbsences, withFindings, withoutDeleted } from '../../domain/pendingCheck';
+import { withAbsences, withFindings } from '../../domain/pendingCheck';
 import { isOpen, needsCheck, type PendingWrite } from '../../domain/pendingWrites';
-import type { Problem } from '../../domain/problems';
-import { isAboutWorklogs, isAddition, type IssueSnapshot, type Write } from '../../domain/writes';
-import { toastShown } from '../../state/toast';
-import { watchesExpired } from '../../state/writes';
+import { hasProblem, meansIssueIsGone, type Problem } from '../../domain/problems';
+import { isAboutWorklogs, type IssueSnapshot } from '../../domain/writes';
+import { selectTitle } from '../../state/issueSelectors';
+import { isOnTime, watchesExpired } from '../../state/writes';
 import { selectPending } from '../../state/writeSelectors';
-import { nullIfIssueGone } from '../issues/nullIfIssueGone';
 import { fetchIssue, readList } from '../totals/readWorklogs';
 import { withJira, type JiraContext, type UseCase } from '../useCase';
-import { clearLoggedDraft, closePending, updatePending } from './records';
-
-const SAVED_NOTICES = {
-  edit: 'entrySaved',
-  delete: 'entryDeleted',
-  summary: 'summarySaved',
-} as const;
-
-/** What follows a write that turned out to be in Jira. A found addition keeps its card. */
-export function tellSaved(id: string, write: Write): UseCase {
-  return (dispatch, getState, { now }) => {
-    dispatch(clearLoggedDraft(write));
-    if (isAddition(write)) return;
-    dispatch(closePending(id));
-    dispatch(toastShown({ code: SAVED_NOTICES[write.kind] }));
-    if (write.kind !== 'delete') return;
-    const isDeleted = (itemId: string): boolean => itemId === write.entry.id;
-    for (const other of getState().writes.pending) {
-      dispatch(updatePending(other.id, (pending) => withoutDeleted(pending, isDeleted, now())));
-    }
-  };
-}
+import { afterSaved } from './afterSaved';
+import { updatePending } from './records';
 
 async function readSnapshot(
   context: JiraContext,
   issueKey: string,
   { needsWorklogs, force }: Readonly<{ needsWorklogs: boolean; force: boolean }>
-): Promise<IssueSnapshot | null> {
-  const issue = await nullIfIssueGone(fetchIssue(context, issueKey));
-  if (!issue) return null;
+): Promise<IssueSnapshot> {
+  const issue = await fetchIssue(context, issueKey);
   const hasAllWorklogs =
     !!issue.ownWorklogs || (needsWorklogs && (await readList(context, issue, { force })));
   const worklogs = context.getState().worklogs.lists[issue.id]?.worklogs ?? [];
   return { summary: issue.summary, subtasks: issue.subtasks, worklogs, hasAllWorklogs };
 }
 
-/** A write that has nothing yet chooses first, or its entry could pass for another's late copy. */
+/** Unsaved writes are matched first. Otherwise a saved one could take their entry for its copy. */
 function byClaim(one: PendingWrite, other: PendingWrite): number {
   const rank = (pending: PendingWrite): number => pending.saved.length + (isOpen(pending) ? 0 : 1);
   return rank(one) - rank(other) || other.createdAt - one.createdAt;
@@ -59,14 +37,14 @@ function takeFindings(
 ): void {
   dispatch(updatePending(id, (pending) => withFindings(pending, issue)));
   const isNewlySaved = saved.length === 0 && !!selectPending(getState(), id)?.saved.length;
-  // A request that is on time will bring its own answer.
-  if (isNewlySaved && getState().writes.requests[id] !== 'sending') dispatch(tellSaved(id, write));
+  // If its request is still within 15 seconds, the user is told when Jira's answer comes.
+  if (isNewlySaved && !isOnTime(getState().writes.requests[id])) dispatch(afterSaved(id, write));
 }
 
-function withIssueGone(pending: PendingWrite): PendingWrite {
+function withIssueGone(pending: PendingWrite, lastCheck: PendingWrite['lastCheck']): PendingWrite {
   return pending.saved.length > 0
     ? pending
-    : { ...pending, lastCheck: 'notFound', problem: { code: 'notFound' } };
+    : { ...pending, lastCheck, problem: { code: 'notFound' } };
 }
 
 /** Looks in Jira for the pending writes of one issue. Rejects if Jira cannot be asked. */
@@ -84,9 +62,16 @@ export async function checkIssue(
   const before = onIssue().filter(isChecked);
   const { requests } = getState().writes;
   const needsWorklogs = before.some(({ write }) => isAboutWorklogs(write));
-  const issue = await readSnapshot(context, issueKey, { needsWorklogs, force });
+  const issue = await readSnapshot(context, issueKey, { needsWorklogs, force }).catch(
+    (error: unknown) => {
+      if (!meansIssueIsGone(error)) throw error;
+      // An issue that exists but is now hidden may well hold the write. A mistyped key cannot.
+      const mayExist = !hasProblem(error, 'notFound') || !!selectTitle(getState(), issueKey);
+      return mayExist ? 'unlisted' : 'notFound';
+    }
+  );
 
-  if (issue)
+  if (typeof issue === 'object')
     onIssue()
       .sort(byClaim)
       .forEach((pending) => takeFindings(context, pending, issue));
@@ -98,7 +83,9 @@ export async function checkIssue(
     dispatch(
       updatePending(id, (pending) => {
         if (!isOver(pending)) return pending;
-        return issue ? withAbsences(pending, issue, now()) : withIssueGone(pending);
+        return typeof issue === 'object'
+          ? withAbsences(pending, issue, now())
+          : withIssueGone(pending, issue);
       })
     );
   }
@@ -120,7 +107,7 @@ export function checkPendingWrites(onlyId?: string): UseCase<Promise<void>> {
     const due = all.filter(
       (pending) =>
         needsCheck(pending) &&
-        requests[pending.id] !== 'sending' &&
+        !isOnTime(requests[pending.id]) &&
         (onlyId ?? pending.id) === pending.id
     );
     const isDue = ({ id }: PendingWrite): boolean => due.some((each) => each.id === id);
@@ -136,7 +123,7 @@ export function checkPendingWrites(onlyId?: string): UseCase<Promise<void>> {
         return outcome;
       })
     );
-    // A watch ends only after its last look.
+    // A closed write is forgotten after a day, but never without a check that got an answer.
     if (!onlyId && outcomes.every(({ status }) => status === 'done'))
       dispatch(watchesExpired(now()));
   };

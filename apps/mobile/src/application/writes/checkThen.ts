@@ -1,4 +1,4 @@
-import type { PendingWrite } from '../../domain/pendingWrites';
+import { isUnsettled, type PendingWrite } from '../../domain/pendingWrites';
 import { planSubmit, type SubmitPlan } from '../../domain/planSubmit';
 import type { Write } from '../../domain/writes';
 import type { JiraContext } from '../useCase';
@@ -6,10 +6,6 @@ import { checkIssue } from './checkPending';
 import { requestEnd } from './sendTracked';
 
 type Decided = Exclude<SubmitPlan, { action: 'check' }>;
-
-export function isUnsettled({ tries, saved }: PendingWrite): boolean {
-  return tries.length > 0 && saved.length === 0;
-}
 
 /**
  * Checks the related records at once, and again after any open request has ended. `act` runs with

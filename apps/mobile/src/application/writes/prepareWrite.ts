@@ -20,6 +20,17 @@ async function readIfSilent(context: JiraContext, { issueKey }: Write): Promise<
   if (!context.getState().contact.isAnswering) await fetchIssue(context, issueKey);
 }
 
+async function rereadEntries(context: JiraContext, issueKey: string): Promise<void> {
+  const issue = await fetchIssue(context, issueKey);
+  if (!issue.ownWorklogs) await readList(context, issue, { force: false });
+}
+
+/** Jira has answered about the issue, so a list that fails is no reason to hold an entry back. */
+async function learnEntries(context: JiraContext, issueKey: string): Promise<void> {
+  const issue = await fetchIssue(context, issueKey);
+  if (!issue.ownWorklogs) await outcomeOf(readList(context, issue, { force: false }));
+}
+
 function keep({ dispatch }: JiraContext, worklog: Worklog): void {
   dispatch(worklogSaved({ worklog, at: nextSequence() }));
 }
@@ -29,8 +40,11 @@ async function prepareEntry(context: JiraContext, write: EntryWrite): Promise<Pr
   const { issueKey, work } = write;
   const day = dayOf(work.started);
   // An older entry with the same start must be known, or a check would take it for this one.
-  if (selectLoad(getState(), day).isCurrent) await readIfSilent(context, write);
-  else await fetchIssue(context, issueKey);
+  // Today's automatic start is too odd a time to have one, so it waits for no long list.
+  const { clock, draft } = getState();
+  const mayHaveTwin = day !== clock.today || draft.startTime !== null;
+  const needsEntries = mayHaveTwin && !selectLoad(getState(), day).isCurrent;
+  await (needsEntries ? learnEntries(context, issueKey) : readIfSilent(context, write));
   return {
     knownIds: () =>
       selectKnownEntries(getState(), day)
@@ -43,11 +57,6 @@ async function prepareEntry(context: JiraContext, write: EntryWrite): Promise<Pr
       return { id: worklog.id, worklog };
     },
   };
-}
-
-async function rereadEntries(context: JiraContext, issueKey: string): Promise<void> {
-  const issue = await fetchIssue(context, issueKey);
-  if (!issue.ownWorklogs) await readList(context, issue, { force: false });
 }
 
 function explainRefusal(error: unknown): never {

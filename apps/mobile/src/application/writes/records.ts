@@ -1,6 +1,5 @@
-import { afterLog, standsFor } from '../../domain/draft';
+import { standsFor } from '../../domain/draft';
 import { closed, type PendingWrite } from '../../domain/pendingWrites';
-import type { Write } from '../../domain/writes';
 import { draftChanged } from '../../state/draft';
 import { pendingChanged } from '../../state/writes';
 import { selectPending } from '../../state/writeSelectors';
@@ -37,12 +36,5 @@ export function discardPending({ id, write }: PendingWrite): UseCase {
       dispatch(draftChanged({ ...draft, timeText: '', attempt: null }));
     }
     dispatch(closePending(id));
-  };
-}
-
-export function clearLoggedDraft(write: Write): UseCase {
-  return (dispatch, getState) => {
-    const { draft, clock } = getState();
-    if (write.kind === 'entry') dispatch(draftChanged(afterLog(draft, write, clock.today)));
   };
 }

@@ -1,11 +1,11 @@
 import { standsFor } from '../../domain/draft';
 import { isOpen, statusOf, type PendingWrite } from '../../domain/pendingWrites';
-import { ProblemError } from '../../domain/problems';
+import { isWorthRetrying, ProblemError } from '../../domain/problems';
 import { toastClosed } from '../../state/toast';
 import { selectPending } from '../../state/writeSelectors';
 import { parseLongText } from '../../validation/texts';
 import { shared, withJira, type JiraContext, type Outcome, type UseCase } from '../useCase';
-import { checkIssue } from './checkPending';
+import { checkIssue, checkPendingWrites } from './checkPending';
 import { checkThen } from './checkThen';
 import { prepareWrite } from './prepareWrite';
 import { updatePending } from './records';
@@ -15,11 +15,18 @@ import { submitWrite } from './submitWrite';
 async function retry(context: JiraContext, { id, write: held }: PendingWrite): Promise<void> {
   const { dispatch, getState } = context;
   const { draft } = getState();
-  // While the form stands for the entry, a comment corrected there is the entry's.
+  // While the form stands for the entry, a comment or start corrected there is the entry's.
   const comment = parseLongText(draft.comment);
   const write =
     held.kind === 'entry' && standsFor(draft, held) && comment.ok
-      ? { ...held, work: { ...held.work, comment: comment.value } }
+      ? {
+          ...held,
+          work: {
+            ...held.work,
+            comment: comment.value,
+            started: draft.attempt?.started ?? held.work.started,
+          },
+        }
       : held;
   const related = (): PendingWrite[] => getState().writes.pending.filter((each) => each.id === id);
 
@@ -34,17 +41,18 @@ async function retry(context: JiraContext, { id, write: held }: PendingWrite): P
 /** Checks, and sends the record again only if Jira does not have it. */
 export function retryPending(id: string): UseCase<Promise<Outcome<void>>> {
   return withJira(async (context) => {
-    const pending = selectPending(context.getState(), id);
+    const { dispatch, getState, running } = context;
+    const pending = selectPending(getState(), id);
     if (!pending) return;
-    await shared(context.running, `retry ${id}`, () => retry(context, pending)).catch(
-      (error: unknown) => {
-        if (!(error instanceof ProblemError)) throw error;
-        const { problem } = error;
-        context.dispatch(
-          updatePending(id, (now) => (now.saved.length > 0 ? now : { ...now, problem }))
-        );
-      }
-    );
+    try {
+      await shared(running, `retry ${id}`, () => retry(context, pending));
+    } catch (error) {
+      if (!(error instanceof ProblemError)) throw error;
+      const { problem } = error;
+      dispatch(updatePending(id, (now) => (now.saved.length > 0 ? now : { ...now, problem })));
+      // Jira is answering, so the earlier try can be checked although no new one can be sent.
+      if (!isWorthRetrying(problem)) await dispatch(checkPendingWrites(id));
+    }
   });
 }
 

@@ -5,11 +5,12 @@ import { isDefiniteRefusal, ProblemError, type Problem } from '../../domain/prob
 import { signatureOf, type Write } from '../../domain/writes';
 import type { RootState } from '../../state/root';
 import { toastShown, type Notice } from '../../state/toast';
-import { pendingChanged, requestChanged } from '../../state/writes';
+import { isOnTime, pendingChanged, requestChanged } from '../../state/writes';
 import { selectPending, selectShownPending } from '../../state/writeSelectors';
 import { loadIfStale, loadPeriod } from '../totals/loadPeriod';
 import { outcomeOf, persist, shared, type JiraContext, type UseCase } from '../useCase';
-import { checkPendingWrites, tellSaved } from './checkPending';
+import { afterSaved } from './afterSaved';
+import { checkPendingWrites } from './checkPending';
 import type { Answer, PreparedWrite } from './preparedWrite';
 import { closeIfSavedOnce, closePending, updatePending } from './records';
 
@@ -63,9 +64,10 @@ function takeAnswer(
   const notice = noticeOf(getState(), write, answer);
   const item = { id: answer.id ?? id, key: answer.key, signature: signatureOf(write) };
   dispatch(updatePending(id, (pending) => withSaved(pending, item)));
-  dispatch(closeIfSavedOnce(id));
+  // A sub-task's card stays until its form has shown it, so that no form makes it again unasked.
+  if (write.kind !== 'subtask') dispatch(closeIfSavedOnce(id));
   dispatch(requestChanged({ id, phase: null }));
-  dispatch(tellSaved(id, write));
+  dispatch(afterSaved(id, write));
   if (notice) dispatch(toastShown(notice));
   dispatch(refreshAfter(write));
 }
@@ -79,7 +81,7 @@ function takeProblem(
 ): void {
   // If a check has found the write while its request was open, the lost reply does not matter.
   const isFound = !!selectPending(getState(), id)?.saved.length;
-  if (isFound) dispatch(tellSaved(id, write));
+  if (isFound) dispatch(afterSaved(id, write));
   if (!isFound || isDefiniteRefusal(problem))
     dispatch(updatePending(id, (pending) => afterFailure(pending, problem)));
 }
@@ -105,7 +107,7 @@ export function sendTracked(
   const { dispatch, getState, running } = context;
   const { id } = record;
   let hasCard = selectShownPending(getState()).includes(record);
-  dispatch(requestChanged({ id, phase: 'sending' }));
+  dispatch(requestChanged({ id, phase: hasCard ? 'resending' : 'sending' }));
   dispatch(pendingChanged(afterSend(record, write, knownIds())));
 
   async function storeThenSend(): Promise<Answer> {
@@ -128,7 +130,7 @@ export function sendTracked(
 
   async function markOverdue(): Promise<void> {
     hasCard = true;
-    if (getState().writes.requests[id] === 'sending')
+    if (isOnTime(getState().writes.requests[id]))
       dispatch(requestChanged({ id, phase: 'overdue' }));
     takeProblem(context, id, write, { code: 'offline' });
   }

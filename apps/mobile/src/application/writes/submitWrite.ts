@@ -1,12 +1,10 @@
 import { nanoid } from '@reduxjs/toolkit';
 
-import { isOpen, unsentWrite, type PendingWrite } from '../../domain/pendingWrites';
-import { isUnchanged, targetOf, type Write } from '../../domain/writes';
+import { isOpen, isUnsettled, unsentWrite, type PendingWrite } from '../../domain/pendingWrites';
+import { targetOf, type Write } from '../../domain/writes';
 import { toastClosed, toastShown } from '../../state/toast';
-import { pendingChanged } from '../../state/writes';
-import { selectPending } from '../../state/writeSelectors';
 import { shared, withJira, type JiraContext, type Outcome, type UseCase } from '../useCase';
-import { checkThen, isUnsettled } from './checkThen';
+import { checkThen } from './checkThen';
 import { prepareWrite } from './prepareWrite';
 import { closeIfSavedOnce } from './records';
 import { sendTracked } from './sendTracked';
@@ -58,27 +56,4 @@ export function submitWrite(write: Write, isConfirmed = false): UseCase<Promise<
       submit(context, write, isConfirmed)
     )
   );
-}
-
-/** For a user who left before the result: a failed write gets a card, so that its text is kept. */
-export function tellAbsentUser(write: Write, outcome: SubmitOutcome): UseCase {
-  return (dispatch, getState, { now }) => {
-    if (outcome.status === 'dropped') return;
-    const pending =
-      outcome.status === 'done' && !outcome.value.needsAnswer
-        ? selectPending(getState(), outcome.value.pendingId)
-        : undefined;
-    if (pending?.saved.length) {
-      // An open record keeps the form from making the same sub-task again.
-      if (write.kind === 'subtask') dispatch(pendingChanged({ ...pending, closedAt: null }));
-      return;
-    }
-    const isOnCard = getState().writes.pending.some(
-      (each) =>
-        isOpen(each) && targetOf(each.write) === targetOf(write) && isUnchanged(each.write, write)
-    );
-    const problem = outcome.status === 'failed' ? outcome.problem : null;
-    if (!isOnCard) dispatch(pendingChanged({ ...unsentWrite(nanoid(), write, now()), problem }));
-    dispatch(toastShown({ code: 'needsAttention', write }));
-  };
 }

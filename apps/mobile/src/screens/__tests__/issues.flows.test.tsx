@@ -249,6 +249,12 @@ describe('Issue Detail', () => {
     expect(at('chip-PRJ-7')).toHaveTextContent(/Design review/);
   });
 
+  test("a title's refusal goes when the title is edited", async () => {
+    await failToSave('Design review');
+    await fill({ 'issue-summary': 'Other' });
+    expect(absent('banner')).toBe(true);
+  });
+
   test("Save with nothing typed leaves a colleague's rename alone", async () => {
     await onFavorite('PRJ-7', 'details');
     phone.jira.issue('PRJ-7').summary = 'Renamed by a colleague';

@@ -171,3 +171,19 @@ test('sign out names the entry that it would forget', async () => {
   await tap('tab-settings', 'sign-out');
   expect(screen.getByText(/Not confirmed: 2h on PRJ-12/)).toBeOnTheScreen();
 });
+
+test('leaving Home while a corrected form is blocked leaves one card, with the correction', async () => {
+  phone.jira.isReachable = false;
+  await log('PRJ-12', '2h');
+  phone.jira.isReachable = true;
+  const endOutage = phone.jira.inject({ on: /./, as: 'timeout', times: 99 });
+  await fill({ 'log-comment': 'Fixed' });
+  await tap('log-submit', 'tab-settings');
+  await wait(15_000);
+  endOutage();
+  await tap('tab-home', 'pending-retry-PRJ-12');
+  expect([phone.jira.own(), absent('pending-PRJ-12')]).toMatchObject([
+    [{ comment: 'Fixed' }],
+    true,
+  ]);
+});

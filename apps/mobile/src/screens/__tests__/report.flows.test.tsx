@@ -189,3 +189,15 @@ test('delete asks first, and shows a refusal inside the sheet', async () => {
   await tap('confirm-yes');
   expect(at('day-count')).toHaveTextContent('No hours logged');
 });
+
+test('a late answer does not close the sheet over what was typed since', async () => {
+  await tap('day-2026-03-19', entry);
+  phone.jira.inject({ on: /^PUT/, as: 'late', savesAfterMs: 25_000 });
+  await fill({ 'edit-time': '3h' });
+  await tap('edit-save');
+  await wait(15_000);
+  expect(at('banner')).toHaveTextContent(/the change to 3h on PRJ-12/);
+  await fill({ 'edit-comment': 'Typed since' });
+  await wait(10_000);
+  expect(at('edit-comment')).toHaveDisplayValue('Typed since');
+});

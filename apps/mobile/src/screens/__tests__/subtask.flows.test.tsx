@@ -121,7 +121,7 @@ test("in a form under another parent, Retry sends the card's sub-task and leaves
   expect(children()).toMatchObject([
     { summary: 'Write notes', parentId: phone.jira.issue('PRJ-3').id },
   ]);
-  expect(at('toast')).toHaveTextContent('Created PRJ-13');
+  expect(at('pending-PRJ-3')).toHaveTextContent(/Created: a sub-task of PRJ-3.*PRJ-13/);
   expect(at('subtask-summary')).toHaveDisplayValue('Half-ty');
 });
 
@@ -138,4 +138,36 @@ test('leaving asks before typed text is lost', async () => {
   expect(at('subtask-summary')).toHaveDisplayValue('Write notes');
   await tap('back', 'confirm-yes');
   expect(absent('subtask-summary')).toBe(true);
+});
+
+test("the card's Retry sends a description that was added since", async () => {
+  phone.jira.inject({ on: CREATE, as: 'reset' });
+  await open('PRJ-3', 'Write notes');
+  await tap('subtask-submit');
+  await fill({ 'subtask-description': 'For version two' });
+  await press('Retry');
+  expect([children(), absent('subtask-created')]).toMatchObject([
+    [{ description: 'For version two' }],
+    false,
+  ]);
+});
+
+test('after a 401 and a Retry on Home, the form that comes back does not make a second', async () => {
+  await open('PRJ-3', 'Write notes');
+  phone.jira.inject({ on: CREATE, as: refusal(401) });
+  await tap('subtask-submit', 'setup-submit', 'pending-retry-PRJ-3');
+  await tap('tab-search', 'search-new-subtask', 'subtask-submit');
+  expect([children().length, at('subtask-created').children]).toEqual([1, ['PRJ-13']]);
+});
+
+test('Create, Back, and then a 401: the sub-task waits on a card', async () => {
+  await open('PRJ-3', 'Write notes');
+  const { tokens } = phone.jira.site;
+  phone.jira.inject({ on: /^GET \/issue/, as: 'late', savesAfterMs: 3000 });
+  await tap('subtask-submit', 'back');
+  phone.jira.site.tokens = {};
+  await wait(3000);
+  phone.jira.site.tokens = tokens;
+  await tap('setup-submit');
+  expect(at('pending-PRJ-3')).toHaveTextContent(/Not created.*Write notes/);
 });

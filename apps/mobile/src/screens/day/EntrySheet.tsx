@@ -10,6 +10,7 @@ import { Confirmation } from '../../components/Confirmation';
 import { Sheet } from '../../components/Sheet';
 import { clockTimeOf, dayOf } from '../../domain/days';
 import type { Worklog } from '../../domain/records';
+import type { Write } from '../../domain/writes';
 import { useI18n } from '../../i18n/I18nProvider';
 import { selectWorklog } from '../../state/periodSelectors';
 import { parseEntryForm, type EntryForm } from '../../validation/workForms';
@@ -44,16 +45,21 @@ export function EntrySheet({ opened, isOpen, onClose }: Props): ReactElement {
     isOpen ? `entry ${entry.id}` : undefined
   );
   const values = { ...UNTOUCHED, ...useWatch({ control: form.control }) };
-  const write = useWrite({ onSaved: onClose, isShown: isOpen });
+  const parsed = parseEntryForm(values);
+  const isInForm = (sent: Write | undefined): boolean =>
+    sent?.kind === 'edit' && parsed.ok && isEqual(sent.edit, parsed.value);
+  const write = useWrite({
+    isShown: isOpen,
+    // An answer that comes late must not close the sheet over what was typed since.
+    onSaved: ({ write: saved }) => (saved.kind === 'delete' || isInForm(saved)) && onClose(),
+  });
   const [step, setStep] = useState<keyof typeof TITLES>('edit');
   const date = values.date ?? dayOf(entry.started);
   const startTime = values.startTime ?? clockTimeOf(entry.started);
 
-  const parsed = parseEntryForm(values);
   const sent = write.pending?.closedAt === null ? write.pending.write : undefined;
   // What has been sent is kept on its card, so closing the sheet loses nothing.
-  const isSent =
-    write.isBusy || (sent?.kind === 'edit' && parsed.ok && isEqual(sent.edit, parsed.value));
+  const isSent = write.isBusy || isInForm(sent);
   const hasUnsent = !isEqual(values, UNTOUCHED) && !isSent;
 
   const remove = (): void => void write.submit({ kind: 'delete', issueKey, entry });
@@ -89,8 +95,12 @@ export function EntrySheet({ opened, isOpen, onClose }: Props): ReactElement {
       {isOpen && (step === 'edit' || step === 'delete') && (
         <Banners
           shows={(pending) => 'entry' in pending && pending.entry.id === entry.id}
-          form={{ problem: write.problem, onRetry: step === 'delete' ? remove : save }}
-          onRetryEdited={hasUnsent && sent?.kind === 'edit' ? save : undefined}
+          form={{
+            problem: write.problem,
+            onRetry: step === 'delete' ? remove : save,
+            standsFor: (pending) => pending === sent,
+            isEdited: hasUnsent && sent?.kind === 'edit',
+          }}
         />
       )}
       {step === 'edit' && (

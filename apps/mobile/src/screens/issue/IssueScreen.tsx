@@ -44,9 +44,10 @@ export function IssueScreen({ route, navigation }: StackProps<'issue'>): ReactEl
             problem: write.problem ?? (unsent === null ? null : NOT_SAVED),
             unsent: unsent === null ? undefined : { note: t('issue.restored'), text: unsent },
             onRetry: save,
+            standsFor: () => true,
+            isEdited,
           }}
           load={{ problem, onRetry: load }}
-          onRetryEdited={isEdited ? save : undefined}
         />
       }
       footer={

@@ -43,7 +43,7 @@ export function useSummaryEditor({ id, key, summary: present }: IssueTitle): Sum
   // Once Jira's word is in, the field shows Jira's title. A failed one stays on its card.
   useEffect(() => {
     if (isSent && status !== 'notConfirmed') form.setValue('summary', null);
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- typing the same title again is no news
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- it runs for Jira's answers, not for keystrokes
   }, [form, pending]);
 
   async function send(summary: string | null): Promise<void> {
@@ -74,7 +74,10 @@ export function useSummaryEditor({ id, key, summary: present }: IssueTitle): Sum
       !write.isBusy &&
       !(isSent && status === 'notConfirmed'),
     unsent,
-    onEdit: () => setUnsent(null),
+    onEdit() {
+      setUnsent(null);
+      write.forgetRefusal();
+    },
     save: () => void form.handleSubmit(({ summary }) => send(summary ?? unsent))(),
   };
 }

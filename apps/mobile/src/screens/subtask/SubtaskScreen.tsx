@@ -44,12 +44,17 @@ export function SubtaskScreen({ route, navigation }: StackProps<'subtask'>): Rea
   useShieldOnChange(created);
 
   const parsed = parseSubtaskForm(values);
-  const standsFor = (write: Write): boolean =>
+  const isInForm = (write: Write): boolean =>
     write.kind === 'subtask' && parsed.ok && isEqual(write.draft, parsed.value);
+  const standsFor = (write: Write): boolean =>
+    write.kind === 'subtask' &&
+    parsed.ok &&
+    write.issueKey === parsed.value.parentKey &&
+    write.draft.summary === parsed.value.summary;
 
   function showCreated({ id, write, saved: [item] }: PendingWrite): void {
-    // A form that was edited since keeps its text; the card or the toast tells of the sub-task.
-    if (!item?.key || !standsFor(write)) return;
+    // A form that was edited since keeps its text; the card tells of the sub-task.
+    if (!item?.key || !isInForm(write)) return;
     setCreated({ id: item.id, key: item.key, summary: item.signature });
     dispatch(closeIfSavedOnce(id));
     dispatch(toastClosed());
@@ -62,7 +67,7 @@ export function SubtaskScreen({ route, navigation }: StackProps<'subtask'>): Rea
     )();
   // What has been sent is kept on its card, so leaving loses nothing.
   const isSent =
-    write.isBusy || (!!write.pending && isOpen(write.pending) && standsFor(write.pending.write));
+    write.isBusy || (!!write.pending && isOpen(write.pending) && isInForm(write.pending.write));
 
   function choose(change: Pick<SubtaskDraft, 'parentKey' | 'typeId'>): void {
     form.setValue('parentKey', change.parentKey);
@@ -86,8 +91,10 @@ export function SubtaskScreen({ route, navigation }: StackProps<'subtask'>): Rea
       {...frame}
       banner={
         <Banners
-          shows={({ kind }) => kind === 'subtask'}
-          form={{ problem: write.problem, onRetry: create, standsFor }}
+          shows={(sent, { saved }) =>
+            sent.kind === 'subtask' && !(saved.length === 1 && isInForm(sent))
+          }
+          form={{ problem: write.problem, onRetry: create, standsFor, isEdited: !isSent }}
         />
       }
       footer={

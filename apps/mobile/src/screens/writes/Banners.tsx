@@ -11,23 +11,30 @@ import { PendingCard } from './PendingCard';
 
 type Props = Readonly<{
   /** Which pending writes belong on this screen. */
-  shows: (write: Write) => boolean;
+  shows: (write: Write, pending: PendingWrite) => boolean;
   /** Why the form's last submit sent nothing, or was refused. */
-  form?: ProblemBannerProps & Readonly<{ standsFor?: (write: Write) => boolean }>;
+  form?: ProblemBannerProps &
+    Readonly<{
+      /** Whether the form is another try at this write. */
+      standsFor: (write: Write) => boolean;
+      /** It was edited since, so that write's Retry must send the form instead. */
+      isEdited?: boolean;
+    }>;
   /** Why the screen could not be read. */
   load?: ProblemBannerProps;
-  /** In an editor that was changed since its write failed, what the card's Retry does instead. */
-  onRetryEdited?: () => void;
 }>;
 
 /** A card for each pending write, and at most one banner: the form's, a card's, or the load's. */
-export function Banners({ shows, form, load, onRetryEdited }: Props): ReactElement {
-  const cards = useAppSelector(selectShownPending).filter(({ write }) => shows(write));
+export function Banners({ shows, form, load }: Props): ReactElement {
+  const cards = useAppSelector(selectShownPending).filter((pending) =>
+    shows(pending.write, pending)
+  );
   useShieldOnChange(cards.map((card) => card.id + statusOf(card)).join());
 
-  const formCard = form?.problem ? cards.find(({ write }) => form.standsFor?.(write)) : undefined;
+  const formCard = cards.find(({ write }) => form?.standsFor(write));
   function problemOn(card: PendingWrite): Problem | null {
-    if (form?.problem) return card === formCard ? form.problem : null;
+    // An unsent text has no place on a card, so it keeps a banner of its own.
+    if (form?.problem) return card === formCard && !form.unsent ? form.problem : null;
     return card.problem ?? ((statusOf(card) === 'notConfirmed' && load?.problem) || null);
   }
   const bannerCard = cards.find(problemOn);
@@ -41,7 +48,7 @@ export function Banners({ shows, form, load, onRetryEdited }: Props): ReactEleme
           key={card.id}
           pending={card}
           bannerProblem={card === bannerCard ? problemOn(card) : null}
-          onRetry={onRetryEdited}
+          onRetry={card === formCard && form?.isEdited ? form.onRetry : undefined}
         />
       ))}
     </>

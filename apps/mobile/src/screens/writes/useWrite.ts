@@ -3,11 +3,8 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '../../application/hooks';
-import {
-  submitWrite,
-  tellAbsentUser,
-  type SubmitOutcome,
-} from '../../application/writes/submitWrite';
+import { submitWrite, type SubmitOutcome } from '../../application/writes/submitWrite';
+import { tellAbsentUser } from '../../application/writes/tellAbsentUser';
 import type { PendingWrite } from '../../domain/pendingWrites';
 import type { Write } from '../../domain/writes';
 import { selectPending } from '../../state/writeSelectors';
@@ -48,16 +45,16 @@ export function useWrite({ onSaved, isShown = true }: Options = {}): WriteState 
   }, [isShown]);
 
   const savedId = pending?.saved[0]?.id;
-  const tellSaved = useEffectEvent(() => pending && onSaved?.(pending));
+  const reportSaved = useEffectEvent(() => pending && onSaved?.(pending));
   useEffect(() => {
-    if (savedId) tellSaved();
+    if (savedId) reportSaved();
   }, [savedId]);
 
   async function submit(write: Write, isConfirmed = false): Promise<SubmitOutcome> {
     Keyboard.dismiss();
     const outcome = await run(submitWrite(write, isConfirmed));
     const isHere = isPresent.current && navigation.isFocused();
-    if (!isHere) dispatch(tellAbsentUser(write, outcome));
+    if (!isHere || outcome.status === 'dropped') dispatch(tellAbsentUser(write, outcome));
     if (outcome.status !== 'done') return outcome;
     if (!outcome.value.needsAnswer) setPendingId(outcome.value.pendingId);
     else if (isHere) question.open({ write, pendingId: outcome.value.pendingId });
