@@ -219,6 +219,29 @@ test.each([
   expect(phone.statuses()).toEqual(statuses);
 });
 
+test("an edit of one of a lost edit's two fields leaves its card", async () => {
+  phone.jira.inject({ on: /^PUT/, as: 'reset' });
+  await edit({ timeSpentSeconds: 2700, comment: 'New' });
+  await edit({ timeSpentSeconds: 600 });
+  expect(phone.statuses()).toEqual(['notSaved']);
+});
+
+test('a lost delete is found out beside another entry of its issue', async () => {
+  phone.jira.seed('PRJ-12', 10, `${TODAY}T12:00+08:00`);
+  phone.jira.inject({ on: /^DELETE/, as: 'reset', afterSaving: true });
+  await remove();
+  expect([phone.cards(), phone.toast()]).toEqual([[], 'entryDeleted']);
+});
+
+test('a lost edit of an entry that was then deleted in Jira is not called saved', async () => {
+  const endOutage = loseReply(/^PUT/, false);
+  await edit({ timeSpentSeconds: 2700 });
+  phone.jira.issue('PRJ-12').worklogs = [];
+  endOutage();
+  await phone.refresh();
+  expect(phone.statuses()).toEqual(['notSaved']);
+});
+
 test('an entry that was moved to another issue counts once, before its old issue is read', async () => {
   phone.jira.issue('PRJ-7').worklogs = phone.jira.issue('PRJ-12').worklogs.splice(0);
   await phone.run(lookUpIssue('PRJ-7'));

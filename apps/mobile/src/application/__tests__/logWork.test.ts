@@ -570,6 +570,27 @@ describe('Jira saves the first try after a resend', () => {
     expect([minutesInJira(), phone.cards()]).toEqual([[30], []]);
   });
 
+  test('another entry on the issue does not pass for a deleted copy', async () => {
+    phone.jira.seed('PRJ-12', 5, `${TODAY}T12:00+08:00`);
+    await landFirstTry();
+    await phone.refresh();
+    phone.jira.issue('PRJ-12').worklogs.pop();
+    await phone.refresh();
+    expect(phone.cards()).toEqual([]);
+  });
+
+  test('the card stays while Jira will not list the worklogs', async () => {
+    await double();
+    phone.jira.site.projects.PRJ!.hidesWorklogs = true;
+    await phone.refresh();
+    expect(phone.statuses()).toEqual(['savedTwice']);
+  });
+
+  test('a third entry is asked about', async () => {
+    await double();
+    expect([await phone.log('45m'), minutesInJira()]).toMatchObject([asked, [30, 30]]);
+  });
+
   test('the card outlasts the next submit and a refused removal, until both are kept', async () => {
     await double();
     await phone.log('1h', { issueKey: 'PRJ-7' });
@@ -670,4 +691,83 @@ test('a card stays in view while its own Retry is on its way', async () => {
   phone.jira.inject({ on: POST, as: 'timeout' });
   await phone.start(retryPending(phone.cards()[0]!.id));
   expect(phone.statuses()).toEqual(['notConfirmed']);
+});
+
+test("a check of one issue takes nothing for another issue's pending entry", async () => {
+  await lose('30m', { saved: false, startTime: '09:00' });
+  const release = phone.jira.inject({ on: /^GET \/issue\/PRJ-12/, as: 'reset', times: 99 });
+  phone.jira.inject({ on: POST, as: 'reset', afterSaving: true });
+  phone.jira.seed('PRJ-7', 30);
+  await phone.log('45m', { issueKey: 'PRJ-7' });
+  release();
+  expect(phone.statuses()).toEqual(['notConfirmed', 'saved']);
+});
+
+test("a failed check gives its own cause, on its own issue's card", async () => {
+  await lose('30m');
+  await phone.run(lookUpIssue('PRJ-7'));
+  await lose('45m', { issueKey: 'PRJ-7' });
+  phone.jira.inject({ on: /^GET \/issue\/PRJ-12/, as: BAD_GATEWAY, times: 99 });
+  phone.jira.inject({ on: /^GET \/issue\/PRJ-7/, as: 'reset', times: 99 });
+  await phone.refresh();
+  expect(phone.cards().map(({ problem }) => problem?.code)).toEqual(['serverError', 'offline']);
+});
+
+test('an entry that a check finds before its reply comes is not called saved twice', async () => {
+  const release = phone.jira.inject({ on: POST, as: 'held' });
+  phone.type({ issueKey: 'PRJ-12', timeText: '30m' });
+  await phone.start(submitDraft(), 15_000);
+  await phone.start(loadPeriod(TODAY));
+  await phone.run(release);
+  expect([phone.cards(), phone.total()]).toEqual([[], current(30, 1)]);
+});
+
+test('a refused try is not looked for, so a like entry made in Jira is not taken for it', async () => {
+  phone.jira.inject({ on: POST, as: refusal(400, 'No') });
+  await phone.log('30m', { startTime: '09:00' });
+  phone.jira.seed('PRJ-12', 30);
+  await phone.refresh();
+  expect([phone.cards(), timeText()]).toEqual([[], '30m']);
+});
+
+test('a refusal that comes after 15 seconds is shown on the card', async () => {
+  phone.jira.issue('PRJ-12').isLocked = true;
+  phone.jira.inject({ on: POST, as: 'late', savesAfterMs: 19_000 });
+  await phone.log('30m');
+  expect(phone.cards()).toMatchObject([{ problem: { code: 'refused' } }]);
+});
+
+test('Discard leaves a form that has moved on', async () => {
+  await lose('30m', { saved: false });
+  await phone.refresh();
+  phone.type({ timeText: '2h' });
+  await phone.discard();
+  expect([phone.cards(), timeText()]).toEqual([[], '2h']);
+});
+
+test('a late answer leaves a start and a comment that were changed meanwhile', async () => {
+  phone.jira.inject({ on: POST, as: 'late', savesAfterMs: 19_000 });
+  phone.type({ issueKey: 'PRJ-12', timeText: '30m', comment: 'First' });
+  await phone.start(submitDraft(), 15_000);
+  phone.type({ timeText: '2h', startTime: '08:00' });
+  await jest.runAllTimersAsync();
+  expect(phone.state().draft).toMatchObject({ startTime: '08:00', comment: 'First' });
+});
+
+test('a chosen start is not taken for an entry made in Jira since today was read', async () => {
+  phone.jira.seed('PRJ-12', 30);
+  phone.returnAt('2026-03-19T15:00+08:00');
+  await phone.refresh('2026-01');
+  phone.jira.inject({ on: POST, as: 'reset' });
+  await phone.log('30m', { startTime: '09:00' });
+  expect(phone.statuses()).toEqual(['notSaved']);
+});
+
+test('two Retries at once send both entries', async () => {
+  await lose('30m', { saved: false });
+  await phone.run(lookUpIssue('PRJ-7'));
+  await lose('45m', { saved: false, issueKey: 'PRJ-7' });
+  for (const { id } of phone.cards()) void phone.store.dispatch(retryPending(id));
+  await jest.runAllTimersAsync();
+  expect([minutesInJira(), phone.cards()]).toEqual([[30, 45], []]);
 });
