@@ -37,7 +37,7 @@ export function Callout(props: Props): ReactElement {
       scrollsIntoView={scrollsIntoView}
       style={[layout.wrappingRow, styles.callout, { backgroundColor: palette[`${tone}Tint`] }]}
     >
-      <View style={[layout.row, styles.text]}>
+      <View style={[layout.row, layout.wideEnough, styles.text]}>
         <AppIcon name={icon} tone={tone} size={20} />
         <View style={layout.fill}>
           <Label
@@ -77,6 +77,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.gap,
     paddingVertical: SPACE.tight,
   },
-  // A browser wraps by the basis, and a phone by the least width.
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 210, minWidth: 210, minHeight: 28 },
+  text: { minHeight: 28 },
 });

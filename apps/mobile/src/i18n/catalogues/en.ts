@@ -115,7 +115,7 @@ export const messages = {
   'home.useToday': 'Use today',
   'home.logEntry': 'Log {{duration}} on {{issueKey}}',
   'home.logEntryOn': 'Log {{duration}} on {{issueKey}} for {{day}}',
-  'home.toFullDay': '{{duration}} to 8h',
+  'home.toFullDay': '{{duration}} short of 8h',
   'home.fullDay': '8h reached',
   'home.restOfDay': 'To 8h: {{duration}}',
   'home.clearKey': 'Clear the issue key',

@@ -122,7 +122,7 @@ export const messages: Messages = {
   'home.noSuchIssue': 'この課題は存在しないか、閲覧権限がありません',
   'home.fillDay': '残り',
 
-  'favorites.empty': 'お気に入りは検索結果のスターや課題キーで追加できます',
+  'favorites.empty': '検索結果のスターや課題キーでお気に入りに追加',
   'favorites.add': '追加',
   'favorites.hint': 'タップで記録、長押しで詳細、左スワイプで削除',
   'favorites.moveUp': '上へ移動',

@@ -143,7 +143,7 @@ test('the summary rolls over at midnight and on return to the foreground', async
 test('the summary shows what is left of 8 hours, and opens the entries of the day', async () => {
   const { id } = phone.jira.seed('PRJ-12', 255);
   await show(phone);
-  expect(at('summary-remark')).toHaveTextContent('3h 45m to 8h');
+  expect(at('summary-remark')).toHaveTextContent('3h 45m short of 8h');
   await log('PRJ-7', '4h');
   expect(at('summary-remark')).toHaveTextContent('8h reached');
   await tap('summary-open');

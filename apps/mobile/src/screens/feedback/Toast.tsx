@@ -33,7 +33,7 @@ export function Toast(): ReactElement | null {
         type="row"
         tone="canvas"
         maxFontSizeMultiplier={MAX_SCALE.tight}
-        style={styles.text}
+        style={[layout.wideEnough, styles.text]}
       >
         {describeNotice(i18n, notice, today)}
       </Label>
@@ -61,10 +61,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.field,
   },
   text: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: 200,
-    minWidth: 200,
     paddingLeft: SPACE.gutter,
     paddingRight: SPACE.tight,
     paddingVertical: SPACE.tight,

@@ -21,8 +21,8 @@ export function ParentField({ parentKey, isLocked, onChange }: Props): ReactElem
   useShieldOnChange(parentKey);
   if (parentKey === '') return <ParentSearch onPick={onChange} />;
   return (
-    <Panel style={layout.row}>
-      <View testID="subtask-parent" style={[layout.fill, layout.tightStack]}>
+    <Panel style={layout.wrappingRow}>
+      <View testID="subtask-parent" style={[layout.wideEnough, layout.tightStack]}>
         <Label type="caption" tone="inkMuted">
           {t('field.parent')}
         </Label>
