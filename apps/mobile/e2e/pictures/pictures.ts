@@ -13,8 +13,6 @@ for (const [name, show] of Object.entries(SCENES)) {
   test(name, async ({ app, page }) => {
     await show(app);
     if (!name.endsWith('logged')) await expect(app.at('toast')).toBeHidden({ timeout: 15_000 });
-    // A sheet is still fading in.
-    await page.waitForTimeout(400);
     await page.mouse.move(0, 0);
     for (const language of LANGUAGE_CODES) {
       await app.setDeviceLanguage(language);

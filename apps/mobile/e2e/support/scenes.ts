@@ -20,6 +20,8 @@ function scene(shown: string, ...steps: (Step | string)[]): Scene {
     await app.signIn();
     for (const step of steps) await (typeof step === 'string' ? app.tap(step) : step(app));
     await expect(app.at(shown)).toBeVisible();
+    // The browser's Modal takes its role only once it has faded in.
+    await expect(app.page.locator('[aria-modal]:not([role=dialog])')).toHaveCount(0);
   };
 }
 

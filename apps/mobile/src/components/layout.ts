@@ -11,8 +11,9 @@ export const layout = StyleSheet.create({
   figures: { fontVariant: ['tabular-nums'] },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.tight },
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.tight },
-  // Text in a wrapping row. A browser wraps by the basis, and a phone by the least width.
-  wideEnough: { flexGrow: 1, flexShrink: 1, flexBasis: 200, minWidth: 200 },
+  // Text in a wrapping row: room for an icon and the longest date, which cannot break, at large text.
+  // A browser wraps by the basis, and a phone by the least width.
+  wideEnough: { flexGrow: 1, flexShrink: 1, flexBasis: 220, minWidth: 220 },
   columns: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACE.gap },
   stack: { gap: SPACE.gap },
   tightStack: { gap: SPACE.hair },
