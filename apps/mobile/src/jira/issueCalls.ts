@@ -1,6 +1,6 @@
 import chunk from 'lodash/chunk';
 
-import { isOfKind } from '../domain/issueMatching';
+import { isOfKind } from '../domain/issueFilters';
 import { hasProblem, ProblemError } from '../domain/problems';
 import type { IssueQuery } from '../domain/records';
 import type { JiraClient } from './JiraClient';

@@ -1,6 +1,6 @@
 import uniqBy from 'lodash/uniqBy';
 
-import { belongsTo, isOfKind } from '../../domain/issueMatching';
+import { belongsTo, isOfKind } from '../../domain/issueFilters';
 import type { Issue, IssueQuery } from '../../domain/records';
 import type { IssuePage } from '../../jira/JiraClient';
 import { parseIssueKey } from '../../validation/issueKey';

@@ -217,7 +217,7 @@ describe("the issue's title under the key", () => {
 describe('suggestions', () => {
   beforeEach(async () => {
     addIssue(phone.jira.site, 'PAY-1203', { summary: '【支付閘道】重複扣款' });
-    addIssue(phone.jira.site, 'PAY-1230', { summary: '支付回呼', assignee: 'manager' });
+    addIssue(phone.jira.site, 'PAY-1230', { summary: '支付回呼 Sprint 12', assignee: 'manager' });
     phone.jira.seed('PRJ-7', 60, '2026-03-13T09:00+08:00');
     phone.jira.seed('OPS-1', 60, '2026-03-16T09:00+08:00');
     await phone.run(addFavoriteByKey('PAY-1203'));
@@ -238,7 +238,10 @@ describe('suggestions', () => {
     ['1203', ['PAY-1203']],
     ['支付', ['PAY-1203', 'PAY-1230']],
     ['ｐａｙー１２', ['PAY-1203', 'PAY-1230']],
+    ['pay 123', ['PAY-1230']],
+    ['pay 30', []],
     ['REVIEW', ['PRJ-7']],
+    ['sprint 12', ['PAY-1230']],
     ['nothing', []],
   ])('offline, %s finds %j', async (typed, keys) => {
     await focus('log-key');

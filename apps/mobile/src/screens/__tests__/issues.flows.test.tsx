@@ -143,6 +143,14 @@ describe('Search', () => {
     expect([keysOf('result'), absent('search-as-of')]).toEqual([['PRJ-12'], true]);
   });
 
+  test('offline, words that read as a key still find their title', async () => {
+    phone.jira.issue('PRJ-3').summary = 'Checkout on iOS 17';
+    await search('', 'manager');
+    phone.jira.isReachable = false;
+    await search('ios 17', '');
+    expect(keysOf('result')).toEqual(['PRJ-3']);
+  });
+
   test('ticking "Stories only" takes the Tasks away, and a repeated search shows that it is working', async () => {
     phone.jira.issue('PRJ-12').reporter = 'manager';
     await search('', 'manager');

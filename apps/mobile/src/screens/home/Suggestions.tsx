@@ -2,16 +2,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppSelector } from '../../application/hooks';
+import { matchIssues } from '../../application/issues/matchIssues';
 import { AppIcon, type IconName } from '../../components/AppIcon';
 import { layout } from '../../components/layout';
 import { Touchable } from '../../components/Touchable';
-import { matchIssues } from '../../domain/issueMatching';
 import { LIMITS } from '../../domain/limits';
 import { selectFavoriteIds, selectRecentIds } from '../../state/issueSelectors';
 import { selectRecentIssues, selectSuggestible } from '../../state/suggestionSelectors';
 import { SPACE } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
-import { tidyIssueKey } from '../../validation/issueKey';
 import { IssueHeading } from '../layout/IssueHeading';
 
 type Props = Readonly<{
@@ -30,8 +29,7 @@ export function Suggestions({ typed, current, onPick }: Props): ReactElement {
   const favoriteIds = useAppSelector(selectFavoriteIds);
   const recentIds = useAppSelector(selectRecentIds);
 
-  const matches =
-    typed.length > LIMITS.pastedLink ? [] : matchIssues(candidates, tidyIssueKey(typed));
+  const matches = typed.length > LIMITS.pastedLink ? [] : matchIssues(candidates, typed);
   const shown = matches
     .filter(({ key }) => key !== current)
     .slice(0, isBlank ? SHOWN.recent : SHOWN.matches);

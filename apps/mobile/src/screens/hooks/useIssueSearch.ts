@@ -4,13 +4,12 @@ import uniqBy from 'lodash/uniqBy';
 import { useCallback, useState } from 'react';
 
 import { useAppStore } from '../../application/hooks';
+import { matchQuery } from '../../application/issues/matchIssues';
 import { searchIssues, type FoundIssues } from '../../application/issues/searchIssues';
-import { matchQuery } from '../../domain/issueMatching';
 import { isWorthRetrying } from '../../domain/problems';
 import type { IssueQuery } from '../../domain/records';
 import { selectSyncedIssues } from '../../state/issueSelectors';
 import type { RootState } from '../../state/root';
-import { tidyIssueKey } from '../../validation/issueKey';
 import { useRequest, type RequestState } from './useRequest';
 
 export type SearchResults = FoundIssues & Readonly<{ query: IssueQuery; isCached: boolean }>;
@@ -23,10 +22,7 @@ export type IssueSearch = Omit<RequestState, 'run'> &
   }>;
 
 function syncedResults(state: RootState, query: IssueQuery): SearchResults {
-  const issues = matchQuery(selectSyncedIssues(state), {
-    ...query,
-    keyword: tidyIssueKey(query.keyword),
-  });
+  const issues = matchQuery(selectSyncedIssues(state), query);
   const foundAt = min(issues.map(({ fetchedAt }) => Date.parse(fetchedAt))) ?? 0;
   return { query, issues, total: issues.length, nextAt: null, foundAt, isCached: true };
 }

@@ -3,13 +3,13 @@ import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useAppSelector } from '../../application/hooks';
+import { matchIssues } from '../../application/issues/matchIssues';
 import { EmptyState } from '../../components/EmptyState';
 import { FieldNote } from '../../components/FieldNote';
 import { Label } from '../../components/Label';
 import { Panel } from '../../components/Panel';
 import { PanelRow } from '../../components/PanelRow';
 import { TextField, VERBATIM } from '../../components/TextField';
-import { matchIssues } from '../../domain/issueMatching';
 import type { Problem } from '../../domain/problems';
 import { useI18n } from '../../i18n/I18nProvider';
 import { selectSyncedIssues } from '../../state/issueSelectors';
@@ -45,7 +45,7 @@ export function ParentSearch({
     if (keyword !== '' && hasPaused) askJira();
   }, [keyword, hasPaused, askJira]);
 
-  const known = parsed.ok ? matchIssues(synced, tidyIssueKey(keyword)) : [];
+  const known = parsed.ok ? matchIssues(synced, keyword) : [];
   const answer = results?.query.keyword === keyword ? results : null;
   const all = uniqBy([...known, ...(answer?.issues ?? [])], ({ id }) => id).filter(
     (issue) => !issue.isSubtask
