@@ -73,7 +73,7 @@ export function Sheet(props: Props): ReactElement {
           <ScrollArea key={step} contentContainerStyle={layout.page}>
             {children}
           </ScrollArea>
-          {footer && <View style={styles.footer}>{footer}</View>}
+          {footer && <View style={layout.footer}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
       <TapShield startsRaised />
@@ -91,5 +91,4 @@ const styles = StyleSheet.create({
     paddingLeft: SPACE.gutter,
     paddingRight: SPACE.hair,
   },
-  footer: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.hair, paddingBottom: SPACE.gap },
 });

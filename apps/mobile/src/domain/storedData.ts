@@ -25,3 +25,7 @@ export type DataToStore = StoredData & Readonly<{ today: DayKey }>;
 
 /** Something that the user made, and that this launch could not read. It is left untouched. */
 export type UnreadRow = Readonly<{ name: string; isFromNewerVersion: boolean }>;
+
+export function isRowUnread(unread: readonly UnreadRow[], name: string): boolean {
+  return unread.some((row) => row.name === name);
+}

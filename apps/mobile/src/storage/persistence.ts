@@ -7,6 +7,7 @@ import { monthOf } from '../domain/days';
 import { isOpen } from '../domain/pendingWrites';
 import type { IssueTitle, Titles } from '../domain/records';
 import {
+  isRowUnread,
   NO_PREFERENCES,
   type DataToStore,
   type StoredData,
@@ -112,7 +113,7 @@ export function createPersistence(store: KeyValueStore): Persistence {
     // Without the connection, nobody knows whose data the other rows hold.
     const hasOwner = rows.some(({ name }) => name === 'connection');
     const usable = rows.filter(({ name }) => hasOwner || name === 'preferences');
-    if (unread.some(({ name }) => name === 'connection')) {
+    if (isRowUnread(unread, 'connection')) {
       rowStore.protect((name) => name !== 'preferences');
     }
     return { stored: fromRows(usable), unread: unread.filter(({ name }) => !isCache(name)) };

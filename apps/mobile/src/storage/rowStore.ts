@@ -5,6 +5,7 @@ import pLimit from 'p-limit';
 import type { UnreadRow } from '../domain/storedData';
 import { FORMAT_VERSION, migrate } from './migrations';
 import { isCache, parseRow, type Row } from './rowFormats';
+import { succeeds } from './succeeds';
 
 /** The part of AsyncStorage that the app uses. */
 export type KeyValueStore = Readonly<{
@@ -48,13 +49,6 @@ function withinBudget(rows: readonly SizedRow[]): SizedRow[] {
     room -= bytes;
     return true;
   });
-}
-
-function succeeds(work: Promise<unknown>): Promise<boolean> {
-  return work.then(
-    () => true,
-    () => false
-  );
 }
 
 export function createRowStore(store: KeyValueStore): RowStore {

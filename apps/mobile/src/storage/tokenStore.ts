@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 
 import type { Connection } from '../domain/records';
+import { succeeds } from './succeeds';
 
 export type Keychain = Readonly<{
   read: () => Promise<string | null>;
@@ -23,11 +24,7 @@ function ownerLine({ baseUrl, accountKey, accountName }: Connection): string {
 
 export function createTokenStore(keychain: Keychain): TokenStore {
   const enqueue = pLimit(1);
-  const erase = (): Promise<boolean> =>
-    enqueue(keychain.erase).then(
-      () => true,
-      () => false
-    );
+  const erase = (): Promise<boolean> => succeeds(enqueue(keychain.erase));
 
   return {
     async tokenFor(connection) {

@@ -1,6 +1,7 @@
 import { LIMITS } from '../../domain/limits';
 import { ProblemError } from '../../domain/problems';
 import type { Favorite } from '../../domain/records';
+import { isRowUnread } from '../../domain/storedData';
 import { titleOf } from '../../domain/titles';
 import { favoriteAdded, favoriteMoved, favoriteRemoved } from '../../state/favorites';
 import { selectIsFavorite } from '../../state/issueSelectors';
@@ -13,7 +14,7 @@ import { fetchAndSync, lookUpIssue } from './loadIssue';
 export type Starrable = Pick<Favorite, 'id' | 'issueType'>;
 
 export function selectAreFavoritesUnread({ session }: RootState): boolean {
-  return session.unreadRows.some(({ name }) => name === 'favorites');
+  return isRowUnread(session.unreadRows, 'favorites');
 }
 
 /** Puts a favorite at its position. Gives whether it was added. */

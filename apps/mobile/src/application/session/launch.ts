@@ -1,5 +1,6 @@
 import { configureStore, type Store } from '@reduxjs/toolkit';
 
+import { isRowUnread } from '../../domain/storedData';
 import type { OpenJira } from '../../jira/JiraClient';
 import { rootReducer, stateAtLaunch, type RootState } from '../../state/root';
 import { createPersistence } from '../../storage/persistence';
@@ -24,7 +25,7 @@ export async function launch({ openJira, storage, keychain, now }: Device): Prom
   const tokenStore = createTokenStore(keychain);
   const { stored, unread } = await persistence.load();
   // With the connection unread, the token is not known to be a leftover, so it is left alone.
-  const isOwnerUnread = unread.some(({ name }) => name === 'connection');
+  const isOwnerUnread = isRowUnread(unread, 'connection');
   const token = isOwnerUnread ? null : await tokenStore.tokenFor(stored.connection);
 
   const services: Services = {

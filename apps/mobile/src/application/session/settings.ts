@@ -2,6 +2,7 @@ import type { UnknownAction } from '@reduxjs/toolkit';
 
 import { monthOf } from '../../domain/days';
 import type { MonthKey } from '../../domain/records';
+import { isRowUnread } from '../../domain/storedData';
 import type { Language } from '../../i18n/languages';
 import { syncedIssuesCleared } from '../../state/issues';
 import { languageChosen, monthViewed } from '../../state/preferences';
@@ -20,7 +21,7 @@ export function applyAndSave(
 ): UseCase<Promise<void>> {
   return async (dispatch, getState) => {
     dispatch(change);
-    const isUnread = getState().session.unreadRows.some(({ name }) => name === ROWS[ifUnsaved]);
+    const isUnread = isRowUnread(getState().session.unreadRows, ROWS[ifUnsaved]);
     if (isUnread || !(await dispatch(persist()))) dispatch(toastShown({ code: ifUnsaved }));
   };
 }

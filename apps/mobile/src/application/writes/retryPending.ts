@@ -64,10 +64,10 @@ export function removeCopy({
   return withJira((context) =>
     shared(context.running, `remove copy ${id}`, async () => {
       await checkIssue(context, issueKey, (pending) => pending.id === id, true);
-      const { writes, worklogs } = context.getState();
-      const pending = writes.pending.find((each) => each.id === id);
+      const state = context.getState();
+      const pending = selectPending(state, id);
       const copyId = pending && statusOf(pending) === 'savedTwice' && pending.saved.at(-1)?.id;
-      const entry = Object.values(worklogs.lists)
+      const entry = Object.values(state.worklogs.lists)
         .flatMap((list) => list.worklogs)
         .find((worklog) => worklog.id === copyId);
       if (!entry) return;

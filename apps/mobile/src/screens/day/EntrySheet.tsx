@@ -9,6 +9,7 @@ import { ClockPicker } from '../../components/ClockPicker';
 import { Confirmation } from '../../components/Confirmation';
 import { Sheet } from '../../components/Sheet';
 import { clockTimeOf, dayOf } from '../../domain/days';
+import { isOpen as isPending } from '../../domain/pendingWrites';
 import type { Worklog } from '../../domain/records';
 import type { Write } from '../../domain/writes';
 import { useI18n } from '../../i18n/I18nProvider';
@@ -57,7 +58,7 @@ export function EntrySheet({ opened, isOpen, onClose }: Props): ReactElement {
   const date = values.date ?? dayOf(entry.started);
   const startTime = values.startTime ?? clockTimeOf(entry.started);
 
-  const sent = write.pending?.closedAt === null ? write.pending.write : undefined;
+  const sent = write.pending && isPending(write.pending) ? write.pending.write : undefined;
   // What has been sent is kept on its card, so closing the sheet loses nothing.
   const isSent = write.isBusy || isInForm(sent);
   const hasUnsent = !isEqual(values, UNTOUCHED) && !isSent;

@@ -5,6 +5,7 @@ import { discardUnreadRows } from '../../application/session/settings';
 import { ActionButton } from '../../components/ActionButton';
 import { Callout } from '../../components/Callout';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { isRowUnread } from '../../domain/storedData';
 import { useI18n } from '../../i18n/I18nProvider';
 
 /** Says that something stored could not be read, so that its absence is not taken for a fact. */
@@ -16,7 +17,7 @@ export function UnreadDataNotice(): ReactElement | null {
   if (unreadRows.length === 0) return null;
   const isNewer = unreadRows.some((row) => row.isFromNewerVersion);
   const isSignedIn = status === 'signedIn';
-  const erasesAtSignIn = unreadRows.some(({ name }) => name === 'connection');
+  const erasesAtSignIn = isRowUnread(unreadRows, 'connection');
 
   return (
     <>

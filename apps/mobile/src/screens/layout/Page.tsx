@@ -101,7 +101,7 @@ export function Page({
           <WhileFocused>
             <Toast />
           </WhileFocused>
-          {footer && <View style={styles.footer}>{footer}</View>}
+          {footer && <View style={layout.footer}>{footer}</View>}
         </View>
       </KeyboardStickyView>
     </View>
@@ -119,5 +119,4 @@ const styles = StyleSheet.create({
   },
   headingWithBack: { paddingLeft: SPACE.hair },
   fixed: { paddingHorizontal: SPACE.gutter },
-  footer: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.hair, paddingBottom: SPACE.gap },
 });
