@@ -7,6 +7,7 @@ import mapValues from 'lodash/mapValues';
 import { version } from './package.json';
 import { buildNumber } from './plugins/buildNumber';
 import { withCompanyCertificates } from './plugins/withCompanyCertificates';
+import { withoutDebugInfo } from './plugins/withoutDebugInfo';
 import { withoutReplyCache } from './plugins/withoutReplyCache';
 import { withOwnReleaseKey } from './plugins/withOwnReleaseKey';
 import { withSingleSend } from './plugins/withSingleSend';
@@ -70,6 +71,6 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withoutReplyCache(
-  withSingleSend(withOwnReleaseKey(withCompanyCertificates(config)))
+export default withoutDebugInfo(
+  withoutReplyCache(withSingleSend(withOwnReleaseKey(withCompanyCertificates(config))))
 );

@@ -168,6 +168,15 @@ test('iOS turns its reply cache off before it makes the factory that the scene s
   );
 });
 
+test('an iOS release names a source map, which is what makes Hermes strip its bytecode', () => {
+  expect(read('ios/WorkHours.xcodeproj/project.pbxproj')).toMatch(
+    /SOURCEMAP_FILE = "\$\(TARGET_TEMP_DIR\)\/main\.jsbundle\.map";\s+\};\s+name = Release;/
+  );
+  expect(readFileSync(join(MODULES, 'react-native/scripts/react-native-xcode.sh'), 'utf8')).toMatch(
+    /-z "\$SOURCEMAP_FILE"[^]+EMIT_SOURCEMAP == true \]\]; then\s+.*-output-source-map/
+  );
+});
+
 test('iOS allows no cleartext and asks only for the local network', () => {
   const plist = read('ios/WorkHours/Info.plist');
   expect(plist).toMatch(/NSAllowsArbitraryLoads<\/key>\s*<false\/>/);
