@@ -22,9 +22,10 @@ type Props = Readonly<{
   onPress: () => void;
   look?: keyof typeof LOOKS;
   icon?: IconName;
-  isBusy?: boolean;
+  /** Shows the spinner, and cannot be tapped. */
+  isLoading?: boolean;
   /** Shows the spinner, and can still be tapped. */
-  isWorking?: boolean;
+  showsSpinner?: boolean;
   isDisabled?: boolean;
   testID?: string;
   style?: StyleProp<ViewStyle>;
@@ -35,8 +36,8 @@ export function ActionButton({
   onPress,
   look = 'main',
   icon,
-  isBusy = false,
-  isWorking = isBusy,
+  isLoading = false,
+  showsSpinner = isLoading,
   isDisabled = false,
   testID,
   style,
@@ -51,13 +52,13 @@ export function ActionButton({
     <Touchable
       testID={testID}
       onPress={() => void onPress()}
-      disabled={isBusy || isDisabled}
+      disabled={isLoading || isDisabled}
       aria-label={label}
-      aria-busy={isWorking}
+      aria-busy={showsSpinner}
       style={[styles.button, look === 'main' && styles.main, colors, style]}
     >
-      {isWorking && <ActivityIndicator aria-hidden color={palette[text]} />}
-      {!isWorking && icon && <AppIcon name={icon} tone={text} size={20} />}
+      {showsSpinner && <ActivityIndicator aria-hidden color={palette[text]} />}
+      {!showsSpinner && icon && <AppIcon name={icon} tone={text} size={20} />}
       <Label type="button" maxFontSizeMultiplier={MAX_SCALE.wide} tone={text} style={styles.label}>
         {label}
       </Label>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
 
 import { daysIn, weekdayOf } from '../domain/days';
-import type { DayKey, MonthKey } from '../domain/records';
+import type { DayKey, MonthKey } from '../domain/types';
 import { useI18n } from '../i18n/I18nProvider';
 import { HEIGHT, MAX_SCALE, RADIUS, SPACE } from '../theme/metrics';
 import { usePalette, type Tone } from '../theme/palette';

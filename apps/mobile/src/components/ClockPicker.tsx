@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { clockTimeAt, minutesIntoDay } from '../domain/days';
-import type { ClockTime } from '../domain/records';
+import type { ClockTime } from '../domain/types';
 import { useI18n } from '../i18n/I18nProvider';
 import { MAX_SCALE, RADIUS } from '../theme/metrics';
 import { usePalette } from '../theme/palette';

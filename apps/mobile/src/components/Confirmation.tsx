@@ -10,7 +10,7 @@ type Props = Readonly<{
   isDestructive?: boolean;
   /** What the question is about. */
   children?: ReactNode;
-  isBusy?: boolean;
+  isLoading?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
 }>;
@@ -21,7 +21,7 @@ export function Confirmation({
   action,
   isDestructive = true,
   children,
-  isBusy,
+  isLoading,
   onConfirm,
   onCancel,
 }: Props): ReactElement {
@@ -34,12 +34,12 @@ export function Confirmation({
         testID="confirm-yes"
         look={isDestructive ? 'destructive' : 'main'}
         label={action}
-        isBusy={isBusy}
+        isLoading={isLoading}
         onPress={onConfirm}
       />
       <ActionButton
         testID="confirm-no"
-        isDisabled={isBusy}
+        isDisabled={isLoading}
         look="outlined"
         label={t('action.cancel')}
         onPress={onCancel}

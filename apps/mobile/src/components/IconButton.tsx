@@ -12,7 +12,7 @@ type Props = Readonly<{
   onPress: () => void;
   tone?: Tone;
   /** Shows a spinner, and can still be tapped. */
-  isBusy?: boolean;
+  showsSpinner?: boolean;
   isDisabled?: boolean;
   testID?: string;
 }>;
@@ -22,7 +22,7 @@ export function IconButton({
   label,
   onPress,
   tone = 'ink',
-  isBusy = false,
+  showsSpinner = false,
   isDisabled,
   testID,
 }: Props): ReactElement {
@@ -32,11 +32,11 @@ export function IconButton({
       testID={testID}
       aria-label={label}
       disabled={isDisabled}
-      aria-busy={isBusy}
+      aria-busy={showsSpinner}
       onPress={() => void onPress()}
       style={styles.button}
     >
-      {isBusy ? (
+      {showsSpinner ? (
         <ActivityIndicator aria-hidden color={palette[tone]} />
       ) : (
         <AppIcon name={icon} tone={tone} size={24} />

@@ -14,7 +14,7 @@ type Props = TextProps & Readonly<{ type?: TypeStyle; tone?: Tone }>;
 /** Text from Jira or the user. It keeps the system font, which has every character. */
 export function RawText({ type = 'body', tone = 'ink', style, ...rest }: Props): ReactElement {
   const palette = usePalette();
-  // A browser ignores the limit, so it is told in markup to whatever enlarges the text there.
+  // react-native-web drops `maxFontSizeMultiplier`. The browser tests read it from this attribute.
   const limit = rest.maxFontSizeMultiplier && { dataSet: { maxScale: rest.maxFontSizeMultiplier } };
   return (
     <Text

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { shiftMonth } from '../domain/days';
-import type { MonthKey } from '../domain/records';
+import type { MonthKey } from '../domain/types';
 import { useI18n } from '../i18n/I18nProvider';
 import { Stepper } from './Stepper';
 

@@ -1,4 +1,4 @@
-import type { Account, Connection } from './records';
+import type { Account, Connection } from './types';
 
 type Person = Readonly<{ key?: string | null; name?: string | null }>;
 

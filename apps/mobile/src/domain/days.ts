@@ -1,6 +1,6 @@
 import moment from 'moment';
 
-import type { ClockTime, DayKey, MonthKey } from './records';
+import type { ClockTime, DayKey, MonthKey } from './types';
 
 const DAY = 'YYYY-MM-DD';
 const MONTH = 'YYYY-MM';

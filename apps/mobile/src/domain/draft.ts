@@ -1,5 +1,5 @@
 import { dayOf, instantAt } from './days';
-import type { DayKey, LogDraft, Work } from './records';
+import type { DayKey, LogDraft, Work } from './types';
 import { automaticStart } from './workStart';
 import type { EntryWrite } from './writes';
 

@@ -1,5 +1,5 @@
 import { clockTimeOf, dayOf, instantAt } from './days';
-import type { ClockTime, DayKey, Work } from './records';
+import type { ClockTime, DayKey, Work } from './types';
 
 /** Only the fields that the user touched. */
 export type EntryEdit = Readonly<{

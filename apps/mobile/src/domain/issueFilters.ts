@@ -1,4 +1,4 @@
-import type { Issue, IssueQuery } from './records';
+import type { Issue, IssueQuery } from './types';
 
 /** Whether an issue, or an issue type, is what a search is limited to. */
 export function isOfKind(

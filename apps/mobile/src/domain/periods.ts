@@ -1,5 +1,5 @@
 import { daysIn, monthOf, shiftDay, type Span } from './days';
-import type { DayKey, MonthKey } from './records';
+import type { DayKey, MonthKey } from './types';
 
 /** What is read from Jira in one go: a day or a month. */
 export type Period = DayKey | MonthKey;

@@ -1,5 +1,5 @@
 import type { PendingWrite } from './pendingWrites';
-import type { Connection, DayKey, Favorite, Preferences, SyncedIssue, Titles } from './records';
+import type { Connection, DayKey, Favorite, Preferences, SyncedIssue, Titles } from './types';
 import type { WorklogCache } from './worklogCache';
 
 export const NO_PREFERENCES: Preferences = {
@@ -24,8 +24,8 @@ export type StoredData = Readonly<{
 export type DataToStore = StoredData & Readonly<{ today: DayKey }>;
 
 /** Something that the user made, and that this launch could not read. It is left untouched. */
-export type UnreadRow = Readonly<{ name: string; isFromNewerVersion: boolean }>;
+export type UnreadableRow = Readonly<{ name: string; isFromNewerVersion: boolean }>;
 
-export function isRowUnread(unread: readonly UnreadRow[], name: string): boolean {
-  return unread.some((row) => row.name === name);
+export function isRowUnreadable(unreadable: readonly UnreadableRow[], name: string): boolean {
+  return unreadable.some((row) => row.name === name);
 }

@@ -1,4 +1,4 @@
-import type { IssueTitle, Titles } from './records';
+import type { IssueTitle, Titles } from './types';
 
 /** For an issue that is known only by the key that the user typed. Any copy from Jira wins. */
 export function placeholderTitle(id: string, key: string, summary = ''): IssueTitle {

@@ -3,7 +3,7 @@ import mapValues from 'lodash/mapValues';
 import sumBy from 'lodash/sumBy';
 
 import { dayOf } from './days';
-import type { DayKey, Worklog } from './records';
+import type { DayKey, Worklog } from './types';
 
 export type DayShade = 'empty' | 'partial' | 'full';
 

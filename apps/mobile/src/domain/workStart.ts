@@ -1,7 +1,7 @@
 import max from 'lodash/max';
 
 import { dayOf, instantAt, localSpan } from './days';
-import type { DayKey, Work } from './records';
+import type { DayKey, Work } from './types';
 
 export function floorToMinute(instant: number): number {
   return instant - (instant % 60_000);

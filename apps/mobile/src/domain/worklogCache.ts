@@ -5,7 +5,7 @@ import union from 'lodash/union';
 
 import { startsWithin, type Span } from './days';
 import { isMonth, type Period } from './periods';
-import type { WorkedIssue, Worklog } from './records';
+import type { WorkedIssue, Worklog } from './types';
 
 /** What a search said of an issue just before its long list was read. */
 export type ListVersion = Readonly<{ updated: number; total: number; isWhole: boolean }>;
@@ -38,7 +38,7 @@ export type WorklogCache = Readonly<{
   /** Issues with more worklogs than Jira's index keeps, so that a search by date can miss them. */
   busyIds: readonly string[];
   /** Busy issues that have not been read since they were met. */
-  unreadIds: readonly string[];
+  unfetchedIds: readonly string[];
   /** Worklogs that are gone, which a lagging search may still list. */
   deletedIds: readonly string[];
 }>;
@@ -56,7 +56,7 @@ export const EMPTY_CACHE: WorklogCache = {
   lists: {},
   periods: {},
   busyIds: [],
-  unreadIds: [],
+  unfetchedIds: [],
   deletedIds: [],
 };
 export const EMPTY_LIST: CachedList = { worklogs: [], version: null, readBegan: 0, writes: {} };
@@ -80,7 +80,7 @@ function replaced(worklogs: readonly Worklog[], id: string, by: Worklog | null):
 }
 
 /** A late answer can arrive after the worklog has been changed again, or deleted. */
-function isOvertaken({ lists, deletedIds }: WorklogCache, answer: Worklog): boolean {
+function isOutdatedAnswer({ lists, deletedIds }: WorklogCache, answer: Worklog): boolean {
   const cached = lists[answer.issueId]?.worklogs.find(({ id }) => id === answer.id);
   return cached ? cached.updated > answer.updated : deletedIds.includes(answer.id);
 }
@@ -92,7 +92,7 @@ export function withWrite(
   worklog: Worklog | null,
   at: Sequence
 ): WorklogCache {
-  if (worklog && isOvertaken(cache, worklog)) return cache;
+  if (worklog && isOutdatedAnswer(cache, worklog)) return cache;
   const list = cache.lists[issueId] ?? EMPTY_LIST;
   const written: CachedList = {
     ...list,
@@ -148,7 +148,7 @@ export function withLists(cache: WorklogCache, reads: readonly ReadList[]): Work
       ...period,
       withheldIds: period.withheldIds.filter((id) => !wholeIds.has(id)),
     })),
-    unreadIds: cache.unreadIds.filter((id) => !readIds.has(id)),
+    unfetchedIds: cache.unfetchedIds.filter((id) => !readIds.has(id)),
     deletedIds: withDeleted(cache.deletedIds, goneIds),
   };
 }
@@ -172,7 +172,7 @@ export function withBusyIssues(cache: WorklogCache, met: readonly WorkedIssue[])
   return {
     ...cache,
     busyIds: [...cache.busyIds, ...newIds],
-    unreadIds: [...cache.unreadIds, ...newIds],
+    unfetchedIds: [...cache.unfetchedIds, ...newIds],
   };
 }
 

@@ -1,4 +1,4 @@
-import type { WorkedIssue, Worklog } from './records';
+import type { WorkedIssue, Worklog } from './types';
 import { EMPTY_LIST, type WorklogCache } from './worklogCache';
 
 export type WorklogSource = 'embedded' | 'cached' | 'list';

@@ -2,7 +2,7 @@ import isEqual from 'lodash/isEqual';
 
 import { dayOf } from './days';
 import { changeFor, alreadyHas, type EntryEdit } from './entryEdit';
-import type { IssueRef, SubtaskDraft, Work, Worklog } from './records';
+import type { IssueRef, SubtaskDraft, Work, Worklog } from './types';
 
 export type EntryWrite = Readonly<{
   kind: 'entry';

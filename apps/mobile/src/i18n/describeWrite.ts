@@ -1,7 +1,7 @@
 import { dayOf } from '../domain/days';
 import { changeFor } from '../domain/entryEdit';
 import type { PendingStatus } from '../domain/pendingWrites';
-import type { DayKey, Work } from '../domain/records';
+import type { DayKey, Work } from '../domain/types';
 import type { DeleteWrite, EditWrite, EntryWrite, Write } from '../domain/writes';
 import type { I18n } from './I18nProvider';
 import type { PlainKey } from './messageTypes';

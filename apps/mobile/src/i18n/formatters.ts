@@ -1,7 +1,7 @@
 import moment from 'moment';
 
 import { clockTimeOf, dayOf, minutesIntoDay } from '../domain/days';
-import type { ClockTime, DayKey, MonthKey } from '../domain/records';
+import type { ClockTime, DayKey, MonthKey } from '../domain/types';
 import type { DateConventions, DatePattern } from './dateConventions';
 import type { Translate } from './messageTypes';
 

@@ -11,7 +11,7 @@ import type {
   Work,
   WorkedIssue,
   Worklog,
-} from '../domain/records';
+} from '../domain/types';
 import type { ReadList } from '../domain/worklogCache';
 
 export type FullIssue = Issue & WorkedIssue & Readonly<{ subtasks: readonly IssueTitle[] }>;

@@ -2,7 +2,7 @@ import chunk from 'lodash/chunk';
 
 import { isOfKind } from '../domain/issueFilters';
 import { hasProblem, ProblemError } from '../domain/problems';
-import type { IssueQuery } from '../domain/records';
+import type { IssueQuery } from '../domain/types';
 import type { JiraClient } from './JiraClient';
 import { IDS_A_SEARCH, issueSearchJql, issuesJql } from './jql';
 import { path } from './paths';

@@ -1,4 +1,4 @@
-import type { DayKey, IssueQuery } from '../domain/records';
+import type { DayKey, IssueQuery } from '../domain/types';
 import { isUnspacedRun, searchWords } from '../domain/searchWords';
 
 /** Keeps a search's URL well under the 8 kB that servers accept. */

@@ -1,6 +1,6 @@
 import * as v from '@badrap/valita';
 
-import type { Account, Issue, IssueTitle } from '../domain/records';
+import type { Account, Issue, IssueTitle } from '../domain/types';
 import type { ServerInfo } from './JiraClient';
 import { instant, maybeText, orElse, type Reply } from './replyShapes';
 

@@ -1,7 +1,7 @@
 import { alreadyHas } from '../domain/entryEdit';
 import { LIMITS } from '../domain/limits';
 import { hasProblem, ProblemError } from '../domain/problems';
-import type { DayKey, Work, WorkedIssue, Worklog } from '../domain/records';
+import type { DayKey, Work, WorkedIssue, Worklog } from '../domain/types';
 import type { JiraClient } from './JiraClient';
 import { mostWorkedIssuesJql, workedIssuesJql } from './jql';
 import { readAllPages } from './paging';

@@ -2,7 +2,7 @@ import * as v from '@badrap/valita';
 
 import { isAccount } from '../domain/accounts';
 import { localStamp } from '../domain/days';
-import type { Account, WorkedIssue, Worklog } from '../domain/records';
+import type { Account, WorkedIssue, Worklog } from '../domain/types';
 import { TITLE_FIELDS, titleReply } from './replies';
 import { both, instant, maybeText, orElse, parseReply, type Reply } from './replyShapes';
 

@@ -4,7 +4,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
-import type { DayKey } from '../domain/records';
+import type { DayKey } from '../domain/types';
 
 export type TabRoutes = {
   /** A new `focusTime` moves to the time field. */

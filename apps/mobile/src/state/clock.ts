@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { dayOf } from '../domain/days';
-import type { DayKey } from '../domain/records';
+import type { DayKey } from '../domain/types';
 import { floorToMinute } from '../domain/workStart';
 
 export type ClockReading = Readonly<{ minute: number; today: DayKey; zoneOffset: number }>;

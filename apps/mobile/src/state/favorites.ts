@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import sortBy from 'lodash/sortBy';
 
-import type { Favorite } from '../domain/records';
+import type { Favorite } from '../domain/types';
 
 const initialState: readonly Favorite[] = [];
 

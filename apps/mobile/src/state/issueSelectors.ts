@@ -2,7 +2,7 @@ import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import max from 'lodash/max';
 import sortBy from 'lodash/sortBy';
 
-import type { Issue, IssueTitle, SyncedIssue } from '../domain/records';
+import type { Issue, IssueTitle, SyncedIssue } from '../domain/types';
 import type { RootState } from './root';
 
 export type KnownIssue = Issue & SyncedIssue;

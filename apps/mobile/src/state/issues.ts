@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import uniqBy from 'lodash/uniqBy';
 
-import type { SyncedIssue } from '../domain/records';
+import type { SyncedIssue } from '../domain/types';
 
 const KEPT_ISSUES = 1000;
 

@@ -5,7 +5,7 @@ import uniqBy from 'lodash/uniqBy';
 
 import { localSpan, monthOf } from '../domain/days';
 import { firstAndLastDay, type Period } from '../domain/periods';
-import type { Worklog } from '../domain/records';
+import type { Worklog } from '../domain/types';
 import { worklogsWithin, type PeriodRead } from '../domain/worklogCache';
 import { loadOf, type Load } from './loads';
 import type { RootState } from './root';
@@ -56,6 +56,6 @@ export function selectLoad(state: RootState, period: Period): Load {
 /** When the total on screen was read, or null if it is current or there is none. */
 export function selectAsOf(state: RootState, period: Period): number | null {
   const { isCurrent, isSlow } = selectLoad(state, period);
-  const mayBeShort = state.worklogs.unreadIds.length > 0 || selectHasUnknownHours(state);
+  const mayBeShort = state.worklogs.unfetchedIds.length > 0 || selectHasUnknownHours(state);
   return isCurrent && !isSlow && !mayBeShort ? null : (selectRead(state, period)?.readAt ?? null);
 }

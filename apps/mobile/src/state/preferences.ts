@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { MonthKey } from '../domain/records';
+import type { MonthKey } from '../domain/types';
 import { NO_PREFERENCES } from '../domain/storedData';
 
 export const preferences = createSlice({

@@ -6,7 +6,7 @@ import {
   NO_PREFERENCES,
   type DataToStore,
   type StoredData,
-  type UnreadRow,
+  type UnreadableRow,
 } from '../domain/storedData';
 import { clock, readClock } from './clock';
 import { contact } from './contact';
@@ -54,7 +54,7 @@ export function rootReducer(
 
 export function stateAtLaunch(
   { connection, pending, ...rest }: StoredData,
-  unreadRows: readonly UnreadRow[],
+  unreadableRows: readonly UnreadableRow[],
   now: number
 ): Partial<RootState> {
   // The form goes on standing for the last entry that did not get through.
@@ -65,7 +65,7 @@ export function stateAtLaunch(
     ...rest,
     clock: { ...readClock(now), foregroundCount: 0 },
     draft: unsavedEntries.map(draftFor).at(-1) ?? EMPTY_DRAFT,
-    session: { connection, status: 'signedOut', unreadRows },
+    session: { connection, status: 'signedOut', unreadableRows },
     writes: { ...NO_WRITES, pending },
   };
 }

@@ -1,16 +1,16 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { Connection } from '../domain/records';
-import type { UnreadRow } from '../domain/storedData';
+import type { Connection } from '../domain/types';
+import type { UnreadableRow } from '../domain/storedData';
 
 export type SessionState = Readonly<{
   /** Outlives a rejected token, so that Setup keeps the URL and the data stays. */
   connection: Connection | null;
   status: 'signedIn' | 'signedOut' | 'tokenRejected' | 'wipeFailed';
-  unreadRows: readonly UnreadRow[];
+  unreadableRows: readonly UnreadableRow[];
 }>;
 
-const initialState: SessionState = { connection: null, status: 'signedOut', unreadRows: [] };
+const initialState: SessionState = { connection: null, status: 'signedOut', unreadableRows: [] };
 
 export const session = createSlice({
   name: 'session',
@@ -23,8 +23,8 @@ export const session = createSlice({
     }),
     tokenRejected: (state): SessionState => ({ ...state, status: 'tokenRejected' }),
     wipeFailed: (state): SessionState => ({ ...state, status: 'wipeFailed' }),
-    unreadRowsRemoved: (state): SessionState => ({ ...state, unreadRows: [] }),
+    unreadableRowsRemoved: (state): SessionState => ({ ...state, unreadableRows: [] }),
   },
 });
 
-export const { signedIn, tokenRejected, wipeFailed, unreadRowsRemoved } = session.actions;
+export const { signedIn, tokenRejected, wipeFailed, unreadableRowsRemoved } = session.actions;

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import partition from 'lodash/partition';
 
-import type { IssueTitle, Titles } from '../domain/records';
+import type { IssueTitle, Titles } from '../domain/types';
 import { selectFavoriteIds, selectRecentIds } from './issueSelectors';
 import type { RootState } from './root';
 

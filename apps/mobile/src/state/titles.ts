@@ -1,6 +1,6 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 
-import type { IssueTitle, Titles } from '../domain/records';
+import type { IssueTitle, Titles } from '../domain/types';
 import { withTitles } from '../domain/titles';
 
 export const titlesSeen = createAction<readonly IssueTitle[]>('titles/seen');

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { Favorite, LogDraft, Worklog } from '../domain/records';
+import type { Favorite, LogDraft, Worklog } from '../domain/types';
 import type { EntryWrite, Write } from '../domain/writes';
 
 /** What Undo needs: the entry to delete, and the form to give back. */
@@ -22,7 +22,7 @@ export type Notice =
         | 'cacheCleared'
         | 'languageNotSaved'
         | 'favoritesNotSaved'
-        | 'favoritesUnread'
+        | 'favoritesUnreadable'
         | 'favoritesFull';
     }>;
 

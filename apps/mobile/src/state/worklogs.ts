@@ -1,7 +1,7 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 
 import type { Period } from '../domain/periods';
-import type { WorkedIssue, Worklog } from '../domain/records';
+import type { WorkedIssue, Worklog } from '../domain/types';
 import {
   EMPTY_CACHE,
   withBusyIssues,
@@ -20,7 +20,7 @@ type Written = Readonly<{ worklog: Worklog; at: Sequence }>;
 export const worklogSaved = createAction<Written>('worklogs/saved');
 export const worklogDeleted = createAction<Written>('worklogs/deleted');
 export const listsRead = createAction<readonly ReadList[]>('worklogs/listsRead');
-export const issuesMet = createAction<readonly WorkedIssue[]>('worklogs/issuesMet');
+export const issuesSeen = createAction<readonly WorkedIssue[]>('worklogs/issuesSeen');
 export const issueGone = createAction<{ id: string; readBegan: Sequence }>('worklogs/issueGone');
 export const periodRead = createAction<PeriodRead & { period: Period }>('worklogs/periodRead');
 
@@ -38,7 +38,7 @@ export function worklogsReducer(
     return withPeriod(cache, period, read);
   }
   if (listsRead.match(action)) return withLists(cache, action.payload);
-  if (issuesMet.match(action)) return withBusyIssues(cache, action.payload);
+  if (issuesSeen.match(action)) return withBusyIssues(cache, action.payload);
   if (issueGone.match(action))
     return withoutIssue(cache, action.payload.id, action.payload.readBegan);
   return cache;

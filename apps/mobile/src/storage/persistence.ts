@@ -5,13 +5,13 @@ import uniqBy from 'lodash/uniqBy';
 
 import { monthOf } from '../domain/days';
 import { isOpen } from '../domain/pendingWrites';
-import type { IssueTitle, Titles } from '../domain/records';
+import type { IssueTitle, Titles } from '../domain/types';
 import {
-  isRowUnread,
+  isRowUnreadable,
   NO_PREFERENCES,
   type DataToStore,
   type StoredData,
-  type UnreadRow,
+  type UnreadableRow,
 } from '../domain/storedData';
 import { titleOf, withTitles } from '../domain/titles';
 import type { WorklogCache } from '../domain/worklogCache';
@@ -20,7 +20,7 @@ import { createRowStore, type KeyValueStore } from './rowStore';
 import { fromWorklogRows, toListsRow, toMonthRows } from './worklogRows';
 
 export type Persistence = Readonly<{
-  load: () => Promise<Readonly<{ stored: StoredData; unread: readonly UnreadRow[] }>>;
+  load: () => Promise<Readonly<{ stored: StoredData; unreadable: readonly UnreadableRow[] }>>;
   /** Takes the data when its turn comes, so a burst of saves ends on the latest. */
   save: (latest: () => DataToStore) => Promise<boolean>;
   /** Removes the rows that pass the test, also those that could not be read. */
@@ -109,14 +109,17 @@ export function createPersistence(store: KeyValueStore): Persistence {
   const rowStore = createRowStore(store);
 
   async function load(): ReturnType<Persistence['load']> {
-    const { rows, unread } = await rowStore.load();
+    const { rows, unreadable } = await rowStore.load();
     // Without the connection, nobody knows whose data the other rows hold.
     const hasOwner = rows.some(({ name }) => name === 'connection');
     const usable = rows.filter(({ name }) => hasOwner || name === 'preferences');
-    if (isRowUnread(unread, 'connection')) {
+    if (isRowUnreadable(unreadable, 'connection')) {
       rowStore.protect((name) => name !== 'preferences');
     }
-    return { stored: fromRows(usable), unread: unread.filter(({ name }) => !isCache(name)) };
+    return {
+      stored: fromRows(usable),
+      unreadable: unreadable.filter(({ name }) => !isCache(name)),
+    };
   }
 
   return {

@@ -1,7 +1,7 @@
 import * as v from '@badrap/valita';
 
 import type { PendingWrite } from '../domain/pendingWrites';
-import type { Connection, Favorite, IssueTitle, Preferences, SyncedIssue } from '../domain/records';
+import type { Connection, Favorite, IssueTitle, Preferences, SyncedIssue } from '../domain/types';
 import type { Write } from '../domain/writes';
 import type { ListsRow, MonthRow } from './worklogRows';
 

@@ -2,7 +2,7 @@ import * as v from '@badrap/valita';
 import isEqual from 'lodash/isEqual';
 import pLimit from 'p-limit';
 
-import type { UnreadRow } from '../domain/storedData';
+import type { UnreadableRow } from '../domain/storedData';
 import { FORMAT_VERSION, migrate } from './migrations';
 import { isCache, parseRow, type Row } from './rowFormats';
 import { succeeds } from './succeeds';
@@ -17,7 +17,7 @@ export type KeyValueStore = Readonly<{
 
 export type RowStore = Readonly<{
   /** Every row, in the present format. Those that could not be read are protected. */
-  load: () => Promise<Readonly<{ rows: Row[]; unread: UnreadRow[] }>>;
+  load: () => Promise<Readonly<{ rows: Row[]; unreadable: UnreadableRow[] }>>;
   /** Keeps `replace` from writing or removing the stored rows that pass the test. */
   protect: (test: (name: string) => boolean) => void;
   /** Makes storage hold just these rows. False if one that is no cache could not be written. */
@@ -62,7 +62,7 @@ export function createRowStore(store: KeyValueStore): RowStore {
     return keys.filter((key) => key.startsWith(PREFIX)).map((key) => key.slice(PREFIX.length));
   }
 
-  async function read(name: string): Promise<Row[] | UnreadRow> {
+  async function read(name: string): Promise<Row[] | UnreadableRow> {
     held.set(name, null);
     const text = await store.getItem(PREFIX + name).catch(() => undefined);
     if (text === undefined) return { name, isFromNewerVersion: false };
@@ -116,9 +116,9 @@ export function createRowStore(store: KeyValueStore): RowStore {
         (names) => Promise.all(names.map(read)),
         () => ['connection', 'preferences'].map((name) => ({ name, isFromNewerVersion: false }))
       );
-      const unread = results.flatMap((result) => ('name' in result ? result : []));
-      unread.forEach(({ name }) => protectedNames.add(name));
-      return { rows: results.flatMap((result) => ('name' in result ? [] : result)), unread };
+      const unreadable = results.flatMap((result) => ('name' in result ? result : []));
+      unreadable.forEach(({ name }) => protectedNames.add(name));
+      return { rows: results.flatMap((result) => ('name' in result ? [] : result)), unreadable };
     },
 
     protect: (test) => [...held.keys()].filter(test).forEach((name) => protectedNames.add(name)),

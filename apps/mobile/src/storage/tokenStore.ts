@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 
-import type { Connection } from '../domain/records';
+import type { Connection } from '../domain/types';
 import { succeeds } from './succeeds';
 
 export type Keychain = Readonly<{

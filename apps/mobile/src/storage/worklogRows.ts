@@ -8,7 +8,7 @@ import uniqBy from 'lodash/uniqBy';
 
 import { monthOf } from '../domain/days';
 import { monthsInAnyZone } from '../domain/periods';
-import type { IssueTitle, MonthKey, Titles, Worklog } from '../domain/records';
+import type { IssueTitle, MonthKey, Titles, Worklog } from '../domain/types';
 import { titleOf } from '../domain/titles';
 import {
   EMPTY_CACHE,

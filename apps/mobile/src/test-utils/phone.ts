@@ -8,11 +8,11 @@ import { returnToForeground } from '../application/session/clock';
 import { signIn } from '../application/session/signIn';
 import { loadPeriod } from '../application/totals/loadPeriod';
 import type { UseCase } from '../application/useCase';
-import { discardPending } from '../application/writes/records';
+import { discardPending } from '../application/writes/updatePending';
 import { retryPending } from '../application/writes/retryPending';
 import { dayOf } from '../domain/days';
 import { statusOf } from '../domain/pendingWrites';
-import type { LogDraft } from '../domain/records';
+import type { LogDraft } from '../domain/types';
 import { totalSeconds } from '../domain/totals';
 import {
   addIssue,

@@ -1,5 +1,5 @@
 import { LIMITS } from '../domain/limits';
-import type { IssueQuery, SubtaskDraft } from '../domain/records';
+import type { IssueQuery, SubtaskDraft } from '../domain/types';
 import { searchWords } from '../domain/searchWords';
 import { parseIssueKey } from './issueKey';
 import { accept, parseFields, refuse, type FormResult, type ParseResult } from './parseResult';

@@ -1,7 +1,7 @@
 import pickBy from 'lodash/pickBy';
 
 import type { EntryEdit } from '../domain/entryEdit';
-import type { ClockTime, DayKey, LogDraft } from '../domain/records';
+import type { ClockTime, DayKey, LogDraft } from '../domain/types';
 import { parseDuration } from './duration';
 import { parseIssueKey } from './issueKey';
 import { accept, parseFields, refuse, type FormResult, type ParseResult } from './parseResult';

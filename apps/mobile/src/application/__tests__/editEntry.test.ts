@@ -1,5 +1,5 @@
 import type { EntryEdit } from '../../domain/entryEdit';
-import type { Worklog } from '../../domain/records';
+import type { Worklog } from '../../domain/types';
 import { refusal } from '../../stand-in/http';
 import { touch } from '../../stand-in/site';
 import { selectEntries } from '../../state/periodSelectors';
@@ -12,7 +12,7 @@ import {
   TODAY,
   type Phone,
 } from '../../test-utils/phone';
-import { lookUpIssue } from '../issues/loadIssue';
+import { loadIssueTitle } from '../issues/loadIssue';
 import { submitWrite } from '../writes/submitWrite';
 
 const VISIBILITY = { type: 'group', value: 'leads' };
@@ -244,6 +244,6 @@ test('a lost edit of an entry that was then deleted in Jira is not called saved'
 
 test('an entry that was moved to another issue counts once, before its old issue is read', async () => {
   phone.jira.issue('PRJ-7').worklogs = phone.jira.issue('PRJ-12').worklogs.splice(0);
-  await phone.run(lookUpIssue('PRJ-7'));
+  await phone.run(loadIssueTitle('PRJ-7'));
   expect(phone.total()).toEqual(current(60, 1));
 });

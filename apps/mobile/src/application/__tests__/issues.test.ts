@@ -7,11 +7,11 @@ import { addIssue, touch, TYPE_IDS } from '../../stand-in/site';
 import { selectTitle } from '../../state/issueSelectors';
 import { SEARCH, startPhone, type Phone } from '../../test-utils/phone';
 import { addFavorite, addFavoriteByKey, moveFavorite } from '../issues/favorites';
-import { loadIssue } from '../issues/loadIssue';
+import { loadIssueDetails } from '../issues/loadIssue';
 import { searchIssues } from '../issues/searchIssues';
 import { clearCache } from '../session/settings';
 import { refreshFavoriteTitles } from '../totals/backgroundReads';
-import { closeIfSavedOnce } from '../writes/records';
+import { closeIfSavedOnce } from '../writes/updatePending';
 import { retryPending } from '../writes/retryPending';
 import { submitWrite } from '../writes/submitWrite';
 
@@ -163,7 +163,7 @@ describe('a title', () => {
 
   test('is not undone by a slow read, a lagging search, Clear cache or a relaunch', async () => {
     const release = phone.jira.inject({ on: /^GET \/issue/, as: 'held' });
-    await phone.start(loadIssue('PRJ-12'));
+    await phone.start(loadIssueDetails('PRJ-12'));
     touch(phone.jira.issue('PRJ-12'));
     touch(phone.jira.issue('PRJ-12'));
     phone.jira.lagIndex();

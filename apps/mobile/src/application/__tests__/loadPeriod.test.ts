@@ -1,7 +1,7 @@
 import times from 'lodash/times';
 
 import { shiftMonth } from '../../domain/days';
-import type { Worklog } from '../../domain/records';
+import type { Worklog } from '../../domain/types';
 import { html, refusal } from '../../stand-in/http';
 import { DEMO_USER, touch } from '../../stand-in/site';
 import { BAD_GATEWAY, requestLine, SIGN_ON_PAGE } from '../../stand-in/standIn';
@@ -20,7 +20,7 @@ import {
 import { submitDraft } from '../../test-utils/submitDraft';
 import { flyTo } from '../../test-utils/zones';
 import { addFavoriteByKey, starIssue } from '../issues/favorites';
-import { lookUpIssue } from '../issues/loadIssue';
+import { loadIssueTitle } from '../issues/loadIssue';
 import { returnToForeground } from '../session/clock';
 import { findBusyIssues } from '../totals/backgroundReads';
 import { loadPeriod } from '../totals/loadPeriod';
@@ -185,7 +185,7 @@ describe('a busy issue, whose February entry the index has dropped,', () => {
 
   test.each([
     ['in March', () => phone.jira.seed('OPS-1', 30) && phone.refresh(MONTH)],
-    ['on Home', () => phone.run(lookUpIssue('OPS-1'))],
+    ['on Home', () => phone.run(loadIssueTitle('OPS-1'))],
     ['as a favorite', () => phone.run(addFavoriteByKey('OPS-1'))],
     [
       'as a starred result',
@@ -207,14 +207,14 @@ describe('a busy issue, whose February entry the index has dropped,', () => {
 
   test('dates the earlier totals until it has been read', async () => {
     phone.jira.inject({ on: LIST, as: BAD_GATEWAY, times: 2 });
-    await phone.run(lookUpIssue('OPS-1'));
+    await phone.run(loadIssueTitle('OPS-1'));
     expect(phone.total(FEBRUARY)).toEqual(asOf(60, 1));
   });
 
   test('is checked in the one search, with any others, and its list is read once in a year of paging', async () => {
     crowd('OPS-2', 101);
-    await phone.run(lookUpIssue('OPS-1'));
-    await phone.run(lookUpIssue('OPS-2'));
+    await phone.run(loadIssueTitle('OPS-1'));
+    await phone.run(loadIssueTitle('OPS-2'));
     const sent = await requestsOf(async () => {
       for (let back = 0; back < 12; back += 1) await phone.refresh(shiftMonth(MONTH, -back));
     });
@@ -222,7 +222,7 @@ describe('a busy issue, whose February entry the index has dropped,', () => {
   });
 
   test('does not fail the search once it is deleted, and is then forgotten', async () => {
-    await phone.run(lookUpIssue('OPS-1'));
+    await phone.run(loadIssueTitle('OPS-1'));
     phone.jira.site.issues.pop();
     await phone.refresh('2026-01');
     expect([phone.total('2026-01'), phone.total(FEBRUARY)]).toEqual([
@@ -234,7 +234,9 @@ describe('a busy issue, whose February entry the index has dropped,', () => {
 
   test('is not one with exactly 100 worklogs', async () => {
     crowd('OPS-2', 100);
-    expect(await requestsOf(() => phone.run(lookUpIssue('OPS-2')))).toEqual(['GET /issue/OPS-2']);
+    expect(await requestsOf(() => phone.run(loadIssueTitle('OPS-2')))).toEqual([
+      'GET /issue/OPS-2',
+    ]);
   });
 });
 
@@ -370,12 +372,12 @@ test('lists read before a failure are kept, and no more are started after it', a
 test("a read's banner goes when a later request succeeds, but its total stays dated", async () => {
   await phone.refresh(MONTH);
   const release = phone.jira.inject({ on: /^GET \/issue/, as: 'held' });
-  await phone.start(lookUpIssue('PRJ-12'));
+  await phone.start(loadIssueTitle('PRJ-12'));
   phone.jira.inject({ on: SEARCH, as: 'reset', times: 2 });
   await phone.start(loadPeriod(MONTH));
   await phone.start(release);
   expect(selectLoad(phone.state(), MONTH).problem).toEqual({ code: 'offline' });
-  await phone.run(lookUpIssue('PRJ-7'));
+  await phone.run(loadIssueTitle('PRJ-7'));
   expect([selectLoad(phone.state(), MONTH).problem, phone.total(MONTH)]).toEqual([
     null,
     asOf(0, 0),

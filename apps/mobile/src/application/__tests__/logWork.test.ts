@@ -14,7 +14,7 @@ import {
 } from '../../test-utils/phone';
 import { submitDraft } from '../../test-utils/submitDraft';
 import { flyTo } from '../../test-utils/zones';
-import { lookUpIssue } from '../issues/loadIssue';
+import { loadIssueTitle } from '../issues/loadIssue';
 import { chooseStart } from '../logForm/editDraft';
 import { undoLog } from '../logForm/undoLog';
 import { chooseLanguage } from '../session/settings';
@@ -667,7 +667,7 @@ test.each([
   ['answers 403', () => phone.jira.inject({ on: ISSUE, as: refusal(403, 'Hidden'), times: 9 })],
   [
     'was known, and now answers 404',
-    () => phone.run(lookUpIssue('PRJ-12')).then(() => phone.jira.site.issues.shift()),
+    () => phone.run(loadIssueTitle('PRJ-12')).then(() => phone.jira.site.issues.shift()),
   ],
 ])('nothing is called not logged on an issue that %s', async (_, hide) => {
   await lose('30m');
@@ -705,7 +705,7 @@ test("a check of one issue takes nothing for another issue's pending entry", asy
 
 test("a failed check gives its own cause, on its own issue's card", async () => {
   await lose('30m');
-  await phone.run(lookUpIssue('PRJ-7'));
+  await phone.run(loadIssueTitle('PRJ-7'));
   await lose('45m', { issueKey: 'PRJ-7' });
   phone.jira.inject({ on: /^GET \/issue\/PRJ-12/, as: BAD_GATEWAY, times: 99 });
   phone.jira.inject({ on: /^GET \/issue\/PRJ-7/, as: 'reset', times: 99 });
@@ -765,7 +765,7 @@ test('a chosen start is not taken for an entry made in Jira since today was read
 
 test('two Retries at once send both entries', async () => {
   await lose('30m', { saved: false });
-  await phone.run(lookUpIssue('PRJ-7'));
+  await phone.run(loadIssueTitle('PRJ-7'));
   await lose('45m', { saved: false, issueKey: 'PRJ-7' });
   for (const { id } of phone.cards()) void phone.store.dispatch(retryPending(id));
   await jest.runAllTimersAsync();

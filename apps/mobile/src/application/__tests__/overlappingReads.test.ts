@@ -16,7 +16,7 @@ import {
   type Phone,
 } from '../../test-utils/phone';
 import { submitDraft } from '../../test-utils/submitDraft';
-import { lookUpIssue } from '../issues/loadIssue';
+import { loadIssueTitle } from '../issues/loadIssue';
 import { loadRecentDays } from '../totals/backgroundReads';
 import { loadPeriod } from '../totals/loadPeriod';
 import { submitWrite } from '../writes/submitWrite';
@@ -87,7 +87,7 @@ test('a lagging search does not bring back an entry that a read found gone', asy
   await phone.refresh();
   phone.jira.lagIndex();
   phone.jira.issue('PRJ-12').worklogs.shift();
-  await phone.run(lookUpIssue('PRJ-12'));
+  await phone.run(loadIssueTitle('PRJ-12'));
   await phone.refresh();
   expect(phone.total()).toEqual(current(5, 1));
 });
@@ -97,13 +97,13 @@ test('reading one issue does not vouch for another', async () => {
   phone.jira.seed('PRJ-12', 60);
   phone.jira.inject({ on: LIST, as: refusal(403, 'No') });
   await phone.refresh(MONTH);
-  await phone.run(lookUpIssue('PRJ-7'));
+  await phone.run(loadIssueTitle('PRJ-7'));
   expect(phone.total(MONTH)).toEqual(current(0, 0, 'PRJ-12'));
 
   phone.jira.crowd('OPS-1', 101);
   phone.jira.inject({ on: SEARCH, as: BAD_GATEWAY, times: 99 });
-  await phone.run(lookUpIssue('OPS-1'));
-  await phone.run(lookUpIssue('PRJ-7'));
+  await phone.run(loadIssueTitle('OPS-1'));
+  await phone.run(loadIssueTitle('PRJ-7'));
   expect(phone.total(MONTH)).toEqual(asOf(0, 0, 'PRJ-12'));
 });
 
@@ -111,7 +111,7 @@ test('a busy issue that is gone takes no other with it', async () => {
   phone.jira.seed('OPS-1', 600, '2026-02-11T09:00+08:00');
   for (const key of ['OPS-1', 'OPS-2']) {
     phone.jira.crowd(key, 101);
-    await phone.run(lookUpIssue(key));
+    await phone.run(loadIssueTitle(key));
   }
   phone.jira.site.issues.pop();
   await phone.refresh();

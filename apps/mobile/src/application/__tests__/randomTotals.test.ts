@@ -7,7 +7,7 @@ import { BAD_GATEWAY, type Fault } from '../../stand-in/standIn';
 import { selectKnownEntries } from '../../state/periodSelectors';
 import { LIST, MONTH, NOW, SEARCH, startPhone, TODAY, type Phone } from '../../test-utils/phone';
 import { submitDraft } from '../../test-utils/submitDraft';
-import { lookUpIssue } from '../issues/loadIssue';
+import { loadIssueTitle } from '../issues/loadIssue';
 import { loadPeriod } from '../totals/loadPeriod';
 import { submitWrite } from '../writes/submitWrite';
 
@@ -137,7 +137,7 @@ test("while reads overlap with changes here and in Jira, a total shown as curren
       const phone = await startPhone();
       phone.jira.crowd('PRJ-12', 21);
       phone.jira.crowd('OPS-1', 101);
-      await phone.run(lookUpIssue('OPS-1'));
+      await phone.run(loadIssueTitle('OPS-1'));
       const { play, check, calm } = player(phone);
       for (const next of steps) {
         await play(next);

@@ -8,7 +8,7 @@ import { BAD_GATEWAY, SIGN_ON_PAGE, type Fault } from '../../stand-in/standIn';
 import { LIST, POST, SEARCH, startPhone, type Phone } from '../../test-utils/phone';
 import { submitDraft } from '../../test-utils/submitDraft';
 import { loadPeriod } from '../totals/loadPeriod';
-import { discardPending } from '../writes/records';
+import { discardPending } from '../writes/updatePending';
 import { removeCopy, retryPending } from '../writes/retryPending';
 
 const weighted = <Value>(weight: number, arbitrary: fc.Arbitrary<Value>) => ({ arbitrary, weight });

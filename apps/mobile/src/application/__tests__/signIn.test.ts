@@ -30,7 +30,7 @@ describe('Setup', () => {
     await phone.relaunch();
     expect(session()).toEqual({
       status: 'signedIn',
-      unreadRows: [],
+      unreadableRows: [],
       connection: {
         baseUrl: JIRA_URL,
         accountName: 'demo.user',

@@ -17,7 +17,7 @@ import {
   type Phone,
 } from '../../test-utils/phone';
 import { addFavoriteByKey } from '../issues/favorites';
-import { chooseLanguage, clearCache, discardUnreadRows } from '../session/settings';
+import { chooseLanguage, clearCache, discardUnreadableRows } from '../session/settings';
 import { signOut } from '../session/signIn';
 
 let phone: Phone;
@@ -71,7 +71,7 @@ describe.each(['storedFormat1.json', 'storedFormat2.json'])('%s', (name) => {
     const state = phone.state();
     expect([
       state.session.status,
-      state.session.unreadRows,
+      state.session.unreadableRows,
       ...kept(),
       phone.total(MONTH),
       phone.total(TODAY),
@@ -160,7 +160,7 @@ describe('favorites that could not be read', () => {
   test('are not replaced by a new one', async () => {
     await launchWithout('favorites');
     await phone.run(addFavoriteByKey('PRJ-12'));
-    expect(phone.toast()).toBe('favoritesUnread');
+    expect(phone.toast()).toBe('favoritesUnreadable');
     await phone.log('15m');
     await phone.relaunch();
     expect(kept()).toEqual(['ja', ['PRJ-7']]);
@@ -169,10 +169,10 @@ describe('favorites that could not be read', () => {
   test('can be given up, and a new list begun', async () => {
     setRow('favorites', '{');
     await phone.relaunch();
-    await phone.run(discardUnreadRows());
+    await phone.run(discardUnreadableRows());
     await phone.run(addFavoriteByKey('PRJ-12'));
     await phone.relaunch();
-    expect([...kept(), phone.state().session.unreadRows]).toEqual(['ja', ['PRJ-12'], []]);
+    expect([...kept(), phone.state().session.unreadableRows]).toEqual(['ja', ['PRJ-12'], []]);
   });
 
   test('go at sign-out', async () => {
@@ -242,7 +242,7 @@ test("a newer version's rows are left as they are", async () => {
   await phone.run(addFavoriteByKey('PRJ-12'));
   await phone.log('15m');
   expect(names.map(row)).toEqual(names.map(() => newer));
-  expect(phone.state().session.unreadRows).toContainEqual({
+  expect(phone.state().session.unreadableRows).toContainEqual({
     name: 'preferences',
     isFromNewerVersion: true,
   });

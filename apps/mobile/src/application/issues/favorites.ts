@@ -1,7 +1,7 @@
 import { LIMITS } from '../../domain/limits';
 import { ProblemError } from '../../domain/problems';
-import type { Favorite } from '../../domain/records';
-import { isRowUnread } from '../../domain/storedData';
+import type { Favorite } from '../../domain/types';
+import { isRowUnreadable } from '../../domain/storedData';
 import { titleOf } from '../../domain/titles';
 import { favoriteAdded, favoriteMoved, favoriteRemoved } from '../../state/favorites';
 import { selectIsFavorite } from '../../state/issueSelectors';
@@ -9,12 +9,12 @@ import type { RootState } from '../../state/root';
 import { toastShown } from '../../state/toast';
 import { applyAndSave } from '../session/settings';
 import { shared, withJira, type Outcome, type UseCase } from '../useCase';
-import { fetchAndSync, lookUpIssue } from './loadIssue';
+import { fetchIssueDetails, loadIssueTitle } from './loadIssue';
 
 export type Starrable = Pick<Favorite, 'id' | 'issueType'>;
 
-export function selectAreFavoritesUnread({ session }: RootState): boolean {
-  return isRowUnread(session.unreadRows, 'favorites');
+export function selectAreFavoritesUnreadable({ session }: RootState): boolean {
+  return isRowUnreadable(session.unreadableRows, 'favorites');
 }
 
 /** Puts a favorite at its position. Gives whether it was added. */
@@ -23,9 +23,9 @@ export function insertFavorite(favorite: Favorite): UseCase<boolean> {
     const state = getState();
     if (selectIsFavorite(state, favorite.id)) return false;
     // A list that could not be read may be whole, and must not be replaced by a list of one.
-    const isUnread = selectAreFavoritesUnread(state);
-    if (isUnread || state.favorites.length >= LIMITS.favorites) {
-      dispatch(toastShown({ code: isUnread ? 'favoritesUnread' : 'favoritesFull' }));
+    const isUnreadable = selectAreFavoritesUnreadable(state);
+    if (isUnreadable || state.favorites.length >= LIMITS.favorites) {
+      dispatch(toastShown({ code: isUnreadable ? 'favoritesUnreadable' : 'favoritesFull' }));
       return false;
     }
     dispatch(
@@ -48,7 +48,7 @@ export function addFavorite({ id, issueType }: Starrable): UseCase<boolean> {
 /** A search result does not say how many worklogs it has, so it is read to see if it is busy. */
 export function starIssue(issue: Starrable): UseCase {
   return (dispatch) => {
-    if (dispatch(addFavorite(issue))) void dispatch(lookUpIssue(issue.id));
+    if (dispatch(addFavorite(issue))) void dispatch(loadIssueTitle(issue.id));
   };
 }
 
@@ -56,7 +56,7 @@ export function starIssue(issue: Starrable): UseCase {
 export function addFavoriteByKey(issueKey: string): UseCase<Promise<Outcome<boolean>>> {
   return withJira((context) =>
     shared(context.running, `favorite ${issueKey}`, async () => {
-      const issue = await fetchAndSync(context, issueKey);
+      const issue = await fetchIssueDetails(context, issueKey);
       if (selectIsFavorite(context.getState(), issue.id)) {
         throw new ProblemError({ code: 'favoriteExists' });
       }

@@ -1,7 +1,7 @@
 import union from 'lodash/union';
 
 import { belongsTo, isOfKind } from '../../domain/issueFilters';
-import type { Issue, IssueQuery, IssueRef } from '../../domain/records';
+import type { Issue, IssueQuery, IssueRef } from '../../domain/types';
 import { foldText } from '../../domain/searchWords';
 import { parseIssueKey } from '../../validation/issueKey';
 

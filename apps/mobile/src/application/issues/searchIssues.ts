@@ -1,11 +1,11 @@
 import uniqBy from 'lodash/uniqBy';
 
 import { belongsTo, isOfKind } from '../../domain/issueFilters';
-import type { Issue, IssueQuery } from '../../domain/records';
+import type { Issue, IssueQuery } from '../../domain/types';
 import type { IssuePage } from '../../jira/JiraClient';
 import { parseIssueKey } from '../../validation/issueKey';
 import { withJira, type JiraContext, type Outcome, type UseCase } from '../useCase';
-import { meetIssue, syncIssues } from './loadIssue';
+import { fetchIssueTitle, syncIssues } from './loadIssue';
 import { nullIfIssueGone } from './nullIfIssueGone';
 
 export type FoundIssues = IssuePage & Readonly<{ nextAt: number | null; foundAt: number }>;
@@ -13,7 +13,7 @@ export type FoundIssues = IssuePage & Readonly<{ nextAt: number | null; foundAt:
 /** Jira's text search does not find an issue by its key. */
 async function findByKey(context: JiraContext, keyword: string): Promise<Issue[]> {
   const key = parseIssueKey(keyword);
-  const issue = key.ok ? await nullIfIssueGone(meetIssue(context, key.value)) : null;
+  const issue = key.ok ? await nullIfIssueGone(fetchIssueTitle(context, key.value)) : null;
   return issue ? [issue] : [];
 }
 

@@ -2,7 +2,7 @@ import { nanoid } from '@reduxjs/toolkit';
 import isEqual from 'lodash/isEqual';
 
 import { dayOfDraft, onDay, startOfDraft, withoutSentComment } from '../../domain/draft';
-import type { ClockTime, DayKey, LogDraft } from '../../domain/records';
+import type { ClockTime, DayKey, LogDraft } from '../../domain/types';
 import type { EntryWrite } from '../../domain/writes';
 import { draftChanged } from '../../state/draft';
 import { selectKnownEntries } from '../../state/periodSelectors';

@@ -1,6 +1,6 @@
 import { configureStore, type Store } from '@reduxjs/toolkit';
 
-import { isRowUnread } from '../../domain/storedData';
+import { isRowUnreadable } from '../../domain/storedData';
 import type { OpenJira } from '../../jira/JiraClient';
 import { rootReducer, stateAtLaunch, type RootState } from '../../state/root';
 import { createPersistence } from '../../storage/persistence';
@@ -23,10 +23,10 @@ export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 export async function launch({ openJira, storage, keychain, now }: Device): Promise<AppStore> {
   const persistence = createPersistence(storage);
   const tokenStore = createTokenStore(keychain);
-  const { stored, unread } = await persistence.load();
-  // With the connection unread, the token is not known to be a leftover, so it is left alone.
-  const isOwnerUnread = isRowUnread(unread, 'connection');
-  const token = isOwnerUnread ? null : await tokenStore.tokenFor(stored.connection);
+  const { stored, unreadable } = await persistence.load();
+  // With the connection unreadable, the token is not known to be a leftover, so it is left alone.
+  const isOwnerUnreadable = isRowUnreadable(unreadable, 'connection');
+  const token = isOwnerUnreadable ? null : await tokenStore.tokenFor(stored.connection);
 
   const services: Services = {
     openJira,
@@ -37,7 +37,7 @@ export async function launch({ openJira, storage, keychain, now }: Device): Prom
   };
   const store = configureStore({
     reducer: rootReducer,
-    preloadedState: stateAtLaunch(stored, unread, now()),
+    preloadedState: stateAtLaunch(stored, unreadable, now()),
     devTools: false,
     // Both checks walk the whole cache on every keystroke.
     middleware: (defaults) =>

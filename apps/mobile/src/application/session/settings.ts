@@ -1,13 +1,13 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 
 import { monthOf } from '../../domain/days';
-import type { MonthKey } from '../../domain/records';
-import { isRowUnread } from '../../domain/storedData';
+import type { MonthKey } from '../../domain/types';
+import { isRowUnreadable } from '../../domain/storedData';
 import type { Language } from '../../i18n/languages';
 import { syncedIssuesCleared } from '../../state/issues';
 import { languageChosen, monthViewed } from '../../state/preferences';
 import type { RootState } from '../../state/root';
-import { unreadRowsRemoved } from '../../state/session';
+import { unreadableRowsRemoved } from '../../state/session';
 import { toastShown } from '../../state/toast';
 import { persist, type UseCase } from '../useCase';
 
@@ -21,8 +21,8 @@ export function applyAndSave(
 ): UseCase<Promise<void>> {
   return async (dispatch, getState) => {
     dispatch(change);
-    const isUnread = isRowUnread(getState().session.unreadRows, ROWS[ifUnsaved]);
-    if (isUnread || !(await dispatch(persist()))) dispatch(toastShown({ code: ifUnsaved }));
+    const isUnreadable = isRowUnreadable(getState().session.unreadableRows, ROWS[ifUnsaved]);
+    if (isUnreadable || !(await dispatch(persist()))) dispatch(toastShown({ code: ifUnsaved }));
   };
 }
 
@@ -49,11 +49,11 @@ export function selectReportMonth({ preferences, clock }: RootState): MonthKey {
 }
 
 /** The user gives up the rows that could not be read, so that new ones can be stored. */
-export function discardUnreadRows(): UseCase<Promise<void>> {
+export function discardUnreadableRows(): UseCase<Promise<void>> {
   return async (dispatch, getState, { persistence }) => {
-    const names = getState().session.unreadRows.map(({ name }) => name);
+    const names = getState().session.unreadableRows.map(({ name }) => name);
     if (!(await persistence.remove((name) => names.includes(name)))) return;
-    dispatch(unreadRowsRemoved());
+    dispatch(unreadableRowsRemoved());
     await dispatch(persist());
   };
 }

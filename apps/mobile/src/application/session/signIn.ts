@@ -1,6 +1,6 @@
 import { isSameSignIn } from '../../domain/accounts';
 import { ProblemError, renameProblems } from '../../domain/problems';
-import type { Connection } from '../../domain/records';
+import type { Connection } from '../../domain/types';
 import { jiraAnswered, jiraFailed } from '../../state/contact';
 import { userDataWiped } from '../../state/root';
 import { signedIn, tokenRejected, wipeFailed } from '../../state/session';

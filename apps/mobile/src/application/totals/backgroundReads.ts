@@ -4,7 +4,7 @@ import { selectRead } from '../../state/periodSelectors';
 import { titlesSeen } from '../../state/titles';
 import { withJira, type UseCase } from '../useCase';
 import { loadIfStale, loadNewBusyIssues } from './loadPeriod';
-import { meetIssues } from './readWorklogs';
+import { cacheIssues } from './readWorklogs';
 
 const RECENT_DAYS = 7;
 const FRESH_MS = 12 * 3_600_000;
@@ -15,7 +15,7 @@ export function findBusyIssues(): UseCase<Promise<boolean>> {
     const favoriteIds = getState().favorites.map(({ id }) => id);
     const { status } = await dispatch(
       withJira(async (context) =>
-        meetIssues(context, await context.jira.findMostWorkedIssues(favoriteIds))
+        cacheIssues(context, await context.jira.findMostWorkedIssues(favoriteIds))
       )
     );
     await dispatch(loadNewBusyIssues());

@@ -48,6 +48,6 @@ export function loadIfStale(period: Period): UseCase<Promise<void>> {
 export function loadNewBusyIssues(): UseCase<Promise<void>> {
   return async (dispatch, getState) => {
     const { worklogs, clock } = getState();
-    if (worklogs.unreadIds.length > 0) await dispatch(loadPeriod(clock.today));
+    if (worklogs.unfetchedIds.length > 0) await dispatch(loadPeriod(clock.today));
   };
 }

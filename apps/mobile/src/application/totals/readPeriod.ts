@@ -5,13 +5,13 @@ import pLimit from 'p-limit';
 
 import { searchDays, spanInAnyZone, type Period } from '../../domain/periods';
 import { AbandonedError } from '../../domain/problems';
-import type { WorkedIssue } from '../../domain/records';
+import type { WorkedIssue } from '../../domain/types';
 import { worklogsWithin } from '../../domain/worklogCache';
 import { chooseSource } from '../../domain/worklogSource';
 import { issueGone, listsRead } from '../../state/worklogs';
 import { nullIfIssueGone } from '../issues/nullIfIssueGone';
 import type { JiraContext } from '../useCase';
-import { embeddedLists, fetchIssue, meetIssues, readList } from './readWorklogs';
+import { embeddedLists, fetchAndCacheIssue, cacheIssues, readList } from './readWorklogs';
 import { nextSequence } from './sequence';
 
 type Request = Readonly<{
@@ -56,14 +56,14 @@ export async function readPeriod(context: JiraContext, request: Request): Promis
 
   async function readLeftOut(id: string): Promise<void> {
     const readBegan = nextSequence();
-    const issue = await nullIfIssueGone(fetchIssue(context, id, options));
+    const issue = await nullIfIssueGone(fetchAndCacheIssue(context, id, options));
     if (!issue) dispatch(issueGone({ id, readBegan }));
     else if (!issue.ownWorklogs) await readLong(issue);
   }
 
   const searchBegan = nextSequence();
   const found = await jira.findWorkedIssues(searchDays(period), getState().worklogs.busyIds);
-  meetIssues(context, found);
+  cacheIssues(context, found);
 
   // The index lags, so the search may lack an issue that the cache knows better.
   const { lists, busyIds } = getState().worklogs;

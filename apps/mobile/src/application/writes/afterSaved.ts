@@ -4,7 +4,7 @@ import { isAddition, type Write } from '../../domain/writes';
 import { draftChanged } from '../../state/draft';
 import { toastShown } from '../../state/toast';
 import type { UseCase } from '../useCase';
-import { closePending, updatePending } from './records';
+import { closePending, updatePending } from './updatePending';
 
 const SAVED_NOTICES = {
   edit: 'entrySaved',

@@ -7,17 +7,17 @@ import { isAboutWorklogs, type IssueSnapshot } from '../../domain/writes';
 import { selectTitle } from '../../state/issueSelectors';
 import { isOnTime, watchesExpired } from '../../state/writes';
 import { selectPending } from '../../state/writeSelectors';
-import { fetchIssue, readList } from '../totals/readWorklogs';
+import { fetchAndCacheIssue, readList } from '../totals/readWorklogs';
 import { withJira, type JiraContext, type UseCase } from '../useCase';
 import { afterSaved } from './afterSaved';
-import { updatePending } from './records';
+import { updatePending } from './updatePending';
 
 async function readSnapshot(
   context: JiraContext,
   issueKey: string,
   { needsWorklogs, force }: Readonly<{ needsWorklogs: boolean; force: boolean }>
 ): Promise<IssueSnapshot> {
-  const issue = await fetchIssue(context, issueKey);
+  const issue = await fetchAndCacheIssue(context, issueKey);
   const hasAllWorklogs =
     !!issue.ownWorklogs || (needsWorklogs && (await readList(context, issue, { force })));
   const worklogs = context.getState().worklogs.lists[issue.id]?.worklogs ?? [];

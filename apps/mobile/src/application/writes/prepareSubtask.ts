@@ -1,10 +1,10 @@
 import { hasProblem, ProblemError } from '../../domain/problems';
-import type { SubtaskType } from '../../domain/records';
+import type { SubtaskType } from '../../domain/types';
 import { placeholderTitle } from '../../domain/titles';
 import type { SubtaskWrite } from '../../domain/writes';
 import type { JiraClient, SubtaskTarget } from '../../jira/JiraClient';
 import { titlesSeen } from '../../state/titles';
-import { fetchIssue } from '../totals/readWorklogs';
+import { fetchAndCacheIssue } from '../totals/readWorklogs';
 import { withJira, type JiraContext, type Outcome, type UseCase } from '../useCase';
 import type { PreparedWrite } from './preparedWrite';
 
@@ -34,7 +34,7 @@ export async function prepareSubtask(
   { issueKey, draft }: SubtaskWrite
 ): Promise<PreparedWrite> {
   const { jira, dispatch } = context;
-  const { isSubtask, projectKey, subtasks } = await fetchIssue(context, issueKey);
+  const { isSubtask, projectKey, subtasks } = await fetchAndCacheIssue(context, issueKey);
   if (isSubtask) throw new ProblemError({ code: 'parentIsSubtask' });
   const types = await jira.listSubtaskTypes(projectKey);
   if (types.length === 0) throw new ProblemError({ code: 'subtasksDisabled' });

@@ -1,13 +1,13 @@
 import { dayOf } from '../../domain/days';
 import { changeFor } from '../../domain/entryEdit';
 import { hasProblem, ProblemError, renameProblems } from '../../domain/problems';
-import type { Worklog } from '../../domain/records';
+import type { Worklog } from '../../domain/types';
 import { placeholderTitle, titleOf } from '../../domain/titles';
 import type { DeleteWrite, EditWrite, EntryWrite, SummaryWrite, Write } from '../../domain/writes';
 import { selectKnownEntries, selectLoad, selectWorklog } from '../../state/periodSelectors';
 import { titlesSeen } from '../../state/titles';
 import { worklogDeleted, worklogSaved } from '../../state/worklogs';
-import { fetchIssue, readList } from '../totals/readWorklogs';
+import { fetchAndCacheIssue, readList } from '../totals/readWorklogs';
 import { nextSequence } from '../totals/sequence';
 import { outcomeOf, type JiraContext } from '../useCase';
 import { prepareSubtask } from './prepareSubtask';
@@ -17,17 +17,17 @@ const NONE_KNOWN = (): string[] => [];
 
 /** If this read fails, the write is blocked: nothing has left the phone, so nothing is in doubt. */
 async function readIfSilent(context: JiraContext, { issueKey }: Write): Promise<void> {
-  if (!context.getState().contact.isAnswering) await fetchIssue(context, issueKey);
+  if (!context.getState().contact.isAnswering) await fetchAndCacheIssue(context, issueKey);
 }
 
 async function rereadEntries(context: JiraContext, issueKey: string): Promise<void> {
-  const issue = await fetchIssue(context, issueKey);
+  const issue = await fetchAndCacheIssue(context, issueKey);
   if (!issue.ownWorklogs) await readList(context, issue, { force: false });
 }
 
 /** Jira has answered about the issue, so a list that fails is no reason to hold an entry back. */
 async function learnEntries(context: JiraContext, issueKey: string): Promise<void> {
-  const issue = await fetchIssue(context, issueKey);
+  const issue = await fetchAndCacheIssue(context, issueKey);
   if (!issue.ownWorklogs) await outcomeOf(readList(context, issue, { force: false }));
 }
 
@@ -110,7 +110,7 @@ async function prepareSummary(context: JiraContext, write: SummaryWrite): Promis
       // Jira's reply is empty. Until the read below gives its `updated`, this outranks older copies.
       const title = titleOf(getState().titles, issueId);
       dispatch(titlesSeen([{ ...title, summary, updated: title.updated + 1 }]));
-      void outcomeOf(fetchIssue(context, issueKey));
+      void outcomeOf(fetchAndCacheIssue(context, issueKey));
       return {};
     },
   };

@@ -1,4 +1,4 @@
-import type { Worklog } from '../../domain/records';
+import type { Worklog } from '../../domain/types';
 
 /** What Jira's answer says that a write made. A change makes nothing. */
 export type Answer = Readonly<{ id?: string; key?: string; worklog?: Worklog }>;

@@ -8,7 +8,7 @@ import { shared, withJira, type JiraContext, type Outcome, type UseCase } from '
 import { checkIssue, checkPendingWrites } from './checkPending';
 import { checkThen } from './checkThen';
 import { prepareWrite } from './prepareWrite';
-import { updatePending } from './records';
+import { updatePending } from './updatePending';
 import { sendTracked } from './sendTracked';
 import { submitWrite } from './submitWrite';
 

@@ -12,7 +12,7 @@ import { outcomeOf, persist, shared, type JiraContext, type UseCase } from '../u
 import { afterSaved } from './afterSaved';
 import { checkPendingWrites } from './checkPending';
 import type { Answer, PreparedWrite } from './preparedWrite';
-import { closeIfSavedOnce, closePending, updatePending } from './records';
+import { closeIfSavedOnce, closePending, updatePending } from './updatePending';
 
 const OVERDUE_MS = 15_000;
 

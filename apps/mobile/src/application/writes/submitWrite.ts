@@ -6,7 +6,7 @@ import { toastClosed, toastShown } from '../../state/toast';
 import { shared, withJira, type JiraContext, type Outcome, type UseCase } from '../useCase';
 import { checkThen } from './checkThen';
 import { prepareWrite } from './prepareWrite';
-import { closeIfSavedOnce } from './records';
+import { closeIfSavedOnce } from './updatePending';
 import { sendTracked } from './sendTracked';
 
 /** The record that holds the write's outcome, or the one that the user must be asked about. */

@@ -222,7 +222,7 @@ export const messages = {
   'pending.createAnother': 'Create another',
   'pending.toAdd': 'To add',
 
-  'storage.unread': "Some saved data couldn't be read. Close the app and open it again.",
+  'storage.unreadable': "Some saved data couldn't be read. Close the app and open it again.",
   'storage.newer': 'Some data was saved by a newer version. Update the app.',
   'storage.mayBeMissing': 'Favorites, settings or an unconfirmed entry may be missing until then',
   'storage.erasedAtSignIn': 'Connecting now erases that data',
@@ -245,7 +245,7 @@ export const messages = {
   'notice.subtaskCreated': 'Created {{issueKey}}',
   'notice.undoing': 'Undoing…',
   'notice.nothingChanged': 'Nothing has changed',
-  'notice.favoritesUnread': "Your saved favorites couldn't be read, so none can be added now",
+  'notice.favoritesUnreadable': "Your saved favorites couldn't be read, so none can be added now",
 
   'problem.keyMissing': 'Enter an issue key',
   'problem.keyInvalid': 'Enter an issue key such as PRJ-12',

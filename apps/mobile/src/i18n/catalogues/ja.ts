@@ -223,7 +223,7 @@ export const messages: Messages = {
   'pending.createAnother': 'もう1件作成',
   'pending.toAdd': '追加する内容',
 
-  'storage.unread': '保存データの一部を読み込めませんでした。アプリを開き直してください。',
+  'storage.unreadable': '保存データの一部を読み込めませんでした。アプリを開き直してください。',
   'storage.newer':
     '新しいバージョンで保存されたデータがあります。アプリをアップデートしてください。',
   'storage.mayBeMissing':
@@ -249,7 +249,7 @@ export const messages: Messages = {
   'notice.subtaskCreated': '{{issueKey}}を作成しました',
   'notice.undoing': '元に戻しています…',
   'notice.nothingChanged': '変更はありません',
-  'notice.favoritesUnread': '保存済みのお気に入りを読み込めないため、今は追加できません',
+  'notice.favoritesUnreadable': '保存済みのお気に入りを読み込めないため、今は追加できません',
 
   'problem.keyMissing': '課題キーを入力してください',
   'problem.keyInvalid': '課題キーはPRJ-12の形式で入力してください',

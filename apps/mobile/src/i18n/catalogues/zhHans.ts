@@ -220,7 +220,7 @@ export const messages: Messages = {
   'pending.createAnother': '再创建一个',
   'pending.toAdd': '将添加',
 
-  'storage.unread': '部分已保存的数据无法读取。请关闭应用后重新打开。',
+  'storage.unreadable': '部分已保存的数据无法读取。请关闭应用后重新打开。',
   'storage.newer': '部分数据来自更高版本的应用。请更新应用。',
   'storage.mayBeMissing': '收藏、设置或待确认的记录可能暂时无法显示',
   'storage.erasedAtSignIn': '如果现在连接，这些数据将被清除',
@@ -243,7 +243,7 @@ export const messages: Messages = {
   'notice.subtaskCreated': '已创建 {{issueKey}}',
   'notice.undoing': '正在撤销…',
   'notice.nothingChanged': '没有任何更改',
-  'notice.favoritesUnread': '无法读取已保存的收藏，暂时不能添加',
+  'notice.favoritesUnreadable': '无法读取已保存的收藏，暂时不能添加',
 
   'problem.keyMissing': '请输入问题编号',
   'problem.keyInvalid': '请按 PRJ-12 的格式输入问题编号',

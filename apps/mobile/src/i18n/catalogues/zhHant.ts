@@ -221,7 +221,7 @@ export const messages: Messages = {
   'pending.createAnother': '再建立一個',
   'pending.toAdd': '即將新增',
 
-  'storage.unread': '部分已儲存的資料無法讀取。請關閉應用程式後重新開啟。',
+  'storage.unreadable': '部分已儲存的資料無法讀取。請關閉應用程式後重新開啟。',
   'storage.newer': '部分資料來自較新的版本，請更新應用程式',
   'storage.mayBeMissing': '我的最愛、設定或尚未確認的紀錄可能暫時無法顯示',
   'storage.erasedAtSignIn': '如果現在連線，這些資料將會清除',
@@ -244,7 +244,7 @@ export const messages: Messages = {
   'notice.subtaskCreated': '已建立 {{issueKey}}',
   'notice.undoing': '正在復原…',
   'notice.nothingChanged': '沒有任何變更',
-  'notice.favoritesUnread': '無法讀取我的最愛，暫時不能加入議題',
+  'notice.favoritesUnreadable': '無法讀取我的最愛，暫時不能加入議題',
 
   'problem.keyMissing': '請輸入議題編號',
   'problem.keyInvalid': '請輸入正確格式的議題編號，例如 PRJ-12',

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import times from 'lodash/times';
 
-import { loadIssue } from '../../application/issues/loadIssue';
+import { loadIssueDetails } from '../../application/issues/loadIssue';
 import { refusal } from '../../stand-in/http';
 import { addIssue, TYPE_IDS } from '../../stand-in/site';
 import { startPhone, type Phone } from '../../test-utils/phone';
@@ -29,7 +29,7 @@ beforeEach(async () => {
   phone = await startPhone();
   addIssue(phone.jira.site, 'PRJ-1', { summary: 'Onboarding' });
   addIssue(phone.jira.site, 'PRJ-3', { summary: 'Checkout', typeId: TYPE_IDS.story });
-  await phone.run(loadIssue('PRJ-12'));
+  await phone.run(loadIssueDetails('PRJ-12'));
   await show(phone);
   await tap('tab-search');
 });

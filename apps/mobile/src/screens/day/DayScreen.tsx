@@ -6,7 +6,7 @@ import { chooseDate } from '../../application/logForm/editDraft';
 import { ActionButton } from '../../components/ActionButton';
 import { layout } from '../../components/layout';
 import { dayOf } from '../../domain/days';
-import type { Worklog } from '../../domain/records';
+import type { Worklog } from '../../domain/types';
 import { useI18n } from '../../i18n/I18nProvider';
 import { selectEntries } from '../../state/periodSelectors';
 import { useSheet } from '../hooks/useSheet';

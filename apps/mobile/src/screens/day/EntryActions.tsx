@@ -5,9 +5,9 @@ import { ActionButton } from '../../components/ActionButton';
 import { layout } from '../../components/layout';
 import { useI18n } from '../../i18n/I18nProvider';
 
-type Props = Readonly<{ isBusy: boolean; onSave: () => void; onDelete: () => void }>;
+type Props = Readonly<{ isLoading: boolean; onSave: () => void; onDelete: () => void }>;
 
-export function EntryActions({ isBusy, onSave, onDelete }: Props): ReactElement {
+export function EntryActions({ isLoading, onSave, onDelete }: Props): ReactElement {
   const { t } = useI18n();
   return (
     <View style={layout.row}>
@@ -15,14 +15,14 @@ export function EntryActions({ isBusy, onSave, onDelete }: Props): ReactElement 
         testID="edit-delete"
         look="plainDestructive"
         label={t('action.delete')}
-        isDisabled={isBusy}
+        isDisabled={isLoading}
         onPress={onDelete}
         style={layout.shrink}
       />
       <ActionButton
         testID="edit-save"
         label={t('action.save')}
-        isBusy={isBusy}
+        isLoading={isLoading}
         onPress={onSave}
         style={layout.grow}
       />

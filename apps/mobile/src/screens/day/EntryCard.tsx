@@ -7,7 +7,7 @@ import { layout } from '../../components/layout';
 import { Panel } from '../../components/Panel';
 import { Touchable } from '../../components/Touchable';
 import { clockTimeOf } from '../../domain/days';
-import type { Worklog } from '../../domain/records';
+import type { Worklog } from '../../domain/types';
 import { useI18n } from '../../i18n/I18nProvider';
 import { IssueHeading } from '../layout/IssueHeading';
 

@@ -7,7 +7,7 @@ import { layout } from '../../components/layout';
 import { PickerRow } from '../../components/PickerRow';
 import { instantAt } from '../../domain/days';
 import type { EntryEdit } from '../../domain/entryEdit';
-import type { ClockTime, DayKey, Worklog } from '../../domain/records';
+import type { ClockTime, DayKey, Worklog } from '../../domain/types';
 import { useI18n } from '../../i18n/I18nProvider';
 import { parseDuration } from '../../validation/duration';
 import type { EntryForm } from '../../validation/workForms';

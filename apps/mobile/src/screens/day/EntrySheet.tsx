@@ -10,7 +10,7 @@ import { Confirmation } from '../../components/Confirmation';
 import { Sheet } from '../../components/Sheet';
 import { clockTimeOf, dayOf } from '../../domain/days';
 import { isOpen as isPending } from '../../domain/pendingWrites';
-import type { Worklog } from '../../domain/records';
+import type { Worklog } from '../../domain/types';
 import type { Write } from '../../domain/writes';
 import { useI18n } from '../../i18n/I18nProvider';
 import { selectWorklog } from '../../state/periodSelectors';
@@ -60,7 +60,7 @@ export function EntrySheet({ opened, isOpen, onClose }: Props): ReactElement {
 
   const sent = write.pending && isPending(write.pending) ? write.pending.write : undefined;
   // What has been sent is kept on its card, so closing the sheet loses nothing.
-  const isSent = write.isBusy || isInForm(sent);
+  const isSent = write.isLoading || isInForm(sent);
   const hasUnsent = !isEqual(values, UNTOUCHED) && !isSent;
 
   const remove = (): void => void write.submit({ kind: 'delete', issueKey, entry });
@@ -75,13 +75,15 @@ export function EntrySheet({ opened, isOpen, onClose }: Props): ReactElement {
   }
 
   function goBack(): void {
-    if (step !== 'edit' && !write.isBusy) goTo('edit');
+    if (step !== 'edit' && !write.isLoading) goTo('edit');
     else if (hasUnsent) goTo('discard');
     else onClose();
   }
 
   const footers: Partial<Record<typeof step, ReactElement>> = {
-    edit: <EntryActions isBusy={write.isBusy} onSave={save} onDelete={() => goTo('delete')} />,
+    edit: (
+      <EntryActions isLoading={write.isLoading} onSave={save} onDelete={() => goTo('delete')} />
+    ),
     start: <ActionButton testID="pick-done" label={t('action.done')} onPress={goBack} />,
   };
 
@@ -110,7 +112,7 @@ export function EntrySheet({ opened, isOpen, onClose }: Props): ReactElement {
           form={form}
           date={date}
           startTime={startTime}
-          isLocked={write.isBusy}
+          isLocked={write.isLoading}
           onEdit={write.forgetRefusal}
           onPick={goTo}
           onSubmit={save}
@@ -135,7 +137,7 @@ export function EntrySheet({ opened, isOpen, onClose }: Props): ReactElement {
             duration: format.duration(entry.timeSpentSeconds),
           })}
           action={t('action.delete')}
-          isBusy={write.isBusy}
+          isLoading={write.isLoading}
           onConfirm={remove}
           onCancel={goBack}
         />

@@ -3,15 +3,15 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import Animated, { useAnimatedRef, type AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
-import { moveFavorite, selectAreFavoritesUnread } from '../../application/issues/favorites';
+import { moveFavorite, selectAreFavoritesUnreadable } from '../../application/issues/favorites';
 import { useAppDispatch, useAppSelector } from '../../application/hooks';
 import { EmptyState } from '../../components/EmptyState';
 import { Label } from '../../components/Label';
 import { layout } from '../../components/layout';
-import type { Favorite } from '../../domain/records';
+import type { Favorite } from '../../domain/types';
 import { useI18n } from '../../i18n/I18nProvider';
 import { HEIGHT, SPACE } from '../../theme/metrics';
-import { UnreadDataNotice } from '../feedback/UnreadDataNotice';
+import { UnreadableDataNotice } from '../feedback/UnreadableDataNotice';
 import { FavoriteRow } from './FavoriteRow';
 import { useGrowingCount } from './useGrowingCount';
 
@@ -54,7 +54,7 @@ export function FavoriteList({ children }: Readonly<{ children: ReactNode }>): R
   const favorites = useAppSelector((state) => state.favorites);
   const scroller = useAnimatedRef<Animated.ScrollView>();
   useScrollToTop(scroller);
-  const isUnread = useAppSelector(selectAreFavoritesUnread);
+  const isUnreadable = useAppSelector(selectAreFavoritesUnreadable);
   const [count, onScroll] = useGrowingCount(favorites.length);
 
   return (
@@ -67,8 +67,8 @@ export function FavoriteList({ children }: Readonly<{ children: ReactNode }>): R
     >
       {children}
       {favorites.length === 0 ? (
-        isUnread ? (
-          <UnreadDataNotice />
+        isUnreadable ? (
+          <UnreadableDataNotice />
         ) : (
           <EmptyState icon="star-outline" message={t('favorites.empty')} />
         )

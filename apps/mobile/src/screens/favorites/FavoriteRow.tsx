@@ -8,7 +8,7 @@ import { useAppDispatch } from '../../application/hooks';
 import { AppIcon } from '../../components/AppIcon';
 import { Panel } from '../../components/Panel';
 import { Touchable } from '../../components/Touchable';
-import type { Favorite } from '../../domain/records';
+import type { Favorite } from '../../domain/types';
 import { useI18n } from '../../i18n/I18nProvider';
 import { HEIGHT, RADIUS, SPACE } from '../../theme/metrics';
 import { IssueHeading } from '../layout/IssueHeading';

@@ -45,7 +45,7 @@ export function FavoritesScreen(): ReactElement {
               <ActionButton
                 testID="favorite-add-submit"
                 label={t('favorites.add')}
-                isBusy={request.isBusy}
+                isLoading={request.isLoading}
                 onPress={add}
               />
             }

@@ -1,6 +1,6 @@
 import { dayOf } from '../../domain/days';
 import { LIMITS } from '../../domain/limits';
-import type { DayKey } from '../../domain/records';
+import type { DayKey } from '../../domain/types';
 import { describeWrite } from '../../i18n/describeWrite';
 import type { I18n } from '../../i18n/I18nProvider';
 import type { Notice } from '../../state/toast';

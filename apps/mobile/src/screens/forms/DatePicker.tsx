@@ -7,7 +7,7 @@ import { FieldNote } from '../../components/FieldNote';
 import { MonthStepper } from '../../components/MonthStepper';
 import { monthOf } from '../../domain/days';
 import type { InputProblem } from '../../domain/problems';
-import type { DayKey } from '../../domain/records';
+import type { DayKey } from '../../domain/types';
 import { parseWorkDate } from '../../validation/workForms';
 import { useDayLooks } from '../totals/useDayLooks';
 

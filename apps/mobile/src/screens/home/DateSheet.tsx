@@ -4,7 +4,7 @@ import { useAppStore } from '../../application/hooks';
 import { chooseDate } from '../../application/logForm/editDraft';
 import { ActionButton } from '../../components/ActionButton';
 import { Sheet } from '../../components/Sheet';
-import type { DayKey } from '../../domain/records';
+import type { DayKey } from '../../domain/types';
 import { useI18n } from '../../i18n/I18nProvider';
 import { DatePicker } from '../forms/DatePicker';
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAppSelector } from '../../application/hooks';
 import { selectDraftDay, selectDraftSeconds } from '../../application/logForm/editDraft';
-import type { Worklog } from '../../domain/records';
+import type { Worklog } from '../../domain/types';
 import { secondsToFullDay, totalSeconds } from '../../domain/totals';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';

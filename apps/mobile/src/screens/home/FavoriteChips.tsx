@@ -3,7 +3,7 @@ import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
 import { useAppDispatch, useAppSelector } from '../../application/hooks';
-import { selectAreFavoritesUnread } from '../../application/issues/favorites';
+import { selectAreFavoritesUnreadable } from '../../application/issues/favorites';
 import { editDraft } from '../../application/logForm/editDraft';
 import { AppIcon } from '../../components/AppIcon';
 import { Label, RawText } from '../../components/Label';
@@ -50,7 +50,7 @@ const FavoriteChip = memo(function FavoriteChip({
 export function FavoriteChips({ isLocked }: Props): ReactElement | null {
   const { t } = useI18n();
   const favorites = useAppSelector((state) => state.favorites);
-  if (useAppSelector(selectAreFavoritesUnread)) return null;
+  if (useAppSelector(selectAreFavoritesUnreadable)) return null;
   if (favorites.length === 0) {
     return (
       <View style={layout.row}>

@@ -6,7 +6,7 @@ import { refreshFavoriteTitles } from '../../application/totals/backgroundReads'
 import { Label } from '../../components/Label';
 import { useI18n } from '../../i18n/I18nProvider';
 import { DemoContext } from '../DemoContext';
-import { UnreadDataNotice } from '../feedback/UnreadDataNotice';
+import { UnreadableDataNotice } from '../feedback/UnreadableDataNotice';
 import { Page } from '../layout/Page';
 import type { TabRoutes } from '../routes';
 import { usePeriodLoader } from '../totals/usePeriodLoader';
@@ -52,7 +52,7 @@ export function HomeScreen(): ReactElement {
       }
       banner={
         <>
-          <UnreadDataNotice />
+          <UnreadableDataNotice />
           <Banners
             shows={() => true}
             form={{
@@ -64,12 +64,12 @@ export function HomeScreen(): ReactElement {
           />
         </>
       }
-      footer={<LogButton isBusy={write.isBusy} onPress={submit} />}
+      footer={<LogButton isLoading={write.isLoading} onPress={submit} />}
     >
       <TodayPanel today={today} onRefresh={refresh} />
-      <LogFields form={form} isLocked={write.isBusy} onSubmit={submit} />
-      <OtherDayNotice isLocked={write.isBusy} />
-      <FavoriteChips isLocked={write.isBusy} />
+      <LogFields form={form} isLocked={write.isLoading} onSubmit={submit} />
+      <OtherDayNotice isLocked={write.isLoading} />
+      <FavoriteChips isLocked={write.isLoading} />
       <AddAnotherSheet state={write} />
     </Page>
   );

@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '../../application/hooks';
-import { lookUpIssue } from '../../application/issues/loadIssue';
+import { loadIssueTitle } from '../../application/issues/loadIssue';
 import { Announcement } from '../../components/Announcement';
 import { Label, RawText } from '../../components/Label';
 import { useI18n } from '../../i18n/I18nProvider';
@@ -28,7 +28,7 @@ export function KeyTitle({ typed }: Readonly<{ typed: string }>): ReactElement |
   useEffect(() => {
     if (!isDue) return undefined;
     let isWanted = true;
-    void dispatch(lookUpIssue(key)).then((outcome) => {
+    void dispatch(loadIssueTitle(key)).then((outcome) => {
       const isMissing =
         outcome.status === 'failed' && ['notFound', 'forbidden'].includes(outcome.problem.code);
       if (isWanted && isMissing) setAnswer({ key, id: null });

@@ -6,10 +6,10 @@ import { ActionButton } from '../../components/ActionButton';
 import { useI18n } from '../../i18n/I18nProvider';
 import { parseIssueKey } from '../../validation/issueKey';
 
-type Props = Readonly<{ isBusy: boolean; onPress: () => void }>;
+type Props = Readonly<{ isLoading: boolean; onPress: () => void }>;
 
 /** Names what a tap will log. */
-export function LogButton({ isBusy, onPress }: Props): ReactElement {
+export function LogButton({ isLoading, onPress }: Props): ReactElement {
   const { t, format } = useI18n();
   const seconds = useAppSelector(selectDraftSeconds);
   const typedKey = useAppSelector((state) => state.draft.issueKey);
@@ -30,7 +30,7 @@ export function LogButton({ isBusy, onPress }: Props): ReactElement {
     <ActionButton
       testID="log-submit"
       label={label()}
-      isBusy={isBusy || isUndoing}
+      isLoading={isLoading || isUndoing}
       onPress={onPress}
     />
   );

@@ -4,7 +4,7 @@ import { useAppDispatch, useAppSelector } from '../../application/hooks';
 import { chooseDate, selectDraftDay } from '../../application/logForm/editDraft';
 import { ActionButton } from '../../components/ActionButton';
 import { Callout } from '../../components/Callout';
-import type { DayKey } from '../../domain/records';
+import type { DayKey } from '../../domain/types';
 import { totalSeconds } from '../../domain/totals';
 import { useI18n } from '../../i18n/I18nProvider';
 import { selectAsOf, selectEntries } from '../../state/periodSelectors';

@@ -7,7 +7,7 @@ import { ActionButton } from '../../components/ActionButton';
 import { ClockPicker } from '../../components/ClockPicker';
 import { layout } from '../../components/layout';
 import { Sheet } from '../../components/Sheet';
-import type { ClockTime, DayKey } from '../../domain/records';
+import type { ClockTime, DayKey } from '../../domain/types';
 import { useI18n } from '../../i18n/I18nProvider';
 
 type Props = Readonly<{

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useAppSelector } from '../../application/hooks';
-import type { DayKey } from '../../domain/records';
+import type { DayKey } from '../../domain/types';
 import { secondsToFullDay } from '../../domain/totals';
 import { useI18n } from '../../i18n/I18nProvider';
 import { selectEntries } from '../../state/periodSelectors';

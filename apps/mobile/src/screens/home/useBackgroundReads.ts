@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 
 import { useAppDispatch, useAppSelector } from '../../application/hooks';
 import { findBusyIssues, refreshFavoriteTitles } from '../../application/totals/backgroundReads';
-import type { DayKey } from '../../domain/records';
+import type { DayKey } from '../../domain/types';
 import { selectLoad } from '../../state/periodSelectors';
 
 /** Starts the reads that can wait, each time today's total has become current. */

@@ -7,7 +7,7 @@ import { useAppStore } from '../../application/hooks';
 import { matchQuery } from '../../application/issues/matchIssues';
 import { searchIssues, type FoundIssues } from '../../application/issues/searchIssues';
 import { isWorthRetrying } from '../../domain/problems';
-import type { IssueQuery } from '../../domain/records';
+import type { IssueQuery } from '../../domain/types';
 import { selectSyncedIssues } from '../../state/issueSelectors';
 import type { RootState } from '../../state/root';
 import { useRequest, type RequestState } from './useRequest';

@@ -6,7 +6,7 @@ import { isWorthRetrying, type Problem } from '../../domain/problems';
 import { toastClosed } from '../../state/toast';
 
 export type RequestState = Readonly<{
-  isBusy: boolean;
+  isLoading: boolean;
   /** A passing problem goes as soon as Jira answers any request. */
   problem: Problem | null;
   /** A later run takes over from an earlier one, whose outcome is then `dropped`. */
@@ -21,18 +21,18 @@ type Failure = Readonly<{ problem: Problem; recoveries: number }>;
 /** The progress and failure of a use case that a screen starts. */
 export function useRequest(): RequestState {
   const { dispatch, getState } = useAppStore();
-  const [isBusy, setIsBusy] = useState(false);
+  const [isLoading, setIsLoading] = useState(false);
   const [failure, setFailure] = useState<Failure | null>(null);
   const lastRun = useRef(0);
 
   const run: RequestState['run'] = useCallback(
     async (useCase) => {
       const thisRun = (lastRun.current += 1);
-      setIsBusy(true);
+      setIsLoading(true);
       setFailure(null);
       const outcome = await dispatch(useCase);
       if (lastRun.current !== thisRun) return DROPPED;
-      setIsBusy(false);
+      setIsLoading(false);
       if (outcome.status === 'failed') {
         setFailure({ problem: outcome.problem, recoveries: getState().contact.recoveries });
         dispatch(toastClosed());
@@ -52,7 +52,7 @@ export function useRequest(): RequestState {
     []
   );
   return {
-    isBusy,
+    isLoading,
     problem: failure && !hasPassed ? failure.problem : null,
     run,
     forget,

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import { useAppSelector } from '../../application/hooks';
-import { loadIssue } from '../../application/issues/loadIssue';
+import { loadIssueDetails } from '../../application/issues/loadIssue';
 import { ActionButton } from '../../components/ActionButton';
 import { Panel } from '../../components/Panel';
 import type { Problem } from '../../domain/problems';
@@ -28,7 +28,7 @@ export function IssueScreen({ route, navigation }: StackProps<'issue'>): ReactEl
   const { run, problem } = useRequest();
   const [isStale, setIsStale] = useState(false);
   const load = useCallback(
-    () => void run(loadIssue(issueId)).then(({ status }) => setIsStale(status === 'failed')),
+    () => void run(loadIssueDetails(issueId)).then(({ status }) => setIsStale(status === 'failed')),
     [run, issueId]
   );
   useEffect(load, [load]);
@@ -54,7 +54,7 @@ export function IssueScreen({ route, navigation }: StackProps<'issue'>): ReactEl
         <ActionButton
           testID="issue-save"
           label={t('action.save')}
-          isBusy={write.isBusy}
+          isLoading={write.isLoading}
           onPress={save}
         />
       }
@@ -67,7 +67,7 @@ export function IssueScreen({ route, navigation }: StackProps<'issue'>): ReactEl
           testID="issue-summary"
           label={t('field.summary')}
           value={text}
-          editable={!write.isBusy}
+          editable={!write.isLoading}
           onEdit={onEdit}
           returnKeyType="done"
           submitBehavior="blurAndSubmit"

@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 
 import { useAppDispatch } from '../../application/hooks';
 import { isOpen, statusOf } from '../../domain/pendingWrites';
-import type { IssueTitle } from '../../domain/records';
+import type { IssueTitle } from '../../domain/types';
 import { toastShown } from '../../state/toast';
 import { parseSummaryForm, type SummaryForm } from '../../validation/issueForms';
 import { parseSummary } from '../../validation/texts';
@@ -71,7 +71,7 @@ export function useSummaryEditor({ id, key, summary: present }: IssueTitle): Sum
     isEdited:
       typed !== null &&
       typed !== present &&
-      !write.isBusy &&
+      !write.isLoading &&
       !(isSent && status === 'notConfirmed'),
     unsent,
     onEdit() {

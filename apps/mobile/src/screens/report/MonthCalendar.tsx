@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { CalendarGrid, type DayLook } from '../../components/CalendarGrid';
 import { Label } from '../../components/Label';
 import { layout } from '../../components/layout';
-import type { DayKey, MonthKey } from '../../domain/records';
+import type { DayKey, MonthKey } from '../../domain/types';
 import type { DayShade } from '../../domain/totals';
 import { useI18n } from '../../i18n/I18nProvider';
 import { SPACE } from '../../theme/metrics';
@@ -19,7 +19,7 @@ export function MonthCalendar({ month, today }: Props): ReactElement {
   const palette = usePalette();
   const stack = useStack();
   const lookOf = useDayLooks(month, 'canvas');
-  const unread: DayLook = {
+  const notLoaded: DayLook = {
     ground: 'canvas',
     text: 'inkMuted',
     note: UNKNOWN,
@@ -33,7 +33,7 @@ export function MonthCalendar({ month, today }: Props): ReactElement {
         month={month}
         today={today}
         hasTallCells
-        lookOf={(day) => lookOf(day) ?? unread}
+        lookOf={(day) => lookOf(day) ?? notLoaded}
         onPress={(day) => stack.navigate('day', { day })}
       />
       <View style={[layout.wrappingRow, styles.legend]}>

@@ -6,7 +6,7 @@ import { ActionButton } from '../../components/ActionButton';
 import { MonthStepper } from '../../components/MonthStepper';
 import { ProgressLine } from '../../components/ProgressLine';
 import { monthOf } from '../../domain/days';
-import type { MonthKey } from '../../domain/records';
+import type { MonthKey } from '../../domain/types';
 import { useI18n } from '../../i18n/I18nProvider';
 import { selectLoad } from '../../state/periodSelectors';
 import { ProblemBanner } from '../feedback/ProblemBanner';

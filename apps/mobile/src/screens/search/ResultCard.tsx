@@ -9,7 +9,7 @@ import { Label, RawText } from '../../components/Label';
 import { layout } from '../../components/layout';
 import { Panel } from '../../components/Panel';
 import { Touchable } from '../../components/Touchable';
-import type { Issue } from '../../domain/records';
+import type { Issue } from '../../domain/types';
 import { useI18n } from '../../i18n/I18nProvider';
 import { selectIsFavorite } from '../../state/issueSelectors';
 import { SPACE } from '../../theme/metrics';

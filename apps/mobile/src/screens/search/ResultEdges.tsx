@@ -27,9 +27,9 @@ export function ResultCount({ results }: Props): ReactElement | null {
 
 export function MoreResults({
   results,
-  isBusy,
+  isLoading,
   onPress,
-}: Props & Readonly<{ isBusy: boolean; onPress: () => void }>): ReactElement | null {
+}: Props & Readonly<{ isLoading: boolean; onPress: () => void }>): ReactElement | null {
   const { t } = useI18n();
   if (results.nextAt === null) return null;
   if (results.nextAt >= LIMITS.searchResults) {
@@ -44,7 +44,7 @@ export function MoreResults({
       testID="search-more"
       look="outlined"
       label={t('search.more')}
-      isBusy={isBusy}
+      isLoading={isLoading}
       onPress={onPress}
     />
   );

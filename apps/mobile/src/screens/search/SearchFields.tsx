@@ -9,7 +9,7 @@ import { layout } from '../../components/layout';
 import { Panel } from '../../components/Panel';
 import { VERBATIM } from '../../components/TextField';
 import { Touchable } from '../../components/Touchable';
-import type { IssueQuery } from '../../domain/records';
+import type { IssueQuery } from '../../domain/types';
 import { useI18n } from '../../i18n/I18nProvider';
 import type { SearchForm } from '../../validation/issueForms';
 import { FormField } from '../forms/FormField';
@@ -17,13 +17,13 @@ import type { ValidatedForm } from '../forms/useValidatedForm';
 
 type Props = Readonly<{
   form: ValidatedForm<SearchForm, IssueQuery>;
-  isBusy: boolean;
+  isLoading: boolean;
   onSubmit: () => void;
   onEdit: () => void;
   onFilter: () => void;
 }>;
 
-export function SearchFields({ form, isBusy, onSubmit, onEdit, onFilter }: Props): ReactElement {
+export function SearchFields({ form, isLoading, onSubmit, onEdit, onFilter }: Props): ReactElement {
   const { t } = useI18n();
   const { field: storiesOnly } = useController({ control: form.control, name: 'storiesOnly' });
   const searchable = {
@@ -73,7 +73,7 @@ export function SearchFields({ form, isBusy, onSubmit, onEdit, onFilter }: Props
           testID="search-submit"
           icon="magnify"
           label={t('search.submit')}
-          isWorking={isBusy}
+          showsSpinner={isLoading}
           onPress={onSubmit}
           style={layout.grow}
         />

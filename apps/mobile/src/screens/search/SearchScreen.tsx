@@ -8,7 +8,7 @@ import { Announcement } from '../../components/Announcement';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { layout } from '../../components/layout';
-import type { Issue } from '../../domain/records';
+import type { Issue } from '../../domain/types';
 import { useI18n } from '../../i18n/I18nProvider';
 import { managerSearched } from '../../state/preferences';
 import { parseSearchForm } from '../../validation/issueForms';
@@ -31,7 +31,7 @@ export function SearchScreen(): ReactElement {
   const { dispatch, getState } = useAppStore();
   const blank = { keyword: '', manager: getState().preferences.manager, storiesOnly: false };
   const form = useValidatedForm(blank, parseSearchForm, 'search');
-  const { results, isBusy, problem, search, forgetRefusal } = useIssueSearch();
+  const { results, isLoading, problem, search, forgetRefusal } = useIssueSearch();
   const list = useRef<FlatList<Issue>>(null);
   useScrollToTop(list);
 
@@ -75,28 +75,28 @@ export function SearchScreen(): ReactElement {
           <>
             <SearchFields
               form={form}
-              isBusy={isBusy}
+              isLoading={isLoading}
               onSubmit={() => submit()}
               onEdit={forgetRefusal}
-              onFilter={() => (results || isBusy) && submit()}
+              onFilter={() => (results || isLoading) && submit()}
             />
             {results && <ResultCount results={results} />}
           </>
         }
         ListEmptyComponent={
-          results && !isBusy ? (
+          results && !isLoading ? (
             <Announcement message={emptyText} cause={results}>
               <EmptyState icon="magnify" message={emptyText} />
             </Announcement>
           ) : problem ? null : (
-            <EmptyState icon="magnify" isLoading={isBusy} message={t('search.prompt')} />
+            <EmptyState icon="magnify" isLoading={isLoading} message={t('search.prompt')} />
           )
         }
         ListFooterComponent={
           results && (
             <MoreResults
               results={results}
-              isBusy={isBusy}
+              isLoading={isLoading}
               onPress={() => search(results.query, results)}
             />
           )

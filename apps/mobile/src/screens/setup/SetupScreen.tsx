@@ -17,7 +17,7 @@ import { RADIUS, SPACE } from '../../theme/metrics';
 import { parseServerUrl, parseSignInForm } from '../../validation/signInForm';
 import { DemoContext } from '../DemoContext';
 import { FormField } from '../forms/FormField';
-import { UnreadDataNotice } from '../feedback/UnreadDataNotice';
+import { UnreadableDataNotice } from '../feedback/UnreadableDataNotice';
 import { Page } from '../layout/Page';
 import { ProblemBanner } from '../feedback/ProblemBanner';
 import { useRequest } from '../hooks/useRequest';
@@ -48,7 +48,7 @@ export function SetupScreen(): ReactElement {
   const request = useRequest();
   const [isTokenShown, setIsTokenShown] = useState(false);
   const [isAsking, setIsAsking] = useState(false);
-  const hasTried = submitCount > 0 || request.isBusy || !!errors.url;
+  const hasTried = submitCount > 0 || request.isLoading || !!errors.url;
   const problem = hasTried ? request.problem : (REASONS[status] ?? null);
 
   const connect = form.handleSubmit(async (values) => {
@@ -73,13 +73,13 @@ export function SetupScreen(): ReactElement {
         <ActionButton
           testID="setup-submit"
           label={t('setup.connect')}
-          isBusy={request.isBusy}
+          isLoading={request.isLoading}
           onPress={connect}
         />
       }
     >
       <LanguageChips />
-      <UnreadDataNotice />
+      <UnreadableDataNotice />
       <ProblemBanner
         messageID="setup-error"
         problem={problem}
@@ -99,7 +99,7 @@ export function SetupScreen(): ReactElement {
           errorID="setup-error"
           label={t('setup.url')}
           placeholder={t('setup.urlExample')}
-          editable={!request.isBusy}
+          editable={!request.isLoading}
           onEdit={request.forgetRefusal}
           keyboardType="url"
           returnKeyType="next"
@@ -118,7 +118,7 @@ export function SetupScreen(): ReactElement {
               onPress={() => setIsTokenShown(!isTokenShown)}
             />
           }
-          editable={!request.isBusy}
+          editable={!request.isLoading}
           onEdit={request.forgetRefusal}
           form={form}
           name="token"

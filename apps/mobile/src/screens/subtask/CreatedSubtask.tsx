@@ -3,14 +3,14 @@ import { StyleSheet } from 'react-native';
 
 import { addFavorite } from '../../application/issues/favorites';
 import { useAppDispatch, useAppSelector } from '../../application/hooks';
-import { loadIssue } from '../../application/issues/loadIssue';
+import { loadIssueDetails } from '../../application/issues/loadIssue';
 import { ActionButton } from '../../components/ActionButton';
 import { Announcement } from '../../components/Announcement';
 import { AppIcon } from '../../components/AppIcon';
 import { Label, RawText } from '../../components/Label';
 import { layout } from '../../components/layout';
 import { Panel } from '../../components/Panel';
-import type { IssueRef } from '../../domain/records';
+import type { IssueRef } from '../../domain/types';
 import { useI18n } from '../../i18n/I18nProvider';
 import { selectIsFavorite, selectIssue } from '../../state/issueSelectors';
 import { useLogOn } from '../hooks/useLogOn';
@@ -27,7 +27,7 @@ export function CreatedSubtask({ created }: Props): ReactElement {
   };
   const isFavorite = useAppSelector((state) => selectIsFavorite(state, created.id));
   // Jira's reply has only the key. The rest arrives with this read, which may fail harmlessly.
-  useEffect(() => void dispatch(loadIssue(created.key)), [dispatch, created.key]);
+  useEffect(() => void dispatch(loadIssueDetails(created.key)), [dispatch, created.key]);
 
   return (
     <>

@@ -3,14 +3,14 @@ import { useState, type ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 
 import { useAppStore } from '../../application/hooks';
-import { closeIfSavedOnce } from '../../application/writes/records';
+import { closeIfSavedOnce } from '../../application/writes/updatePending';
 import { ActionButton } from '../../components/ActionButton';
 import { FieldNote } from '../../components/FieldNote';
 import { Panel } from '../../components/Panel';
 import { useShieldOnChange } from '../../components/TapShield';
 import { VERBATIM } from '../../components/TextField';
 import { isOpen, type PendingWrite } from '../../domain/pendingWrites';
-import type { IssueRef, SubtaskDraft } from '../../domain/records';
+import type { IssueRef, SubtaskDraft } from '../../domain/types';
 import type { Write } from '../../domain/writes';
 import { useI18n } from '../../i18n/I18nProvider';
 import { toastClosed } from '../../state/toast';
@@ -67,7 +67,7 @@ export function SubtaskScreen({ route, navigation }: StackProps<'subtask'>): Rea
     )();
   // What has been sent is kept on its card, so leaving loses nothing.
   const isSent =
-    write.isBusy || (!!write.pending && isOpen(write.pending) && isInForm(write.pending.write));
+    write.isLoading || (!!write.pending && isOpen(write.pending) && isInForm(write.pending.write));
 
   function choose(change: Pick<SubtaskDraft, 'parentKey' | 'typeId'>): void {
     form.setValue('parentKey', change.parentKey);
@@ -85,7 +85,7 @@ export function SubtaskScreen({ route, navigation }: StackProps<'subtask'>): Rea
     );
   }
   const { parentKey, typeId } = values;
-  const field = { form, editable: !write.isBusy, onEdit: write.forgetRefusal };
+  const field = { form, editable: !write.isLoading, onEdit: write.forgetRefusal };
   return (
     <Page
       {...frame}
@@ -101,14 +101,14 @@ export function SubtaskScreen({ route, navigation }: StackProps<'subtask'>): Rea
         <ActionButton
           testID="subtask-submit"
           label={t('subtask.create')}
-          isBusy={write.isBusy}
+          isLoading={write.isLoading}
           onPress={create}
         />
       }
     >
       <ParentField
         parentKey={parentKey}
-        isLocked={write.isBusy}
+        isLocked={write.isLoading}
         onChange={(key) => choose({ parentKey: key, typeId: null })}
       />
       <FieldNote
@@ -123,7 +123,7 @@ export function SubtaskScreen({ route, navigation }: StackProps<'subtask'>): Rea
             key={parentKey}
             parentKey={parentKey}
             value={typeId}
-            isLocked={write.isBusy}
+            isLocked={write.isLoading}
             onChange={(id) => choose({ parentKey, typeId: id })}
           />
         )}

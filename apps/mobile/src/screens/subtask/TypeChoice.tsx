@@ -6,7 +6,7 @@ import { defaultType, loadSubtaskTypes } from '../../application/writes/prepareS
 import { ChoiceChip } from '../../components/ChoiceChip';
 import { Label } from '../../components/Label';
 import { layout } from '../../components/layout';
-import type { SubtaskType } from '../../domain/records';
+import type { SubtaskType } from '../../domain/types';
 import { useI18n } from '../../i18n/I18nProvider';
 
 type Props = Readonly<{

@@ -88,7 +88,7 @@ export function TotalPanel({
           icon="refresh"
           tone="onTotal"
           label={t('action.refresh')}
-          isBusy={isLoading}
+          showsSpinner={isLoading}
           onPress={onRefresh}
         />
       </View>

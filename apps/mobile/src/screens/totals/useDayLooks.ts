@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useAppSelector } from '../../application/hooks';
 import type { DayLook } from '../../components/CalendarGrid';
 import { weekdayOf } from '../../domain/days';
-import type { DayKey, MonthKey } from '../../domain/records';
+import type { DayKey, MonthKey } from '../../domain/types';
 import { secondsByDay, shadeFor, type DayShade } from '../../domain/totals';
 import { useI18n } from '../../i18n/I18nProvider';
 import { selectKnownEntries } from '../../state/periodSelectors';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '../../application/hooks';
-import { discardPending } from '../../application/writes/records';
+import { discardPending } from '../../application/writes/updatePending';
 import { removeCopy, retryPending } from '../../application/writes/retryPending';
 import { ActionButton } from '../../components/ActionButton';
 import { layout } from '../../components/layout';
@@ -43,7 +43,7 @@ export function PendingActions({ pending, request, isBanner, onRetry }: Props): 
           testID={`pending-discard-${write.issueKey}`}
           look="plain"
           label={t(closeKey)}
-          isDisabled={request.isBusy}
+          isDisabled={request.isLoading}
           onPress={() => dispatch(discardPending(pending))}
         />
       )}
@@ -53,7 +53,7 @@ export function PendingActions({ pending, request, isBanner, onRetry }: Props): 
             testID={`pending-retry-${write.issueKey}`}
             look="outlined"
             label={t('action.retry')}
-            isBusy={request.isBusy}
+            isLoading={request.isLoading}
             onPress={onRetry ?? (() => request.run(retryPending(id)))}
           />
         </View>
@@ -63,7 +63,7 @@ export function PendingActions({ pending, request, isBanner, onRetry }: Props): 
           testID={`pending-remove-copy-${write.issueKey}`}
           look="outlined"
           label={t('pending.removeCopy')}
-          isBusy={request.isBusy}
+          isLoading={request.isLoading}
           onPress={() => request.run(removeCopy(pending))}
         />
       )}

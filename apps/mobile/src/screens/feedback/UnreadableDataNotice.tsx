@@ -1,23 +1,23 @@
 import { useState, type ReactElement } from 'react';
 
 import { useAppDispatch, useAppSelector } from '../../application/hooks';
-import { discardUnreadRows } from '../../application/session/settings';
+import { discardUnreadableRows } from '../../application/session/settings';
 import { ActionButton } from '../../components/ActionButton';
 import { Callout } from '../../components/Callout';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { isRowUnread } from '../../domain/storedData';
+import { isRowUnreadable } from '../../domain/storedData';
 import { useI18n } from '../../i18n/I18nProvider';
 
 /** Says that something stored could not be read, so that its absence is not taken for a fact. */
-export function UnreadDataNotice(): ReactElement | null {
+export function UnreadableDataNotice(): ReactElement | null {
   const { t } = useI18n();
   const dispatch = useAppDispatch();
-  const { unreadRows, status } = useAppSelector((state) => state.session);
+  const { unreadableRows, status } = useAppSelector((state) => state.session);
   const [isAsking, setIsAsking] = useState(false);
-  if (unreadRows.length === 0) return null;
-  const isNewer = unreadRows.some((row) => row.isFromNewerVersion);
+  if (unreadableRows.length === 0) return null;
+  const isNewer = unreadableRows.some((row) => row.isFromNewerVersion);
   const isSignedIn = status === 'signedIn';
-  const erasesAtSignIn = isRowUnread(unreadRows, 'connection');
+  const erasesAtSignIn = isRowUnreadable(unreadableRows, 'connection');
 
   return (
     <>
@@ -25,7 +25,7 @@ export function UnreadDataNotice(): ReactElement | null {
         testID="unread-data"
         tone="caution"
         icon="database-outline"
-        message={t(isNewer ? 'storage.newer' : 'storage.unread')}
+        message={t(isNewer ? 'storage.newer' : 'storage.unreadable')}
         notes={[t(erasesAtSignIn ? 'storage.erasedAtSignIn' : 'storage.mayBeMissing')]}
         action={
           isSignedIn && (
@@ -44,7 +44,7 @@ export function UnreadDataNotice(): ReactElement | null {
         onCancel={() => setIsAsking(false)}
         onConfirm={() => {
           setIsAsking(false);
-          void dispatch(discardUnreadRows());
+          void dispatch(discardUnreadableRows());
         }}
       />
     </>
