@@ -11,14 +11,15 @@ const todayOn = (app: App, key: string) =>
 const isTyping = (page: Page) =>
   page.evaluate(() => document.activeElement!.matches('input, textarea'));
 
-/** Two taps on one spot, whatever comes up under it. */
-async function doubleTap(app: App, id: string) {
-  await app.at(id).click({ trial: true });
-  const { x, y, width, height } = (await app.at(id).boundingBox())!;
-  await app.page.mouse.click(x + width / 2, y + height / 2);
-  await app.page.waitForTimeout(120);
-  await app.page.mouse.click(x + width / 2, y + height / 2);
-  await app.page.waitForTimeout(500);
+/** Two taps on one spot, whatever comes up under it. The page's clock stands still in between. */
+async function doubleTap({ page, at }: App, id: string) {
+  await at(id).click({ trial: true });
+  const { x, y, width, height } = (await at(id).boundingBox())!;
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);
+  await page.mouse.click(x + width / 2, y + height / 2);
+  await page.clock.runFor(180);
+  await page.mouse.click(x + width / 2, y + height / 2);
+  await page.clock.resume();
 }
 
 test.beforeEach(async ({ app }) => {

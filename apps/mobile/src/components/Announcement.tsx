@@ -8,7 +8,7 @@ type Props = ViewProps &
   Readonly<{
     /** What a screen reader says. */
     message: string;
-    /** It is announced again when this changes. A translation of the message is no change. */
+    /** It is announced again when this changes, but not to null. A translation is no change. */
     cause: unknown;
     /** False for news that no tap of the user's caused. */
     scrollsIntoView?: boolean;
@@ -28,6 +28,8 @@ export function Announcement({
     if (Platform.OS !== 'web') announce(message);
     if (scrollsIntoView && ref.current) scroller?.reveal(ref.current);
   });
-  useEffect(() => tell(), [cause]);
+  useEffect(() => {
+    if (cause !== null) tell();
+  }, [cause]);
   return <View {...rest} ref={ref} role="alert" collapsable={false} />;
 }

@@ -14,6 +14,7 @@ type Props = Readonly<{
   /** Shows a spinner, and can still be tapped. */
   showsSpinner?: boolean;
   isDisabled?: boolean;
+  repeats?: boolean;
   testID?: string;
 }>;
 
@@ -24,6 +25,7 @@ export function IconButton({
   tone = 'ink',
   showsSpinner = false,
   isDisabled,
+  repeats,
   testID,
 }: Props): ReactElement {
   const palette = usePalette();
@@ -32,6 +34,7 @@ export function IconButton({
       testID={testID}
       aria-label={label}
       disabled={isDisabled}
+      repeats={repeats}
       aria-busy={showsSpinner}
       onPress={() => void onPress()}
       style={styles.button}

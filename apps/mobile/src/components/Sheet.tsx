@@ -10,7 +10,7 @@ import { IconButton } from './IconButton';
 import { Label } from './Label';
 import { layout } from './layout';
 import { ScrollArea } from './ScrollArea';
-import { TapShield, useShieldOnChange } from './TapShield';
+import { ignoringSecondTap, TapShield } from './TapShield';
 
 type Props = Readonly<{
   isOpen: boolean;
@@ -30,7 +30,6 @@ export function Sheet(props: Props): ReactElement {
   const { t } = useI18n();
   const palette = usePalette();
   const { top, bottom } = useSafeAreaInsets();
-  useShieldOnChange(isOpen && (step ?? true));
 
   return (
     <Modal
@@ -46,7 +45,7 @@ export function Sheet(props: Props): ReactElement {
         <Pressable
           accessible={false}
           tabIndex={-1}
-          onPress={onRequestClose}
+          onPress={ignoringSecondTap(onRequestClose)}
           style={[layout.fill, { minHeight: top + SPACE.tight }]}
         />
         <View
@@ -76,7 +75,7 @@ export function Sheet(props: Props): ReactElement {
           {footer && <View style={layout.footer}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
-      <TapShield startsRaised />
+      <TapShield />
     </Modal>
   );
 }

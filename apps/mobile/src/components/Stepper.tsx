@@ -22,6 +22,7 @@ export function Stepper({ value, previousLabel, nextLabel, onStep, id }: Props):
         testID={`${id}-prev`}
         icon="chevron-left"
         label={previousLabel}
+        repeats
         onPress={() => onStep(-1)}
       />
       <Label
@@ -37,6 +38,7 @@ export function Stepper({ value, previousLabel, nextLabel, onStep, id }: Props):
         testID={`${id}-next`}
         icon="chevron-right"
         label={nextLabel}
+        repeats
         onPress={() => onStep(1)}
       />
     </View>

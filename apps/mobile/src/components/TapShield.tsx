@@ -1,39 +1,53 @@
-import { useEffect, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useSyncExternalStore, type ReactElement } from 'react';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 
 // A little longer than the gap between the two taps of a double tap.
 const SHIELD_MS = 350;
+// How far from the first tap the second may land.
+const REACH = 40;
 
-const shields = new Set<() => void>();
+type Spot = Readonly<{ x: number; y: number }>;
 
-/** Ignores taps for a moment, so that a double tap cannot hit what its first tap brought up. */
-export function shieldTaps(): void {
-  shields.forEach((raise) => raise());
+let lastTap: Spot | null = null;
+const listeners = new Set<() => void>();
+
+function setLastTap(spot: Spot | null): void {
+  lastTap = spot;
+  listeners.forEach((listener) => listener());
 }
 
-/** Calls `shieldTaps` whenever the value changes after the first render. */
-export function useShieldOnChange(value: unknown): void {
-  const previous = useRef(value);
-  useLayoutEffect(() => {
-    if (previous.current !== value) shieldTaps();
-    previous.current = value;
-  }, [value]);
+function subscribe(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => void listeners.delete(listener);
 }
 
-/** The view that takes those taps. Each window needs one: the app's, and each sheet's. */
-export function TapShield({
-  startsRaised = false,
-}: Readonly<{ startsRaised?: boolean }>): ReactElement | null {
-  const [raised, setRaised] = useState(startsRaised ? 1 : 0);
-  useLayoutEffect(() => {
-    const raise = (): void => setRaised((count) => count + 1);
-    shields.add(raise);
-    return () => void shields.delete(raise);
-  }, []);
+/** Wraps a press handler, so that the second tap of a double tap does nothing. */
+export function ignoringSecondTap(
+  onPress: (event: GestureResponderEvent) => void
+): (event: GestureResponderEvent) => void {
+  return (event) => {
+    const { pageX: x = 0, pageY: y = 0 } = event.nativeEvent;
+    // On a busy phone the second tap can be on its way before the shield is drawn.
+    if (lastTap && Math.max(Math.abs(x - lastTap.x), Math.abs(y - lastTap.y)) < REACH) return;
+    // A key or a screen reader presses at no place.
+    if (x !== 0 || y !== 0) setLastTap({ x, y });
+    onPress(event);
+  };
+}
+
+/** Covers the spot of the last tap for a moment. Each window needs one: the app's, and a sheet's. */
+export function TapShield(): ReactElement | null {
+  const spot = useSyncExternalStore(subscribe, () => lastTap);
   useEffect(() => {
-    if (!raised) return undefined;
-    const timer = setTimeout(() => setRaised(0), SHIELD_MS);
+    if (!spot) return undefined;
+    const timer = setTimeout(() => setLastTap(null), SHIELD_MS);
     return () => clearTimeout(timer);
-  }, [raised]);
-  return raised ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null;
+  }, [spot]);
+  return (
+    spot && <View collapsable={false} style={[styles.shield, { left: spot.x, top: spot.y }]} />
+  );
 }
+
+const styles = StyleSheet.create({
+  shield: { position: 'absolute', width: 2 * REACH, height: 2 * REACH, margin: -REACH },
+});

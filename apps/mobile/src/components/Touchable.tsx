@@ -9,17 +9,23 @@ import {
 
 import { useI18n } from '../i18n/I18nProvider';
 import { HEIGHT } from '../theme/metrics';
+import { ignoringSecondTap } from './TapShield';
 
-type Props = Omit<PressableProps, 'style'> & Readonly<{ style?: StyleProp<ViewStyle> }>;
+type Props = Omit<PressableProps, 'style'> &
+  Readonly<{
+    style?: StyleProp<ViewStyle>; /** For a stepper, where each quick tap is meant. */
+    repeats?: boolean;
+  }>;
 
 /** Anything that can be tapped: high enough for a thumb, and dimmed while pressed. */
-export function Touchable({ style, ...rest }: Props): ReactElement {
+export function Touchable({ style, onPress, repeats = false, ...rest }: Props): ReactElement {
   const { language } = useI18n();
   return (
     <Pressable
       role="button"
       accessibilityLanguage={language}
       {...rest}
+      onPress={onPress && !repeats ? ignoringSecondTap(onPress) : onPress}
       style={({ pressed }) => [styles.target, style, (pressed || rest.disabled) && styles.dimmed]}
     />
   );

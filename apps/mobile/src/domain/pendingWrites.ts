@@ -1,25 +1,38 @@
-import { isDefiniteRefusal, type Problem } from './problems';
-import { isAddition, signatureOf, type SavedItem, type Write } from './writes';
+import type { Problem } from './problems';
+import { isAddition, targetOf, type SavedItem, type Write } from './writes';
 
-/** The record of one write, from just before its request leaves until nothing is left to tell. */
+/** The record of one submit, from the tap until nothing is left to tell. */
 export type PendingWrite = Readonly<{
   id: string;
+  /** Never changes. The other fields say what became of it. */
   write: Write;
-  /** Orders the records. The phone's clock is never compared with Jira's. */
+  /** Null until Jira or the cache has given it. A key changes when its issue is moved. */
+  issueId: string | null;
   createdAt: number;
-  /** The signature of each request that Jira may yet turn out to have saved. */
-  tries: readonly string[];
-  /** What was in Jira before, or belongs to another write. */
+  /** How many requests went unanswered, and may yet turn out to be saved. */
+  tries: number;
+  /** Entries and sub-tasks that were there before, and whatever the user was already asked about. */
   knownIds: readonly string[];
+  /** What any write has made since. A check must not count one of these a second time. */
+  takenIds: readonly string[];
   saved: readonly SavedItem[];
   lastCheck: 'none' | 'notFound' | 'unlisted';
   /** Why the last try or check failed. */
   problem: Problem | null;
-  /** Set once there is nothing to show. While it has tries, it is still watched. */
+  /** Set once it has no card. It is still checked while it has tries. */
   closedAt: number | null;
 }>;
 
 export type PendingStatus = 'notConfirmed' | 'notSaved' | 'cannotTell' | 'saved' | 'savedTwice';
+
+export const UNSENT = {
+  tries: 0,
+  takenIds: [],
+  saved: [],
+  lastCheck: 'none',
+  problem: null,
+  closedAt: null,
+} as const;
 
 const STATUS_AFTER_CHECK = {
   none: 'notConfirmed',
@@ -27,98 +40,41 @@ const STATUS_AFTER_CHECK = {
   unlisted: 'cannotTell',
 } as const;
 
-const WATCH_MS = 24 * 3_600_000;
-
 export function statusOf({ tries, saved, lastCheck }: PendingWrite): PendingStatus {
-  if (saved.length === 0) return tries.length === 0 ? 'notSaved' : STATUS_AFTER_CHECK[lastCheck];
+  if (saved.length === 0) return tries === 0 ? 'notSaved' : STATUS_AFTER_CHECK[lastCheck];
   return saved.length === 1 ? 'saved' : 'savedTwice';
 }
 
-export function isOpen({ closedAt }: PendingWrite): boolean {
-  return closedAt === null;
+export function isClosed({ closedAt }: PendingWrite): boolean {
+  return closedAt !== null;
 }
 
 /** Whether a try has left the phone, and nothing of the write is known to be in Jira. */
 export function isUnsettled({ tries, saved }: PendingWrite): boolean {
-  return tries.length > 0 && saved.length === 0;
+  return tries > 0 && saved.length === 0;
 }
 
-/** Whether Jira could still change what there is to tell. */
-export function needsCheck(pending: PendingWrite): boolean {
-  return pending.tries.length > 0 || (isOpen(pending) && statusOf(pending) === 'savedTwice');
+export function canRetry(pending: PendingWrite): boolean {
+  const isHeld = pending.problem?.code === 'changed';
+  return !isHeld && ['notConfirmed', 'notSaved'].includes(statusOf(pending));
 }
 
-export function isExpired({ closedAt }: PendingWrite, now: number): boolean {
-  return closedAt !== null && now - closedAt > WATCH_MS;
+export function isSameIssue(one: PendingWrite, other: PendingWrite): boolean {
+  return one.issueId && other.issueId
+    ? one.issueId === other.issueId
+    : one.write.issueKey === other.write.issueKey;
 }
 
-export function unsentWrite(id: string, write: Write, now: number): PendingWrite {
-  return {
-    id,
-    write,
-    createdAt: now,
-    tries: [],
-    knownIds: [],
-    saved: [],
-    lastCheck: 'none',
-    problem: null,
-    closedAt: null,
-  };
+/** Related writes are checked before one another. Others never hold each other up. */
+export function isRelated(one: PendingWrite, other: PendingWrite): boolean {
+  return isSameIssue(one, other) && targetOf(one.write) === targetOf(other.write);
 }
 
-function withoutOne(tries: readonly string[], signature: string): string[] {
-  const index = tries.indexOf(signature);
-  return tries.filter((_, each) => each !== index);
-}
-
-/** Earlier tries of an addition stay, since Jira may still save one. */
-export function afterSend(
-  pending: PendingWrite,
-  write: Write,
-  knownIds: readonly string[]
-): PendingWrite {
-  return {
-    ...pending,
-    write,
-    tries: [...pending.tries, signatureOf(write)],
-    knownIds: [...new Set([...pending.knownIds, ...knownIds])],
-    lastCheck: 'none',
-    problem: null,
-    closedAt: null,
-  };
-}
-
-export function afterFailure(pending: PendingWrite, problem: Problem): PendingWrite {
-  if (!isDefiniteRefusal(problem)) return { ...pending, problem };
-  const tries = withoutOne(pending.tries, signatureOf(pending.write));
-  return { ...pending, problem, tries, lastCheck: 'notFound' };
-}
-
-/** Takes an item in Jira as the outcome of one try. An item counts once, whoever finds it. */
+/** Takes an item in Jira as the outcome of one try. Only an addition can be saved again. */
 export function withSaved(pending: PendingWrite, item: SavedItem): PendingWrite {
-  if (pending.saved.some(({ id }) => id === item.id)) return pending;
-  return {
-    ...pending,
-    tries: isAddition(pending.write) ? withoutOne(pending.tries, item.signature) : [],
-    knownIds: [...pending.knownIds, item.id],
-    saved: isAddition(pending.write) ? [...pending.saved, item] : [item],
-    problem: null,
-    closedAt: null,
-  };
-}
-
-/** Only an addition can be doubled, so no other write is watched once it is closed. */
-export function closed(pending: PendingWrite, now: number): PendingWrite {
-  return { ...pending, tries: isAddition(pending.write) ? pending.tries : [], closedAt: now };
-}
-
-/** Keeps each write from taking what another one made for a late copy of its own. */
-export function withClaims(records: readonly PendingWrite[]): PendingWrite[] {
-  const savedIds = records.flatMap(({ saved }) => saved.map(({ id }) => id));
-  return records.map((pending) => {
-    const newIds = savedIds.filter((id) => !pending.knownIds.includes(id));
-    return pending.tries.length > 0 && newIds.length > 0
-      ? { ...pending, knownIds: [...pending.knownIds, ...newIds] }
-      : pending;
-  });
+  if (pending.takenIds.includes(item.id)) return pending;
+  const saved = { ...pending, saved: [...pending.saved, item], problem: null };
+  return isAddition(pending.write)
+    ? { ...saved, tries: Math.max(0, pending.tries - 1), closedAt: null }
+    : { ...saved, tries: 0 };
 }

@@ -41,7 +41,7 @@ export type ProblemCode =
   | 'storageFailed'
   | 'wipeFailed'
   | 'tooSlow'
-  | 'notSaved'
+  | 'changed'
   | 'serverError'
   | 'badReply'
   | 'rateLimited'
@@ -100,20 +100,16 @@ export function renameProblems(
   };
 }
 
-// A dead token is not among them: where anonymous users may write, Jira still saves.
-const DEFINITE_REFUSALS: readonly ProblemCode[] = [
-  'rateLimited',
-  'refused',
-  'forbidden',
-  'notFound',
-  'entryForbidden',
-  'entryGone',
-  'storageFailed',
-];
+const REFUSALS: readonly ProblemCode[] = ['refused', 'forbidden', 'notFound'];
 
-/** Whether a write that ended in this problem was certainly not saved. */
-export function isDefiniteRefusal({ code }: Problem): boolean {
-  return DEFINITE_REFUSALS.includes(code);
+/** Whether Jira has said no to the request itself, so that the user must correct it. */
+export function isRefusal({ code }: Problem): boolean {
+  return REFUSALS.includes(code);
+}
+
+/** A dead token proves nothing: where anonymous users may write, Jira still saves. */
+export function provesUnsaved(problem: Problem): boolean {
+  return isRefusal(problem) || problem.code === 'rateLimited' || problem.code === 'storageFailed';
 }
 
 const PASSING_TROUBLE: readonly ProblemCode[] = [
@@ -125,7 +121,6 @@ const PASSING_TROUBLE: readonly ProblemCode[] = [
   'serverError',
   'badReply',
   'tooSlow',
-  'notSaved',
   'wipeFailed',
   'rateLimited',
 ];

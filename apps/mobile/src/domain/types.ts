@@ -81,10 +81,13 @@ export type Preferences = Readonly<{
   manager: string;
 }>;
 
+/** Text that the user typed, or seconds that the app filled in and shows in its present language. */
+export type TimeInput = string | number;
+
 /** A null date or start is automatic, and is worked out at submit. */
 export type LogDraft = Readonly<{
   issueKey: string;
-  timeText: string;
+  time: TimeInput;
   date: DayKey | null;
   startTime: ClockTime | null;
   comment: string;

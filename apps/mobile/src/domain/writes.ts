@@ -1,37 +1,27 @@
-import isEqual from 'lodash/isEqual';
-
 import { dayOf } from './days';
-import { changeFor, alreadyHas, type EntryEdit } from './entryEdit';
+import { alreadyHas } from './entryEdit';
 import type { IssueRef, SubtaskDraft, Work, Worklog } from './types';
 
-export type EntryWrite = Readonly<{
-  kind: 'entry';
-  issueKey: string;
-  work: Work;
-  /** Ties the entry to Home's form for as long as the form stands for it. */
-  attemptId: string;
-  timeText: string;
-}>;
-export type SubtaskWrite = Readonly<{ kind: 'subtask'; issueKey: string; draft: SubtaskDraft }>;
-export type EditWrite = Readonly<{
-  kind: 'edit';
-  issueKey: string;
-  entry: Worklog;
-  edit: EntryEdit;
-}>;
-export type DeleteWrite = Readonly<{ kind: 'delete'; issueKey: string; entry: Worklog }>;
-export type SummaryWrite = Readonly<{
-  kind: 'summary';
-  issueKey: string;
-  issueId: string;
-  summary: string;
-}>;
+type WriteOf<Kind, Fields> = Readonly<{ kind: Kind; issueKey: string } & Fields>;
 
-/** Anything that the app asks Jira to save. A sub-task's `issueKey` is its parent's. */
-export type Write = EntryWrite | SubtaskWrite | EditWrite | DeleteWrite | SummaryWrite;
+export type EntryWrite = WriteOf<'entry', { work: Work }>;
+/** Its `issueKey` is the parent's. */
+export type SubtaskWrite = WriteOf<'subtask', { draft: SubtaskDraft }>;
+/** `entry` is the entry as the user saw it. */
+export type EditWrite = WriteOf<'edit', { entry: Worklog; change: Partial<Work> }>;
+export type DeleteWrite = WriteOf<'delete', { entry: Worklog; isUndo?: boolean }>;
+/** `previous` is the title that the user saw. Format 2 did not store it. */
+export type SummaryWrite = WriteOf<'summary', { summary: string; previous: string | null }>;
 
-/** What a write made. `signature` says which try it came from; only a sub-task has a key. */
-export type SavedItem = Readonly<{ id: string; signature: string; key?: string }>;
+/** Sending one of these twice makes two of something. */
+export type Addition = EntryWrite | SubtaskWrite;
+export type Change = EditWrite | DeleteWrite | SummaryWrite;
+export type Write = Addition | Change;
+
+export type FormName = Exclude<Write['kind'], 'delete'>;
+
+/** What a write made. Only a sub-task has a key. */
+export type SavedItem = Readonly<{ id: string; key?: string }>;
 
 /** An issue as a check found it in Jira. */
 export type IssueSnapshot = Readonly<{
@@ -42,8 +32,7 @@ export type IssueSnapshot = Readonly<{
   hasAllWorklogs: boolean;
 }>;
 
-/** Whether sending it twice would make two of something. */
-export function isAddition(write: Write): write is EntryWrite | SubtaskWrite {
+export function isAddition(write: Write): write is Addition {
   return write.kind === 'entry' || write.kind === 'subtask';
 }
 
@@ -51,64 +40,43 @@ export function isAboutWorklogs({ kind }: Write): boolean {
   return kind !== 'subtask' && kind !== 'summary';
 }
 
-// Without the comment, which can be edited in Jira before the check.
-function workSignature({ started, timeSpentSeconds }: Work): string {
-  return `${started} ${timeSpentSeconds}`;
+export function formOf({ kind }: Write): FormName {
+  return kind === 'delete' ? 'edit' : kind;
 }
 
-/** What a try is recognised by in Jira. */
-export function signatureOf(write: Write): string {
-  if (write.kind === 'entry') return workSignature(write.work);
-  return write.kind === 'subtask' ? write.draft.summary : write.kind;
-}
-
-/** Writes with the same target are checked before one another. Others never hold each other up. */
+/** The part of its issue that a write touches: a day's entries, one entry, sub-tasks or the title. */
 export function targetOf(write: Write): string {
-  switch (write.kind) {
-    case 'entry':
-      return `entries of ${write.issueKey} on ${dayOf(write.work.started)}`;
-    case 'subtask':
-      return `sub-tasks of ${write.issueKey}`;
-    case 'summary':
-      return `summary of ${write.issueId}`;
-    default:
-      return `entry ${write.entry.id}`;
-  }
+  if (write.kind === 'entry') return dayOf(write.work.started);
+  return 'entry' in write ? write.entry.id : write.kind;
 }
 
-/** For two writes with one target: whether the later one leaves nothing of the earlier undone. */
-export function isSameIntent(earlier: Write, later: Write): boolean {
-  if (earlier.kind === 'entry' && later.kind === 'entry') {
-    return earlier.work.timeSpentSeconds === later.work.timeSpentSeconds;
+/** What an addition could have made. A comment is left out, since it can be edited in Jira. */
+export function findMatches(write: Addition, issue: IssueSnapshot): SavedItem[] {
+  if (write.kind === 'subtask') {
+    const named = issue.subtasks.filter(({ summary }) => summary === write.draft.summary);
+    return named.map(({ id, key }) => ({ id, key }));
   }
-  if (earlier.kind === 'edit' && later.kind === 'edit') {
-    return Object.keys(earlier.edit).every((field) => field in later.edit);
-  }
-  return later.kind === 'delete' || signatureOf(earlier) === signatureOf(later);
+  const { comment: _comment, ...time } = write.work;
+  return issue.worklogs.filter((worklog) => alreadyHas(worklog, time)).map(({ id }) => ({ id }));
 }
 
-/** For two writes with one target: whether the form was left as it was. */
-export function isUnchanged(one: Write, other: Write): boolean {
-  if (one.kind === 'entry' && other.kind === 'entry') {
-    return one.attemptId === other.attemptId && isEqual(one.work, other.work);
-  }
-  if (one.kind === 'edit' && other.kind === 'edit') return isEqual(one.edit, other.edit);
-  return one.kind === 'delete' ? other.kind === 'delete' : isEqual(one, other);
-}
-
-/** Everything on the issue that an addition could have made. */
-export function itemsOf(write: EntryWrite | SubtaskWrite, issue: IssueSnapshot): SavedItem[] {
-  return write.kind === 'entry'
-    ? issue.worklogs.map((worklog) => ({ id: worklog.id, signature: workSignature(worklog) }))
-    : issue.subtasks.map(({ id, key, summary }) => ({ id, key, signature: summary }));
-}
-
-export function isApplied(
-  write: EditWrite | DeleteWrite | SummaryWrite,
-  issue: IssueSnapshot
-): boolean {
+export function isApplied(write: Change, issue: IssueSnapshot): boolean {
   if (write.kind === 'summary') return issue.summary === write.summary;
-  const entry = issue.worklogs.find(({ id }) => id === write.entry.id);
-  if (write.kind === 'delete') return issue.hasAllWorklogs && !entry;
-  return !!entry && issue.hasAllWorklogs && alreadyHas(entry, changeFor(entry, write.edit));
+  const live = issue.worklogs.find(({ id }) => id === write.entry.id);
+  if (write.kind === 'delete') return issue.hasAllWorklogs && !live;
+  // `alreadyHas` overlooks white space, which may be all that the user changed.
+  const { comment = live?.comment } = write.change;
+  const hasOldComment = live?.comment === write.entry.comment && live.comment !== comment;
+  return !!live && alreadyHas(live, write.change) && !hasOldComment;
+}
+
+/** Whether the entry or title is neither as the user saw it, nor as their `own` writes left it. */
+export function hasChanged(write: Change, own: readonly Write[], issue: IssueSnapshot): boolean {
+  if (write.kind === 'summary') {
+    const titles = own.flatMap((each) => (each.kind === 'summary' ? each.summary : []));
+    return write.previous !== null && ![write.previous, ...titles].includes(issue.summary);
+  }
+  const live = issue.worklogs.find(({ id }) => id === write.entry.id);
+  const edits = own.flatMap((each) => ('change' in each ? { ...each.entry, ...each.change } : []));
+  return !live || ![write.entry, ...edits].some((known) => alreadyHas(live, known));
 }

@@ -1,17 +1,23 @@
-import { dayOf } from '../domain/days';
-import { changeFor } from '../domain/entryEdit';
-import type { PendingStatus } from '../domain/pendingWrites';
-import type { DayKey, Work } from '../domain/types';
-import type { DeleteWrite, EditWrite, EntryWrite, Write } from '../domain/writes';
+import { clockTimeOf, dayOf } from '../domain/days';
+import type { Question } from '../domain/questions';
+import type { DayKey } from '../domain/types';
+import type { Write } from '../domain/writes';
 import type { I18n } from './I18nProvider';
 import type { PlainKey } from './messageTypes';
 
-const STATUS_KEYS: Readonly<Record<PendingStatus, PlainKey>> = {
+export type Status = Question['status'] | 'toAdd';
+
+/** `notes` are in our words, and `quotes` in the user's. */
+export type WriteText = Readonly<{ line: string; notes: string[]; quotes: string[] }>;
+
+const STATUS_KEYS: Readonly<Record<Status, PlainKey>> = {
   notConfirmed: 'status.notConfirmed',
   notSaved: 'status.notSaved',
   cannotTell: 'status.cannotTell',
   saved: 'status.loggedAfterAll',
   savedTwice: 'status.savedTwice',
+  inJira: 'status.inJira',
+  toAdd: 'pending.toAdd',
 };
 
 const KEYS_OF_KIND: Partial<Record<Write['kind'], Partial<typeof STATUS_KEYS>>> = {
@@ -24,34 +30,38 @@ const KEYS_OF_KIND: Partial<Record<Write['kind'], Partial<typeof STATUS_KEYS>>> 
   delete: { notSaved: 'status.notDeleted' },
 };
 
-/** An edit is named by what it would make of the entry, since that is what Retry sends. */
-function workOf(write: EntryWrite | EditWrite | DeleteWrite): Work {
-  if (write.kind === 'edit') return { ...write.entry, ...changeFor(write.entry, write.edit) };
-  return write.kind === 'entry' ? write.work : write.entry;
-}
-
-export function describeWrite({ t, format }: I18n, write: Write, today: DayKey): string {
+function describe({ t, format }: I18n, write: Write, today: DayKey): WriteText {
   const { issueKey } = write;
-  if (write.kind === 'subtask' || write.kind === 'summary')
-    return t(`write.${write.kind}`, { issueKey });
-  const { started, timeSpentSeconds } = workOf(write);
-  const duration = format.duration(timeSpentSeconds);
-  return t(`write.${write.kind}`, { issueKey, duration, day: format.day(dayOf(started), today) });
+  if (write.kind === 'subtask' || write.kind === 'summary') {
+    const { summary } = write.kind === 'subtask' ? write.draft : write;
+    return { line: t(`write.${write.kind}`, { issueKey }), notes: [], quotes: [summary] };
+  }
+  const dayAndStart = (instant: number): Readonly<{ day: string; time: string }> => ({
+    day: format.day(dayOf(instant), today),
+    time: format.clock(clockTimeOf(instant)),
+  });
+  const work = write.kind === 'entry' ? write.work : write.entry;
+  const duration = format.duration(work.timeSpentSeconds);
+  const line = t(`write.${write.kind}`, { issueKey, duration, ...dayAndStart(work.started) });
+  if (write.kind !== 'edit') return { line, notes: [], quotes: work.comment ? [work.comment] : [] };
+
+  // An edit is named by its entry, and then lists what it would change.
+  const { timeSpentSeconds, started, comment } = write.change;
+  const field = (key: PlainKey, value: string): string[] => [
+    t('common.labelled', { label: t(key), value }),
+  ];
+  return {
+    line,
+    notes: [
+      ...(timeSpentSeconds ? field('field.time', format.duration(timeSpentSeconds)) : []),
+      ...(started ? field('field.start', t('clock.onDay', dayAndStart(started))) : []),
+    ],
+    quotes: comment === undefined ? [] : field('field.comment', comment || t('common.none')),
+  };
 }
 
-export function describeStatus(
-  i18n: I18n,
-  write: Write,
-  status: PendingStatus,
-  today: DayKey
-): string {
+export function describeWrite(i18n: I18n, write: Write, status: Status, today: DayKey): WriteText {
+  const text = describe(i18n, write, today);
   const label = i18n.t(KEYS_OF_KIND[write.kind]?.[status] ?? STATUS_KEYS[status]);
-  return i18n.t('common.labelled', { label, value: describeWrite(i18n, write, today) });
-}
-
-/** The user's own words in the write, where they are what tells it from another. */
-export function quotesOf(write: Write): string[] {
-  if (write.kind === 'subtask') return [write.draft.summary];
-  if (write.kind === 'edit') return write.edit.comment ? [write.edit.comment] : [];
-  return write.kind === 'summary' ? [write.summary] : [];
+  return { ...text, line: i18n.t('common.labelled', { label, value: text.line }) };
 }

@@ -3,7 +3,6 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 
 import { useAppSelector } from '../application/hooks';
-import { shieldTaps } from '../components/TapShield';
 import { DayScreen } from '../screens/day/DayScreen';
 import { IssueScreen } from '../screens/issue/IssueScreen';
 import type { StackRoutes } from '../screens/routes';
@@ -25,10 +24,7 @@ export function ScreenStack(): ReactElement {
 
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
-      <Screens.Navigator
-        screenOptions={{ headerShown: false }}
-        screenListeners={{ focus: shieldTaps }}
-      >
+      <Screens.Navigator screenOptions={{ headerShown: false }}>
         {isSignedIn ? (
           <>
             <Screens.Screen name="tabs" component={TabScreens} />

@@ -1,14 +1,17 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
-import type { DayKey } from '../domain/types';
+import type { DayKey, LogDraft } from '../domain/types';
+
+type IncomingEntry = Readonly<{ draft: LogDraft; cardId?: string }>;
 
 export type TabRoutes = {
-  /** A new `focusTime` moves to the time field. */
-  home: { focusTime: string } | undefined;
+  /** A new `focusTime` moves to the time field, and a new `entry` fills the form. */
+  home: { focusTime?: string; entry?: IncomingEntry } | undefined;
   favorites: undefined;
   search: undefined;
   report: undefined;
@@ -24,6 +27,8 @@ export type StackRoutes = {
 };
 
 export type StackProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+export type HomeProps = BottomTabScreenProps<TabRoutes, 'home'>;
 
 export function useStack(): NativeStackNavigationProp<StackRoutes> {
   return useNavigation();

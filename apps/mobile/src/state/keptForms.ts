@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-/** What was typed into forms that a rejected token closed, by the form's name. */
+/** Text that was never submitted, in forms that a rejected token closed, by the form's name. */
 export const keptForms = createSlice({
   name: 'keptForms',
   initialState: {} as Record<string, object>,

@@ -1,7 +1,5 @@
 import { combineReducers, createAction, type UnknownAction } from '@reduxjs/toolkit';
 
-import { draftFor, EMPTY_DRAFT } from '../domain/draft';
-import { isOpen } from '../domain/pendingWrites';
 import {
   NO_PREFERENCES,
   type DataToStore,
@@ -20,7 +18,7 @@ import { session } from './session';
 import { titlesReducer } from './titles';
 import { toast } from './toast';
 import { worklogsReducer } from './worklogs';
-import { NO_WRITES, writesReducer } from './writes';
+import { NO_WRITES, writes } from './writes';
 
 const slices = combineReducers({
   clock: clock.reducer,
@@ -35,7 +33,7 @@ const slices = combineReducers({
   titles: titlesReducer,
   toast: toast.reducer,
   worklogs: worklogsReducer,
-  writes: writesReducer,
+  writes: writes.reducer,
 });
 
 export type RootState = ReturnType<typeof slices>;
@@ -57,14 +55,9 @@ export function stateAtLaunch(
   unreadableRows: readonly UnreadableRow[],
   now: number
 ): Partial<RootState> {
-  // The form goes on standing for the last entry that did not get through.
-  const unsavedEntries = pending
-    .filter((record) => isOpen(record) && record.saved.length === 0)
-    .flatMap(({ write }) => (write.kind === 'entry' ? write : []));
   return {
     ...rest,
     clock: { ...readClock(now), foregroundCount: 0 },
-    draft: unsavedEntries.map(draftFor).at(-1) ?? EMPTY_DRAFT,
     session: { connection, status: 'signedOut', unreadableRows },
     writes: { ...NO_WRITES, pending },
   };

@@ -1,15 +1,15 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Favorite, LogDraft, Worklog } from '../domain/types';
-import type { EntryWrite, Write } from '../domain/writes';
+import type { EntryWrite } from '../domain/writes';
 
 /** What Undo needs: the entry to delete, and the form to give back. */
 export type LoggedEntry = Readonly<{ worklog: Worklog; draft: LogDraft }>;
 
 export type Notice =
   | Readonly<{ code: 'logged'; write: EntryWrite; undo: LoggedEntry }>
-  | Readonly<{ code: 'alreadyLogged'; write: EntryWrite }>
-  | Readonly<{ code: 'needsAttention'; write: Write }>
+  | Readonly<{ code: 'needsAttention'; pendingId: string }>
+  | Readonly<{ code: 'entryDeleted'; offer?: LogDraft }>
   | Readonly<{ code: 'favoriteRemoved'; issueKey: string; undo: Favorite }>
   | Readonly<{ code: 'subtaskCreated' | 'favoriteAdded'; issueKey: string }>
   | Readonly<{
@@ -17,7 +17,6 @@ export type Notice =
         | 'undoing'
         | 'nothingChanged'
         | 'entrySaved'
-        | 'entryDeleted'
         | 'summarySaved'
         | 'cacheCleared'
         | 'languageNotSaved'

@@ -1,4 +1,4 @@
-// Format 1 to format 2. The result is parsed as format 2 afterwards, which checks the rest.
+// Format 1 to format 2. The last format's parser reads the result, which checks the rest.
 import * as v from '@badrap/valita';
 import mapValues from 'lodash/mapValues';
 

@@ -1,8 +1,9 @@
 import { fromFormat1 } from './fromFormat1';
+import { fromFormat2 } from './fromFormat2';
 import type { Row } from './rowFormats';
 
 /** Each turns one row into the rows of the next format, and throws if the row is damaged. */
-const MIGRATIONS: readonly ((row: Row) => Row[])[] = [fromFormat1];
+const MIGRATIONS: readonly ((row: Row) => Row[])[] = [fromFormat1, fromFormat2];
 
 export const FORMAT_VERSION = MIGRATIONS.length + 1;
 

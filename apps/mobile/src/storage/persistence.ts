@@ -4,7 +4,7 @@ import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 
 import { monthOf } from '../domain/days';
-import { isOpen } from '../domain/pendingWrites';
+import { isClosed } from '../domain/pendingWrites';
 import type { IssueTitle, Titles } from '../domain/types';
 import {
   isRowUnreadable,
@@ -67,8 +67,8 @@ function toRows(data: DataToStore): Row[] {
     { name: 'connection', data: connection },
     { name: 'favorites', data: withTitle(favorites, titles) },
     ...pending
-      .filter((record) => isOpen(record) || record.tries.length > 0)
-      .map(({ problem: _problem, ...record }) => ({ name: `pending/${record.id}`, data: record })),
+      .filter((record) => !isClosed(record) || record.tries > 0)
+      .map((record) => ({ name: `pending/${record.id}`, data: record })),
     ...thisMonth,
     { name: 'lists', data: lists },
     { name: 'deleted', data: worklogs.deletedIds },
@@ -91,10 +91,7 @@ function fromRows(rows: readonly Row[]): StoredData {
     connection: all('connection')[0] ?? null,
     preferences: all('preferences')[0] ?? NO_PREFERENCES,
     favorites: favorites.map(withoutTitle),
-    pending: sortBy(pending, ({ createdAt }) => createdAt).map((record) => ({
-      ...record,
-      problem: null,
-    })),
+    pending: sortBy(pending, ({ createdAt }) => createdAt),
     issues: issues.map(withoutTitle),
     titles: withTitles({}, [
       ...[...months, ...lists].flatMap((row) => row.titles),

@@ -1,6 +1,7 @@
 import * as v from '@badrap/valita';
 
 import type { PendingWrite } from '../domain/pendingWrites';
+import type { Problem, ProblemCode } from '../domain/problems';
 import type { Connection, Favorite, IssueTitle, Preferences, SyncedIssue } from '../domain/types';
 import type { Write } from '../domain/writes';
 import type { ListsRow, MonthRow } from './worklogRows';
@@ -9,7 +10,6 @@ export type Row = Readonly<{ name: string; data: unknown }>;
 
 /** A row holds the titles of its own issues, so that losing one row costs no other. */
 export type Titled<Record> = Record & IssueTitle;
-export type PendingRow = Omit<PendingWrite, 'problem'>;
 
 const text = v.string();
 const maybeText = text.nullable();
@@ -66,8 +66,6 @@ const write: v.Type<Write> = v.union(
     kind: v.literal('entry'),
     issueKey: text,
     work: v.object(work),
-    attemptId: text,
-    timeText: text,
   }),
   v.object({
     kind: v.literal('subtask'),
@@ -84,22 +82,34 @@ const write: v.Type<Write> = v.union(
     kind: v.literal('edit'),
     issueKey: text,
     entry: worklog,
-    edit: v
-      .object({ timeSpentSeconds: count, date: text, startTime: text, comment: text })
-      .partial(),
+    change: v.object(work).partial(),
   }),
-  v.object({ kind: v.literal('delete'), issueKey: text, entry: worklog }),
-  v.object({ kind: v.literal('summary'), issueKey: text, issueId: text, summary: text })
+  v.object({
+    kind: v.literal('delete'),
+    issueKey: text,
+    entry: worklog,
+    isUndo: v.boolean().optional(),
+  }),
+  v.object({ kind: v.literal('summary'), issueKey: text, summary: text, previous: maybeText })
 );
 
-const pending: v.Type<PendingRow> = v.object({
+const problem: v.Type<Problem> = v.object({
+  code: text as v.Type<ProblemCode>,
+  reason: text.optional(),
+  fields: v.array(v.object({ id: text, name: text.optional(), message: text })).optional(),
+});
+
+const pending: v.Type<PendingWrite> = v.object({
   id: text,
   write,
+  issueId: maybeText,
   createdAt: count,
-  tries: texts,
+  tries: count,
   knownIds: texts,
-  saved: v.array(v.object({ id: text, signature: text, key: text.optional() })),
+  takenIds: texts,
+  saved: v.array(v.object({ id: text, key: text.optional() })),
   lastCheck: v.union(v.literal('none'), v.literal('notFound'), v.literal('unlisted')),
+  problem: problem.nullable(),
   closedAt: count.nullable(),
 });
 

@@ -8,8 +8,8 @@ import { returnToForeground } from '../application/session/clock';
 import { signIn } from '../application/session/signIn';
 import { loadPeriod } from '../application/totals/loadPeriod';
 import type { UseCase } from '../application/useCase';
-import { discardPending } from '../application/writes/updatePending';
-import { retryPending } from '../application/writes/retryPending';
+import { closePending } from '../application/writes/updatePending';
+import { answerQuestion, retryPending } from '../application/writes/submitWrite';
 import { dayOf } from '../domain/days';
 import { statusOf } from '../domain/pendingWrites';
 import type { LogDraft } from '../domain/types';
@@ -21,11 +21,12 @@ import {
   DEMO_USER,
   emptySite,
   findIssue,
+  touch,
   type Worklog,
 } from '../stand-in/site';
 import { createStandIn, requestLine } from '../stand-in/standIn';
 import { selectAsOf, selectEntries, selectRead } from '../state/periodSelectors';
-import { selectShownPending } from '../state/writeSelectors';
+import { selectCards } from '../state/writeSelectors';
 import { memoryDevice } from './memoryDevice';
 import { submitDraft } from './submitDraft';
 
@@ -84,6 +85,13 @@ export function startJira(now = NOW) {
         .filter(({ author }) => author?.key === DEMO_USER.key),
     sent: (pattern: RegExp) =>
       jira.requests.filter((request) => pattern.test(requestLine(request))),
+    /** As when the issue is moved to another project. Its old key still answers. */
+    move(from: string, key: string) {
+      const moved = issue(from);
+      addIssue(site, key);
+      site.issues.pop();
+      touch(Object.assign(moved, { key, oldKeys: [...moved.oldKeys, moved.key] }));
+    },
     lagIndex: () => void (site.laggingIndex ??= JSON.parse(JSON.stringify(site.issues))),
   });
 }
@@ -92,6 +100,8 @@ export function startJira(now = NOW) {
 export async function startPhone({ now = NOW, signedIn = true } = {}) {
   const jira = startJira(now);
   const device = memoryDevice(jira.exchange);
+  const asking = () =>
+    Object.entries(phone.state().writes.attempts).find(([, { question }]) => question);
   const phone = {
     jira,
     device,
@@ -121,18 +131,23 @@ export async function startPhone({ now = NOW, signedIn = true } = {}) {
       if (date) dispatch(chooseDate(date));
       if (startTime) dispatch(chooseStart(startTime, selectDraftDay(phone.state())));
     },
-    tap: (isConfirmed = false) => phone.run(submitDraft(isConfirmed)),
+    tap: () => phone.run(submitDraft()),
     /** The user comes back to the app at this time. */
     returnAt(time: string) {
       jest.setSystemTime(new Date(time));
       phone.store.dispatch(returnToForeground());
     },
-    cards: () => selectShownPending(phone.state()),
+    cards: () => selectCards(phone.state()),
     statuses: () => phone.cards().map(statusOf),
+    problems: () => phone.cards().map(({ problem }) => problem),
+    /** The status of what the open question names, if there is one. */
+    question: () => asking()?.[1].question?.status,
+    answer: (answer: 'both' | 'replace' | 'cancel') =>
+      phone.run(answerQuestion(asking()![0], answer)),
     retry: (index = 0) => phone.run(retryPending(phone.cards()[index]!.id)),
-    discard: (index = 0) => phone.run(discardPending(phone.cards()[index]!)),
-    log(timeText: string, more: Partial<LogDraft> = {}) {
-      phone.type({ issueKey: 'PRJ-12', timeText, ...more });
+    discard: (index = 0) => phone.run(closePending(phone.cards()[index]!.id)),
+    log(time: string, more: Partial<LogDraft> = {}) {
+      phone.type({ issueKey: 'PRJ-12', time, ...more });
       return phone.tap();
     },
     refresh: (period = dayOf(Date.now()), force = false) =>

@@ -96,3 +96,12 @@ export async function focus(id: string) {
   await fireEvent(at(id), 'focus');
   await wait();
 }
+
+/** Two taps on one spot, 180 ms apart. The second lands on `secondId`, where that has come up. */
+export async function doubleTap(id: string, secondId = id) {
+  for (const each of [id, secondId]) {
+    await fireEvent.press(at(each), { nativeEvent: { pageX: 200, pageY: 400 } });
+    await wait();
+    await wait(180);
+  }
+}

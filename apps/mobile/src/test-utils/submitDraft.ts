@@ -1,17 +1,15 @@
-import { attemptEntry, selectDraftDay } from '../application/logForm/editDraft';
+import { selectDraftDay } from '../application/logForm/editDraft';
+import { logDraft } from '../application/logForm/logDraft';
 import { tickClock } from '../application/session/clock';
 import type { UseCase } from '../application/useCase';
-import { submitWrite, type SubmitOutcome } from '../application/writes/submitWrite';
 import { parseLogForm } from '../validation/workForms';
 
-/** What a tap on Home's button does, less the screen. Null where the form is refused. */
-export function submitDraft(isConfirmed = false): UseCase<Promise<SubmitOutcome | null>> {
+/** What a tap on Home's button does, less the screen. */
+export function submitDraft(): UseCase<Promise<void>> {
   return async (dispatch, getState) => {
     dispatch(tickClock());
     const state = getState();
     const intent = parseLogForm({ ...state.draft, date: selectDraftDay(state) }, state.clock.today);
-    return intent.ok
-      ? dispatch(submitWrite(dispatch(attemptEntry(intent.value)), isConfirmed))
-      : null;
+    if (intent.ok) await dispatch(logDraft(intent.value));
   };
 }

@@ -1,5 +1,6 @@
 import { LIMITS, LONGEST_ENTRY_MINUTES } from '../domain/limits';
 import type { InputProblem } from '../domain/problems';
+import type { TimeInput } from '../domain/types';
 import { hanFractionDigits, hanNumberValue } from './hanNumerals';
 import { plainCharacters } from './plainCharacters';
 import { accept, refuse, type ParseResult } from './parseResult';
@@ -96,7 +97,8 @@ function toSeconds([hours, minutes]: Amounts): ParseResult<number> {
 }
 
 /** Reads a typed length of time as seconds, in whole minutes. */
-export function parseDuration(typed: string): ParseResult<number> {
+export function parseDuration(typed: TimeInput): ParseResult<number> {
+  if (typeof typed === 'number') return toSeconds(['0', String(Math.floor(typed / 60))]);
   if (typed.trim().length > LIMITS.timeText) return refuse('timeTooLong');
   const plain = plainCharacters(typed).toLowerCase();
   const short = toShortForm(plain);

@@ -7,13 +7,12 @@ import { parseIssueKey } from './issueKey';
 import { accept, parseFields, refuse, type FormResult, type ParseResult } from './parseResult';
 import { parseLongText } from './texts';
 
-export type LogForm = Pick<LogDraft, 'issueKey' | 'timeText' | 'comment'> &
-  Readonly<{ date: DayKey }>;
+export type LogForm = Pick<LogDraft, 'issueKey' | 'time' | 'comment'> & Readonly<{ date: DayKey }>;
 export type LogIntent = Readonly<{ issueKey: string; seconds: number; comment: string }>;
 
 /** A null field is untouched: it shows the live entry, and is neither checked nor sent. */
 export type EntryForm = Readonly<{
-  timeText: string | null;
+  time: string | null;
   date: DayKey | null;
   startTime: ClockTime | null;
   comment: string | null;
@@ -26,12 +25,12 @@ export function parseWorkDate(date: DayKey, today: DayKey): ParseResult<DayKey> 
 export function parseLogForm(form: LogForm, today: DayKey): FormResult<LogForm, LogIntent> {
   const fields = parseFields({
     issueKey: parseIssueKey(form.issueKey),
-    timeText: parseDuration(form.timeText),
+    time: parseDuration(form.time),
     date: parseWorkDate(form.date, today),
     comment: parseLongText(form.comment),
   });
   if (!fields.ok) return fields;
-  const { issueKey, timeText: seconds, comment } = fields.value;
+  const { issueKey, time: seconds, comment } = fields.value;
   return { ok: true, value: { issueKey, seconds, comment } };
 }
 
@@ -44,12 +43,12 @@ function ifTouched<Value>(
 
 export function parseEntryForm(form: EntryForm): FormResult<EntryForm, EntryEdit> {
   const fields = parseFields({
-    timeText: ifTouched(form.timeText, parseDuration),
+    time: ifTouched(form.time, parseDuration),
     date: ifTouched(form.date, accept),
     startTime: ifTouched(form.startTime, accept),
     comment: ifTouched(form.comment, parseLongText),
   });
   if (!fields.ok) return fields;
-  const { timeText: timeSpentSeconds, ...rest } = fields.value;
+  const { time: timeSpentSeconds, ...rest } = fields.value;
   return { ok: true, value: pickBy({ timeSpentSeconds, ...rest }, (value) => value !== undefined) };
 }

@@ -1,6 +1,7 @@
-import { startPhone, TODAY, type Phone } from '../../test-utils/phone';
+import { refusal } from '../../stand-in/http';
+import { POST, startPhone, TODAY, type Phone } from '../../test-utils/phone';
 import { chooseDate, chooseStart } from '../logForm/editDraft';
-import { undoLog } from '../logForm/undoLog';
+import { undoLog } from '../logForm/logDraft';
 
 let phone: Phone;
 beforeEach(async () => {
@@ -28,7 +29,7 @@ describe('a comment that was sent', () => {
   });
 
   test('stays for the same issue and day', () => {
-    phone.type({ issueKey: 'prj-12', timeText: '2h', startTime: '08:00' });
+    phone.type({ issueKey: 'prj-12', time: '2h', startTime: '08:00' });
     expect(draft().comment).toBe('Review');
   });
 
@@ -66,28 +67,41 @@ test('a chosen start moves with the date', async () => {
   expect(starts()).toEqual(['03-19T10:00']);
 });
 
-test.each([{ timeText: '45m' }, { issueKey: 'PRJ-7' }, { date: '2026-03-20' }])(
-  'after %j, the form no longer stands for the entry that failed yesterday',
-  async (change) => {
-    phone.jira.isReachable = false;
-    await phone.log('30m');
-    phone.jira.isReachable = true;
-    phone.returnAt('2026-03-20T09:00+08:00');
-    phone.type(change);
-    await phone.tap();
-    expect([starts()[0]!.slice(0, 5), phone.statuses()]).toEqual(['03-20', ['notSaved']]);
-  }
-);
+describe('the comment and start of an entry that failed', () => {
+  const FIELDS = { comment: 'Review', startTime: '09:00' };
+  const NONE = { comment: '', startTime: null };
+
+  test.each([
+    [[{ time: '2h' }], FIELDS],
+    [[{ date: '2026-03-18' }], FIELDS],
+    [[{ issueKey: 'PRJ-7' }], NONE],
+    [[{ time: '2h' }, { issueKey: 'PRJ-7' }], NONE],
+    [[{ comment: 'Mine' }, { issueKey: 'PRJ-7' }], { ...NONE, comment: 'Mine' }],
+    [[{ startTime: '10:00' }, { issueKey: 'PRJ-7' }], { ...NONE, startTime: '10:00' }],
+  ])('after %j are %j, and its card stays', async (changes, expected) => {
+    phone.jira.inject({ on: POST, as: refusal(429) });
+    await phone.log('1h', FIELDS);
+    changes.forEach(phone.type);
+    expect([draft(), phone.statuses()]).toMatchObject([expected, ['notSaved']]);
+  });
+
+  test('follow the correction of a refused key, which ends the card', async () => {
+    await phone.log('1h', { ...FIELDS, issueKey: 'PRJ-404' });
+    phone.type({ issueKey: 'PRJ-' });
+    phone.type({ issueKey: 'PRJ-7' });
+    expect([draft(), phone.cards()]).toMatchObject([FIELDS, []]);
+  });
+});
 
 describe('Undo', () => {
   const FORM = {
     issueKey: 'PRJ-12',
-    timeText: '1h 30',
+    time: '1h 30',
     date: '2026-03-17',
     startTime: '10:00',
     comment: 'Review',
   };
-  beforeEach(() => phone.log(FORM.timeText, FORM));
+  beforeEach(() => phone.log(FORM.time, FORM));
 
   test('deletes the entry and gives the form back, whose comment then follows to the right issue', async () => {
     await phone.run(undo());
@@ -104,10 +118,16 @@ describe('Undo', () => {
     expect(draft()).toMatchObject({ ...FORM, issueKey: 'PRJ-7' });
   });
 
-  test('leaves the next entry in the form alone', async () => {
-    phone.type({ issueKey: 'PRJ-7', timeText: '2h' });
+  test('leaves a key that was corrected before it', async () => {
+    phone.type({ issueKey: 'PRJ-7' });
     await phone.run(undo());
-    expect([phone.jira.own(), draft()]).toMatchObject([[], { issueKey: 'PRJ-7', timeText: '2h' }]);
+    expect(draft()).toMatchObject({ ...FORM, issueKey: 'PRJ-7' });
+  });
+
+  test('leaves the next entry in the form alone', async () => {
+    phone.type({ issueKey: 'PRJ-7', time: '2h' });
+    await phone.run(undo());
+    expect([phone.jira.own(), draft()]).toMatchObject([[], { issueKey: 'PRJ-7', time: '2h' }]);
   });
 
   test.each([
@@ -116,10 +136,6 @@ describe('Undo', () => {
   ])('%s, gives no form back and leaves a card', async (_, arrange, status) => {
     arrange();
     await phone.run(undo());
-    expect([phone.jira.own().length, draft().timeText, phone.statuses()]).toEqual([
-      1,
-      '',
-      [status],
-    ]);
+    expect([phone.jira.own().length, draft().time, phone.statuses()]).toEqual([1, '', [status]]);
   });
 });

@@ -1,4 +1,4 @@
-import type { EntryEdit } from '../../domain/entryEdit';
+import { changeFor, type EntryEdit } from '../../domain/entryEdit';
 import type { Worklog } from '../../domain/types';
 import { refusal } from '../../stand-in/http';
 import { touch } from '../../stand-in/site';
@@ -19,7 +19,8 @@ const VISIBILITY = { type: 'group', value: 'leads' };
 
 let phone: Phone;
 let entry: Worklog;
-const editing = (edit: EntryEdit) => submitWrite({ kind: 'edit', issueKey: 'PRJ-12', entry, edit });
+const editing = (edit: EntryEdit) =>
+  submitWrite({ kind: 'edit', issueKey: 'PRJ-12', entry, change: changeFor(entry, edit) });
 const edit = (change: EntryEdit) => phone.run(editing(change));
 const remove = () => phone.run(submitWrite({ kind: 'delete', issueKey: 'PRJ-12', entry }));
 const bodies = () => phone.jira.sent(/^PUT/).map(({ body }) => JSON.parse(body!));
@@ -68,10 +69,13 @@ test.each([
 });
 
 test.each([0, 22])(
-  'a new start stays on the day to which Jira has moved the entry (%i others)',
+  'a new start does not take the entry back from the day to which Jira has moved it (%i others)',
   async (others) => {
     phone.jira.crowd('PRJ-12', others);
     touch(Object.assign(phone.jira.own()[0]!, { started: Date.parse('2026-03-17T09:00+08:00') }));
+    await edit({ startTime: '10:00' });
+    expect([bodies(), phone.problems()]).toEqual([[], [{ code: 'changed' }]]);
+    entry = selectEntries(phone.state(), MONTH)![0]!;
     await edit({ startTime: '10:00' });
     expect(bodies()[0].started).toBe('2026-03-17T10:00:00.000+0800');
   }
@@ -95,11 +99,11 @@ describe.each([
     expect([phone.cards(), phone.total(), phone.toast()]).toEqual([[], total, toast]);
   });
 
-  test('is not sent again by a second tap', async () => {
+  test('is not sent again by Retry', async () => {
     const endOutage = loseReply(on);
     await write();
     endOutage();
-    await write();
+    await phone.retry();
     expect([phone.jira.sent(on).length, phone.cards(), phone.toast()]).toEqual([1, [], toast]);
   });
 
@@ -123,7 +127,20 @@ describe.each([
   test('is blocked once Jira is known to be silent', async () => {
     phone.jira.isReachable = false;
     await phone.refresh();
-    expect([await write(), phone.cards()]).toMatchObject([{ problem: { code: 'offline' } }, []]);
+    await write();
+    expect([phone.statuses(), phone.problems()]).toEqual([['notSaved'], [{ code: 'offline' }]]);
+  });
+
+  test.each([
+    ['length', { timeSpentSeconds: 600 }],
+    ['start', { started: Date.parse(`${TODAY}T12:00+08:00`) }],
+    ['comment', { comment: 'Other work' }],
+  ])("is not sent by Retry once the entry's %s has changed in Jira", async (__, change) => {
+    phone.jira.inject({ on, as: 'reset' });
+    await write();
+    touch(Object.assign(phone.jira.own()[0]!, change));
+    await phone.retry();
+    expect([phone.jira.sent(on).length, phone.problems()]).toEqual([1, [{ code: 'changed' }]]);
   });
 });
 
@@ -160,18 +177,18 @@ test.each([
   ],
 ])('a permission refusal as %s leaves the entry alone', async (_, arrange) => {
   arrange();
-  const refused = {
-    status: 'failed',
-    problem: { code: 'entryForbidden', reason: expect.stringContaining('permission') },
-  };
-  expect([await edit({ timeSpentSeconds: 60 }), await remove()]).toEqual([refused, refused]);
-  expect([phone.total(), phone.cards()]).toEqual([current(60, 1), []]);
+  for (const write of [() => edit({ timeSpentSeconds: 60 }), remove]) {
+    await write();
+    expect([phone.total(), phone.problems()]).toEqual([
+      current(60, 1),
+      [{ code: 'entryForbidden', reason: expect.stringContaining('permission') }],
+    ]);
+  }
 });
 
 test('a refused field is not blamed on a missing right', async () => {
-  expect(await edit({ timeSpentSeconds: 1 })).toMatchObject({
-    problem: { code: 'refused', fields: [{ id: 'timeLogged' }] },
-  });
+  await edit({ timeSpentSeconds: 1 });
+  expect(phone.problems()).toMatchObject([{ code: 'refused', fields: [{ id: 'timeLogged' }] }]);
 });
 
 describe.each([
@@ -180,15 +197,17 @@ describe.each([
 ])('%s that gets 404 says "not found", and reads again', (_, write) => {
   test('the entry was moved to another issue, and still counts', async () => {
     phone.jira.issue('PRJ-7').worklogs = phone.jira.issue('PRJ-12').worklogs.splice(0);
-    expect(await write()).toMatchObject({ problem: { code: 'entryGone' } });
-    expect([phone.toast(), phone.total()]).toEqual([undefined, current(60, 1)]);
+    await write();
+    expect(phone.problems()).toMatchObject([{ code: 'entryGone' }]);
+    expect([phone.toast(), phone.total()]).toEqual(['needsAttention', current(60, 1)]);
     expect(selectEntries(phone.state(), TODAY)![0]!.issueId).toBe(phone.jira.issue('PRJ-7').id);
   });
 
   test('the issue is hidden', async () => {
     phone.jira.site.issues.shift();
-    expect(await write()).toMatchObject({ problem: { code: 'entryGone' } });
-    expect([phone.toast(), phone.total()]).toEqual([undefined, current(0, 0)]);
+    await write();
+    expect(phone.problems()).toMatchObject([{ code: 'entryGone' }]);
+    expect([phone.toast(), phone.total()]).toEqual(['needsAttention', current(0, 0)]);
   });
 });
 
@@ -209,22 +228,38 @@ test('a 404 after our own unconfirmed delete is a success', async () => {
 });
 
 test.each([
-  ['an edit of another field', () => edit({ comment: 'New' }), ['notSaved']],
-  ['an edit of the same field and more', () => edit({ timeSpentSeconds: 60, comment: 'New' }), []],
-  ['a delete', remove, []],
-])('after an edit that was not saved, %s leaves these cards: %#', async (_, write, statuses) => {
+  ['another edit', () => edit({ comment: 'New' })],
+  ['a delete', remove],
+])('after an edit that was not saved, %s takes its place', async (_, write) => {
   phone.jira.inject({ on: /^PUT/, as: 'reset' });
   await edit({ timeSpentSeconds: 2700 });
   await write();
-  expect(phone.statuses()).toEqual(statuses);
+  expect(phone.cards()).toEqual([]);
 });
 
-test("an edit of one of a lost edit's two fields leaves its card", async () => {
-  phone.jira.inject({ on: /^PUT/, as: 'reset' });
-  await edit({ timeSpentSeconds: 2700, comment: 'New' });
-  await edit({ timeSpentSeconds: 600 });
-  expect(phone.statuses()).toEqual(['notSaved']);
+test("a replaced edit that did reach Jira dates the total, and does not stop the next one's Retry", async () => {
+  const endOutage = loseReply(/^PUT/);
+  await edit({ timeSpentSeconds: 2700 });
+  await edit({ timeSpentSeconds: 3000 });
+  expect([phone.statuses(), phone.total()]).toEqual([['notSaved'], asOf(60, 1)]);
+  endOutage();
+  await phone.retry();
+  expect([phone.cards(), phone.total()]).toEqual([[], current(50, 1)]);
 });
+
+test.each([
+  [false, ['notSaved']],
+  [true, []],
+])(
+  'a comment changed only in its white space is told truly (it arrived: %s)',
+  async (afterSaving, statuses) => {
+    await edit({ comment: 'One two' });
+    entry = selectEntries(phone.state(), TODAY)![0]!;
+    phone.jira.inject({ on: /^PUT/, as: 'reset', afterSaving });
+    await edit({ comment: 'One\ntwo' });
+    expect(phone.statuses()).toEqual(statuses);
+  }
+);
 
 test('a lost delete is found out beside another entry of its issue', async () => {
   phone.jira.seed('PRJ-12', 10, `${TODAY}T12:00+08:00`);

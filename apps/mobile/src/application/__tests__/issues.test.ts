@@ -11,9 +11,9 @@ import { loadIssueDetails } from '../issues/loadIssue';
 import { searchIssues } from '../issues/searchIssues';
 import { clearCache } from '../session/settings';
 import { refreshFavoriteTitles } from '../totals/backgroundReads';
-import { closeIfSavedOnce } from '../writes/updatePending';
-import { retryPending } from '../writes/retryPending';
-import { submitWrite } from '../writes/submitWrite';
+import type { UseCase } from '../useCase';
+import { editForm, untieForm } from '../writes/updatePending';
+import { retryPending, submitForm, submitWrite } from '../writes/submitWrite';
 
 let phone: Phone;
 const add = (key: string, summary: string, more = {}) =>
@@ -155,10 +155,11 @@ describe('favorites', () => {
 describe('a title', () => {
   const title = (key = 'PRJ-12') => selectTitle(phone.state(), key)?.summary;
   const saving = (summary: string, issueKey = 'PRJ-12') =>
-    submitWrite({ kind: 'summary', issueKey, issueId: phone.jira.issue(issueKey).id, summary });
+    submitWrite({ kind: 'summary', issueKey, summary, previous: title(issueKey) ?? null });
   beforeEach(async () => {
     await phone.log('30m');
     await phone.run(addFavoriteByKey('PRJ-12'));
+    await phone.run(addFavoriteByKey('PRJ-7'));
   });
 
   test('is not undone by a slow read, a lagging search, Clear cache or a relaunch', async () => {
@@ -207,6 +208,14 @@ describe('a title', () => {
     expect([phone.cards(), title()]).toEqual([[], 'Renamed']);
   });
 
+  test("is not sent by Retry over a colleague's rename", async () => {
+    phone.jira.inject({ on: /^PUT/, as: 'reset' });
+    await phone.run(saving('Mine'));
+    touch(Object.assign(phone.jira.issue('PRJ-12'), { summary: 'Theirs' }));
+    await phone.retry();
+    expect([title(), phone.problems()]).toEqual(['Theirs', [{ code: 'changed' }]]);
+  });
+
   test("is saved while another issue's is still on its way", async () => {
     phone.jira.inject({ on: /^PUT/, as: 'late', savesAfterMs: 5000 });
     await phone.start(saving('First'));
@@ -226,16 +235,15 @@ describe('a sub-task', () => {
     assignee: 'demo.user',
   };
   const CREATE = /^POST \/issue$/;
-  function creating(more = {}, isConfirmed = false) {
+  function creating(more = {}, submit: (write: any) => UseCase<unknown> = submitWrite) {
     const draft = { ...DRAFT, ...more };
-    return submitWrite({ kind: 'subtask', issueKey: draft.parentKey, draft }, isConfirmed);
+    return submit({ kind: 'subtask', issueKey: draft.parentKey, draft });
   }
-  /** Creates, and closes the record as the form does when it shows the new key. */
-  async function create(more = {}, isConfirmed = false) {
-    const outcome = await phone.run(creating(more, isConfirmed));
-    if (phone.toast() === 'subtaskCreated' && outcome.status === 'done')
-      await phone.run(closeIfSavedOnce(outcome.value.pendingId));
-    return outcome;
+  /** Types it into a new form, and taps Create. Gives the latest card. */
+  async function create(more = {}) {
+    phone.store.dispatch(untieForm('subtask'));
+    await phone.run(creating(more, submitForm));
+    return phone.cards().at(-1);
   }
   const children = () => phone.jira.site.issues.filter(({ parentId }) => parentId);
   const project = () => phone.jira.site.projects.PRJ!;
@@ -274,12 +282,15 @@ describe('a sub-task', () => {
 
   test('is asked about when a typo is fixed after a lost reply', async () => {
     phone.jira.inject({ on: CREATE, as: 'reset', afterSaving: true });
-    await create({ summary: 'Writ notes' });
-    expect([await create(), children().length]).toMatchObject([
-      { value: { needsAnswer: true } },
-      1,
-    ]);
-    await create({}, true);
+    const release = phone.jira.inject({ on: /^GET \/project/, as: 'held' });
+    await phone.start(creating({ summary: 'Writ notes' }, submitForm));
+    const endOutage = phone.jira.inject({ on: /^GET/, as: 'reset', times: 99 });
+    await phone.run(release);
+    phone.store.dispatch(editForm('subtask'));
+    endOutage();
+    await create();
+    expect([phone.question(), children().length]).toEqual(['saved', 1]);
+    await phone.answer('both');
     expect(children()).toHaveLength(2);
   });
 
@@ -287,8 +298,10 @@ describe('a sub-task', () => {
     phone.jira.inject({ on: CREATE, as: 'reset' });
     await create({ summary: 'First' });
     await create();
+    await phone.answer('both');
     expect(phone.statuses()).toEqual(['notSaved']);
     phone.jira.inject({ on: CREATE, as: 'timeout' });
+    await phone.discard();
     await phone.start(creating({ summary: 'Third' }));
     await phone.start(creating({ parentKey: 'PRJ-7' }));
     expect(children()).toHaveLength(2);
@@ -308,16 +321,25 @@ describe('a sub-task', () => {
       phone.jira.inject({ on: CREATE, as: 'timeout', afterSaving });
       await phone.start(creating(), 1000);
       await phone.relaunch();
-      await create();
-      expect([children().length, phone.cards()]).toEqual([2, []]);
+      await phone.retry();
+      expect([children().length, phone.statuses()]).toEqual([2, afterSaving ? ['saved'] : []]);
     }
   );
+
+  test('is asked about at Retry if one of its title was made in Jira meanwhile', async () => {
+    phone.jira.isReachable = false;
+    await create();
+    phone.jira.isReachable = true;
+    add('PRJ-20', DRAFT.summary, { parentId: phone.jira.issue('PRJ-3').id });
+    await phone.retry();
+    expect([phone.question(), children().length]).toEqual(['inJira', 1]);
+  });
 
   test('that takes 19 seconds is made once, although Retry is tapped at 15', async () => {
     phone.jira.inject({ on: CREATE, as: 'late', savesAfterMs: 19_000 });
     await phone.start(creating(), 15_000);
     await phone.run(retryPending(phone.cards()[0]!.id));
-    expect([children().length, phone.statuses()]).toEqual([1, ['saved']]);
+    expect([children().length, phone.toast()]).toEqual([1, 'subtaskCreated']);
   });
 
   test('that Jira makes after a resend is shown as made twice', async () => {

@@ -35,7 +35,7 @@ const crowd = (key: string, count?: number) => phone.jira.crowd(key, count);
 const entries = () => selectEntries(phone.state(), TODAY)!;
 
 const shorten = (entry: Worklog) =>
-  submitWrite({ kind: 'edit', issueKey: entry.issueId, entry, edit: { timeSpentSeconds: 600 } });
+  submitWrite({ kind: 'edit', issueKey: entry.issueId, entry, change: { timeSpentSeconds: 600 } });
 const remove = (entry: Worklog) => submitWrite({ kind: 'delete', issueKey: entry.issueId, entry });
 
 async function requestsOf(work: () => Promise<unknown>) {
@@ -394,7 +394,7 @@ test('a read that began before the app was left is not current', async () => {
 
 describe('a change made while a read is slow stays', () => {
   test.each([
-    ['a new entry', () => (phone.type({ issueKey: 'PRJ-7', timeText: '15m' }), submitDraft()), 45],
+    ['a new entry', () => (phone.type({ issueKey: 'PRJ-7', time: '15m' }), submitDraft()), 45],
     ['an edit', () => shorten(entries()[0]!), 10],
     ['a deletion', () => remove(entries()[0]!), 0],
     ['what a later read saw', () => phone.jira.seed('PRJ-7', 5) && loadPeriod(TODAY), 35],

@@ -15,11 +15,10 @@ import {
 import { submitDraft } from '../../test-utils/submitDraft';
 import { flyTo } from '../../test-utils/zones';
 import { loadIssueTitle } from '../issues/loadIssue';
-import { chooseStart } from '../logForm/editDraft';
-import { undoLog } from '../logForm/undoLog';
+import { undoLog } from '../logForm/logDraft';
 import { chooseLanguage } from '../session/settings';
 import { loadPeriod } from '../totals/loadPeriod';
-import { removeCopy, retryPending } from '../writes/retryPending';
+import { removeCopy, retryPending } from '../writes/submitWrite';
 
 const ISSUE = /^GET \/issue/;
 const NEXT_MORNING = '2026-03-20T09:00:00+08:00';
@@ -32,8 +31,7 @@ beforeEach(async () => {
 
 const minutesInJira = () => phone.jira.own().map((worklog) => worklog.timeSpentSeconds / 60);
 const bodies = () => phone.jira.sent(POST).map(({ body }) => JSON.parse(body!));
-const timeText = () => phone.state().draft.timeText;
-const asked = { value: { needsAnswer: true } };
+const typedTime = () => phone.state().draft.time;
 
 /** Logs an entry whose reply is lost, and which cannot be checked until the next tap. */
 async function lose(time: string, { saved = true, as = 'reset' as Fault['as'], ...more } = {}) {
@@ -54,7 +52,7 @@ describe('a submit that goes well', () => {
     ]);
     expect(phone.state().draft).toMatchObject({
       issueKey: 'PRJ-12',
-      timeText: '',
+      time: '',
       date: '2026-03-18',
       startTime: null,
       comment: ' Review ',
@@ -70,7 +68,7 @@ describe('a submit that goes well', () => {
   test('sends its POST first, and the total does not wait for the refresh', async () => {
     phone.jira.requests.length = 0;
     phone.jira.inject({ on: SEARCH, as: 'timeout' });
-    phone.type({ issueKey: 'PRJ-12', timeText: '30m' });
+    phone.type({ issueKey: 'PRJ-12', time: '30m' });
     await phone.start(submitDraft());
     expect([phone.jira.requests.map(({ method }) => method), phone.total()]).toEqual([
       ['POST', 'GET'],
@@ -79,7 +77,7 @@ describe('a submit that goes well', () => {
   });
 
   test('logs on the new day if the form was left open overnight', async () => {
-    phone.type({ issueKey: 'PRJ-12', timeText: '1h' });
+    phone.type({ issueKey: 'PRJ-12', time: '1h' });
     jest.setSystemTime(new Date('2026-03-20T00:20:00+08:00'));
     await phone.tap();
     expect(bodies()[0].started).toBe('2026-03-20T00:00:00.000+0800');
@@ -112,7 +110,7 @@ describe('a submit that goes well', () => {
 
   test('is sent once for a double tap, also when that try fails', async () => {
     phone.jira.inject({ on: POST, as: 'reset' });
-    phone.type({ issueKey: 'PRJ-12', timeText: '30m' });
+    phone.type({ issueKey: 'PRJ-12', time: '30m' });
     void phone.store.dispatch(submitDraft());
     await phone.tap();
     expect(bodies()).toHaveLength(1);
@@ -134,7 +132,7 @@ describe('a submit that goes well', () => {
   });
 });
 
-test.each([{ timeText: '25h' }, { issueKey: '12' }, { date: '2026-03-20' }])(
+test.each([{ time: '25h' }, { issueKey: '12' }, { date: '2026-03-20' }])(
   '%j sends nothing',
   async (fault) => {
     await phone.log('1h', fault);
@@ -157,46 +155,63 @@ test.each([
     'rateLimited',
     /Slow/,
   ],
-])("%s is a refusal with Jira's reason, and the form stays", async (_, arrange, code, reason) => {
-  arrange();
-  expect(await phone.log('30m')).toEqual({
-    status: 'failed',
-    problem: { code, reason: expect.stringMatching(reason) },
-  });
-  expect([timeText(), phone.cards(), phone.total()]).toEqual(['30m', [], current(0, 0)]);
-});
+])(
+  "%s is not logged, keeps the form, and has Jira's reason also after a relaunch",
+  async (_, arrange, code, reason) => {
+    arrange();
+    await phone.log('30m');
+    expect([typedTime(), phone.statuses(), phone.total()]).toEqual([
+      '30m',
+      ['notSaved'],
+      current(0, 0),
+    ]);
+    await phone.relaunch();
+    await phone.refresh();
+    expect(phone.problems()).toEqual([{ code, reason: expect.stringMatching(reason) }]);
+  }
+);
 
-describe('a write is blocked, and nothing is held,', () => {
+describe('a write is blocked, and is not sent by itself later,', () => {
   test.each([
     ['after a failure', () => phone.refresh('2026-02')],
     ['after a return to the app', () => phone.returnAt('2026-03-19T14:06+08:00')],
   ])('%s while Jira is silent', async (_, arrange) => {
     phone.jira.isReachable = false;
     await arrange();
-    expect(await phone.log('30m')).toMatchObject({ problem: { code: 'offline' } });
+    await phone.log('30m');
+    expect(phone.problems()).toEqual([{ code: 'offline' }]);
     phone.jira.isReachable = true;
     await phone.refresh();
-    expect([bodies(), phone.cards(), timeText()]).toEqual([[], [], '30m']);
+    expect([bodies(), phone.statuses(), phone.problems(), typedTime()]).toEqual([
+      [],
+      ['notSaved'],
+      [null],
+      '30m',
+    ]);
   });
 
   test('if its record cannot be stored', async () => {
     phone.device.capacity = 0;
-    expect(await phone.log('30m')).toMatchObject({ problem: { code: 'storageFailed' } });
-    expect([bodies(), phone.cards()]).toEqual([[], []]);
+    await phone.log('30m');
+    expect([bodies(), phone.statuses(), phone.problems()]).toEqual([
+      [],
+      ['notSaved'],
+      [{ code: 'storageFailed' }],
+    ]);
   });
 });
 
 test('the record is in storage before the request leaves', async () => {
   phone.device.writeMs = 1000;
   phone.jira.inject({ on: POST, as: 'timeout', afterSaving: true });
-  phone.type({ issueKey: 'PRJ-12', timeText: '30m' });
+  phone.type({ issueKey: 'PRJ-12', time: '30m' });
   await phone.start(submitDraft(), 999);
   expect(bodies()).toEqual([]);
   await jest.advanceTimersByTimeAsync(1001);
   await phone.relaunch();
-  expect([minutesInJira(), phone.statuses(), timeText()]).toEqual([[30], ['notConfirmed'], '30m']);
+  expect([minutesInJira(), phone.statuses(), typedTime()]).toEqual([[30], ['notConfirmed'], '']);
   await phone.refresh();
-  expect([phone.statuses(), timeText(), phone.total()]).toEqual([['saved'], '', current(30, 1)]);
+  expect([phone.statuses(), typedTime(), phone.total()]).toEqual([['saved'], '', current(30, 1)]);
 });
 
 describe.each([
@@ -210,55 +225,60 @@ describe.each([
   test('the app finds that out by itself', async () => {
     phone.jira.inject({ on: POST, as, afterSaving: true });
     await phone.log('30m');
-    expect([phone.statuses(), timeText(), phone.total()]).toEqual([['saved'], '', current(30, 1)]);
+    expect([phone.statuses(), typedTime(), phone.total()]).toEqual([['saved'], '', current(30, 1)]);
   });
 
   test('Retry finds it, and sends nothing', async () => {
     await lose('30m', { as });
-    expect([phone.statuses(), timeText(), phone.total()]).toEqual([
+    expect([phone.statuses(), typedTime(), phone.total()]).toEqual([
       ['notConfirmed'],
       '30m',
       asOf(0, 0),
     ]);
     await phone.retry();
-    expect([bodies().length, phone.statuses(), timeText()]).toEqual([1, ['saved'], '']);
+    expect([bodies().length, phone.statuses(), typedTime()]).toEqual([1, ['saved'], '']);
   });
 
-  test('the unchanged form says that it was logged', async () => {
-    await lose('30m', { as });
-    phone.type({ timeText: '0:30', issueKey: 'prj 12' });
+  test('the tied form does as Retry does, also after its key is tidied', async () => {
+    await lose('30m', { as, issueKey: 'prj 12' });
+    phone.type({ issueKey: 'PRJ-12' });
     await phone.tap();
-    expect([bodies().length, phone.toast(), phone.cards(), timeText()]).toEqual([
+    expect([bodies().length, phone.statuses(), phone.question(), typedTime()]).toEqual([
       1,
-      'alreadyLogged',
-      [],
+      ['saved'],
+      undefined,
       '',
     ]);
   });
 });
 
-describe('a submit beside a pending entry of its issue and day', () => {
+describe('a submit beside a card of its issue and day', () => {
   test('sends nothing if that entry cannot be checked', async () => {
     phone.jira.crowd('PRJ-12');
     await lose('30m');
     phone.jira.inject({ on: LIST, as: BAD_GATEWAY, times: 2 });
-    expect(await phone.log('45m')).toMatchObject({ problem: { code: 'serverError' } });
-    expect([bodies().length, phone.statuses()]).toEqual([1, ['notConfirmed']]);
+    await phone.log('45m');
+    expect([bodies().length, phone.statuses(), phone.problems()[1]]).toEqual([
+      1,
+      ['notConfirmed', 'notSaved'],
+      { code: 'serverError' },
+    ]);
   });
 
-  test.each([{ timeText: '45m' }, { comment: 'typo fixed' }, { startTime: '08:00' }])(
+  test.each([{ time: '45m' }, { time: '0:30' }, { comment: 'typo fixed' }, { startTime: '08:00' }])(
     'asks before %j is added to one that is in Jira',
     async (change) => {
       await lose('30m');
       phone.type(change);
-      expect([await phone.tap(), bodies().length]).toMatchObject([asked, 1]);
+      await phone.tap();
+      expect([phone.question(), bodies().length]).toEqual(['saved', 1]);
     }
   );
 
   test('adds another after a yes, and closes the card', async () => {
     await lose('30m');
     await phone.log('45m');
-    await phone.tap(true);
+    await phone.answer('both');
     expect([minutesInJira(), phone.cards()]).toEqual([[30, 45], []]);
   });
 
@@ -267,38 +287,104 @@ describe('a submit beside a pending entry of its issue and day', () => {
     await lose('30m');
     await phone.retry();
     expect([phone.statuses(), phone.total()]).toEqual([['cannotTell'], asOf(0, 0)]);
-    expect([await phone.tap(), bodies().length]).toMatchObject([asked, 1]);
+    await phone.tap();
+    expect([phone.question(), bodies().length]).toEqual(['cannotTell', 1]);
+    await phone.answer('cancel');
     await phone.discard();
-    await phone.log('30m');
+    await phone.tap();
     expect(bodies()).toHaveLength(2);
   });
 
-  test('goes in the place of one of the same length that is not in Jira', async () => {
-    await lose('30m', { saved: false });
-    await phone.log('30m', { startTime: '08:00' });
-    expect([minutesInJira(), bodies()[1].started, phone.cards()]).toEqual([
-      [30],
-      `${TODAY}T08:00:00.000+0800`,
-      [],
-    ]);
-  });
-
-  test('leaves one of another length as not logged', async () => {
+  test.each([
+    ['replace', [45], [], ''],
+    ['both', [45], ['notSaved'], ''],
+    ['cancel', [], ['notSaved'], '45m'],
+  ] as const)('that is not logged asks, and the answer is %s', async (answer, ...expected) => {
     await lose('30m', { saved: false });
     await phone.log('45m');
-    expect([minutesInJira(), phone.statuses(), phone.total()]).toEqual([
+    expect([phone.question(), minutesInJira()]).toEqual(['notSaved', []]);
+    await phone.answer(answer);
+    expect([minutesInJira(), phone.statuses(), typedTime()]).toEqual(expected);
+  });
+
+  test('asks again if the one to replace reaches Jira while the question is open', async () => {
+    await lose('30m', { saved: false });
+    await phone.log('45m');
+    await landFirstTry();
+    await phone.answer('replace');
+    expect([phone.question(), minutesInJira()]).toEqual(['saved', [30]]);
+  });
+
+  test('asks about each of several cards once, also if it then fails', async () => {
+    phone.jira.isReachable = false;
+    await phone.log('10m');
+    await phone.log('20m');
+    phone.jira.isReachable = true;
+    await phone.log('45m');
+    await phone.answer('both');
+    phone.jira.inject({ on: POST, as: refusal(429) });
+    await phone.answer('replace');
+    await phone.tap();
+    expect([minutesInJira(), phone.cards()]).toMatchObject([
       [45],
-      ['notSaved'],
-      current(45, 1),
+      [{ write: { work: { timeSpentSeconds: 600 } } }],
     ]);
   });
 
-  test('keeps the card when the form that took its place is refused', async () => {
+  test('keeps the card when the tied form is refused', async () => {
     await lose('30m', { saved: false });
     phone.jira.issue('PRJ-12').isLocked = true;
     await phone.tap();
-    expect(phone.cards()).toMatchObject([{ lastCheck: 'notFound', problem: { code: 'refused' } }]);
+    expect([phone.statuses(), phone.problems()]).toMatchObject([
+      ['notSaved'],
+      [{ code: 'refused' }],
+    ]);
   });
+});
+
+describe('Retry of an entry of 30m from 09:00', () => {
+  beforeEach(async () => {
+    phone.jira.seed('PRJ-12', 30, `${TODAY}T07:00+08:00`);
+    await phone.refresh();
+    await lose('30m', { saved: false, startTime: '09:00' });
+  });
+
+  test.each([
+    ['its length', 'PRJ-12', 30, `${TODAY}T11:00`, 'inJira'],
+    ['its start', 'PRJ-12', 35, `${TODAY}T09:00`, 'inJira'],
+    ['neither', 'PRJ-12', 35, `${TODAY}T11:00`, undefined],
+    ['both, on another issue', 'PRJ-7', 30, `${TODAY}T09:00`, undefined],
+    ['its length, on another day', 'PRJ-12', 30, '2026-03-18T09:00', undefined],
+  ])('after Jira has gained one with %s', async (_, key, minutes, started, question) => {
+    phone.jira.seed(key, minutes, `${started}+08:00`);
+    await phone.retry();
+    expect([phone.question(), bodies().length]).toEqual([question, question ? 1 : 2]);
+  });
+
+  test.each([
+    ['both', 3, []],
+    ['cancel', 2, ['notSaved']],
+  ] as const)('is asked about, and the answer is %s', async (answer, ...expected) => {
+    phone.jira.seed('PRJ-12', 30, `${TODAY}T11:00+08:00`);
+    await phone.retry();
+    await phone.answer(answer);
+    expect([minutesInJira().length, phone.statuses()]).toEqual(expected);
+  });
+
+  test.each([
+    [{ comment: 'Typed since' }, ['saved']],
+    [{ time: '45m' }, []],
+    [{ issueKey: 'PRJ-7' }, []],
+    [{ date: '2026-03-18' }, []],
+  ])(
+    'with the form changed by %j, sends the record and leaves the cards %j',
+    async (change, statuses) => {
+      phone.type(change);
+      await phone.retry();
+      expect([bodies()[1], phone.statuses()]).toEqual([bodies()[0], statuses]);
+      expect(typedTime()).not.toBe('');
+    }
+  );
 });
 
 test.each([
@@ -319,7 +405,7 @@ test('VPN off, two entries, VPN on: Retry sends the one that it names', async ()
   await phone.log('30m', { issueKey: 'PRJ-7' });
   phone.jira.isReachable = true;
   await phone.retry();
-  expect([phone.jira.issue('PRJ-12').worklogs.length, minutesInJira(), timeText()]).toEqual([
+  expect([phone.jira.issue('PRJ-12').worklogs.length, minutesInJira(), typedTime()]).toEqual([
     1,
     [120],
     '30m',
@@ -340,44 +426,57 @@ test('lose A, log B, log A again: a question', async () => {
   const endOutage = phone.jira.inject({ on: /^GET \/issue\/PRJ-12/, as: 'reset', times: 99 });
   await phone.log('30m', { issueKey: 'PRJ-7' });
   endOutage();
-  expect([await phone.log('15m'), minutesInJira()]).toMatchObject([asked, [15, 30]]);
+  await phone.log('15m');
+  expect([phone.question(), minutesInJira()]).toEqual(['saved', [15, 30]]);
 });
 
 test('a discarded entry that Jira saves late is told, and is asked about', async () => {
   phone.jira.inject({ on: POST, as: 'reset' });
   await phone.log('15m');
   await phone.discard();
-  expect([phone.cards(), timeText()]).toEqual([[], '']);
+  expect([phone.cards(), typedTime()]).toEqual([[], '']);
   await landFirstTry();
-  expect([await phone.log('15m'), phone.statuses()]).toMatchObject([asked, ['saved']]);
+  await phone.log('15m');
+  expect([phone.question(), phone.statuses()]).toEqual(['saved', ['saved']]);
 });
 
 describe.each([
-  ['left the phone', () => undefined, () => phone.retry()],
-  ['left the phone, over a relaunch', () => phone.relaunch(), () => phone.tap()],
-  ['was blocked', null, () => phone.tap()],
-])('an entry of 18:00 that %s', (_, overnight, sendAgain) => {
-  test('keeps its day and start next morning, with the corrected comment', async () => {
+  ['left the phone', () => phone.refresh()],
+  ['was blocked', () => undefined],
+])('an entry of 18:00 that %s', (_, arrange) => {
+  beforeEach(async () => {
     phone.returnAt('2026-03-19T18:00+08:00');
-    if (overnight) await phone.refresh();
+    await arrange();
     phone.jira.isReachable = false;
-    await phone.log('2h', { comment: 'Reveiw' });
-    await overnight?.();
-    phone.returnAt(NEXT_MORNING);
+    await phone.log('2h', { comment: 'Review' });
     phone.jira.isReachable = true;
-    phone.type({ comment: 'Review' });
-    await sendAgain();
-    expect(bodies()).toEqual([
-      { started: `${TODAY}T16:00:00.000+0800`, timeSpentSeconds: 7200, comment: 'Review' },
-    ]);
-    expect(phone.state().draft).toMatchObject({ date: null, attempt: null, comment: '' });
   });
+  const SENT = [
+    { started: `${TODAY}T16:00:00.000+0800`, timeSpentSeconds: 7200, comment: 'Review' },
+  ];
+
+  test('keeps its start when the tied form is sent an hour later', async () => {
+    phone.returnAt('2026-03-19T19:00+08:00');
+    await phone.tap();
+    expect([bodies(), phone.cards()]).toEqual([SENT, []]);
+  });
+
+  test.each([true, false])(
+    'is on its card alone next morning (relaunched: %s)',
+    async (isRelaunched) => {
+      if (isRelaunched) await phone.relaunch();
+      phone.returnAt(NEXT_MORNING);
+      expect(phone.state().draft).toMatchObject({ time: '', date: null, comment: '' });
+      await phone.retry();
+      expect([bodies(), phone.cards()]).toEqual([SENT, []]);
+    }
+  );
 });
 
 describe('Jira takes 19 seconds to save', () => {
   beforeEach(async () => {
     phone.jira.inject({ on: POST, as: 'late', savesAfterMs: 19_000 });
-    phone.type({ issueKey: 'PRJ-12', timeText: '30m', startTime: '09:00' });
+    phone.type({ issueKey: 'PRJ-12', time: '30m', startTime: '09:00' });
     await phone.start(submitDraft(), 14_999);
     expect([phone.cards(), phone.total()]).toEqual([[], current(0, 0)]);
     await jest.advanceTimersByTimeAsync(1);
@@ -391,10 +490,10 @@ describe('Jira takes 19 seconds to save', () => {
     await phone.start(tap());
     expect([
       phone.jira.sent(ISSUE).length > 0,
-      Object.values(phone.state().writes.requests),
-    ]).toEqual([true, ['awaited']]);
+      Object.values(phone.state().writes.attempts),
+    ]).toEqual([true, [{ isFirst: false, isWaiting: true }]]);
     await jest.runAllTimersAsync();
-    expect([bodies().length, minutesInJira(), phone.cards(), timeText()]).toEqual([
+    expect([bodies().length, minutesInJira(), phone.cards(), typedTime()]).toEqual([
       1,
       [30],
       [],
@@ -420,19 +519,19 @@ describe('Jira takes 19 seconds to save', () => {
     expect(minutesInJira()).toEqual([30]);
   });
 
-  test('the late answer leaves the next entry its time, and takes back its own start', async () => {
-    phone.type({ timeText: '2h' });
+  test('the late answer leaves the next entry alone', async () => {
+    phone.type({ time: '2h' });
     await jest.runAllTimersAsync();
     expect([phone.toast(), phone.state().draft]).toMatchObject([
       'logged',
-      { timeText: '2h', startTime: null },
+      { time: '2h', startTime: '09:00' },
     ]);
   });
 });
 
 test('Retry waits for a request that never answers, for a minute in all, and then sends', async () => {
   phone.jira.inject({ on: POST, as: 'timeout' });
-  phone.type({ issueKey: 'PRJ-12', timeText: '30m' });
+  phone.type({ issueKey: 'PRJ-12', time: '30m' });
   await phone.start(submitDraft(), 15_000);
   await phone.start(retryPending(phone.cards()[0]!.id), 44_999);
   expect(bodies()).toHaveLength(1);
@@ -442,7 +541,7 @@ test('Retry waits for a request that never answers, for a minute in all, and the
 
 test('a check that began before the request ended does not call it not logged', async () => {
   phone.jira.inject({ on: POST, as: 'timeout', savesAfterMs: 59_000 });
-  phone.type({ issueKey: 'PRJ-12', timeText: '30m' });
+  phone.type({ issueKey: 'PRJ-12', time: '30m' });
   await phone.start(submitDraft(), 58_000);
   const release = phone.jira.inject({ on: ISSUE, as: 'held' });
   await phone.start(loadPeriod(TODAY));
@@ -455,7 +554,7 @@ test('a check that began before the request ended does not call it not logged', 
 
 test('an entry that a check finds while its request hangs is logged after all', async () => {
   phone.jira.inject({ on: POST, as: 'timeout', afterSaving: true });
-  phone.type({ issueKey: 'PRJ-12', timeText: '30m' });
+  phone.type({ issueKey: 'PRJ-12', time: '30m' });
   await phone.start(submitDraft(), 15_000);
   await phone.retry();
   expect([phone.cards(), bodies().length]).toMatchObject([[{ saved: [{}], problem: null }], 1]);
@@ -489,8 +588,10 @@ describe('another entry is not mistaken for the lost one', () => {
     await phone.refresh('2026-01');
     phone.jira.inject({ on: POST, as: 'reset' });
     await phone.log('30m', { date: TODAY, startTime: '09:00' });
-    await phone.retry();
-    expect([phone.jira.issue('PRJ-12').worklogs.length, phone.cards()]).toEqual([2, []]);
+    expect([phone.jira.issue('PRJ-12').worklogs.length, phone.statuses()]).toEqual([
+      1,
+      ['notSaved'],
+    ]);
   });
 });
 
@@ -511,7 +612,7 @@ test.each([
 test('a lost entry on an unknown key is not logged, and says why', async () => {
   await lose('30m', { saved: false, issueKey: 'PRJ-999' });
   await phone.retry();
-  expect([phone.statuses(), phone.cards()[0]!.problem]).toEqual([
+  expect([phone.statuses(), phone.cards()[0]!.problem]).toMatchObject([
     ['notSaved'],
     { code: 'notFound' },
   ]);
@@ -559,14 +660,14 @@ describe('Jira saves the first try after a resend', () => {
   test('the copy is shown, and one tap removes it', async () => {
     const [kept] = phone.jira.own();
     await double();
-    await phone.run(removeCopy(phone.cards()[0]!));
+    await phone.run(removeCopy(phone.cards()[0]!.id));
     expect([phone.jira.own(), phone.cards(), phone.total()]).toEqual([[kept], [], current(30, 1)]);
   });
 
   test('nothing is removed if one of the two was deleted in Jira meanwhile', async () => {
     await double();
     phone.jira.issue('PRJ-12').worklogs.shift();
-    await phone.run(removeCopy(phone.cards()[0]!));
+    await phone.run(removeCopy(phone.cards()[0]!.id));
     expect([minutesInJira(), phone.cards()]).toEqual([[30], []]);
   });
 
@@ -588,17 +689,19 @@ describe('Jira saves the first try after a resend', () => {
 
   test('a third entry is asked about', async () => {
     await double();
-    expect([await phone.log('45m'), minutesInJira()]).toMatchObject([asked, [30, 30]]);
+    await phone.log('45m');
+    expect([phone.question(), minutesInJira()]).toEqual(['savedTwice', [30, 30]]);
   });
 
   test('the card outlasts the next submit and a refused removal, until both are kept', async () => {
     await double();
     await phone.log('1h', { issueKey: 'PRJ-7' });
     phone.jira.issue('PRJ-12').isLocked = true;
-    expect(await phone.run(removeCopy(phone.cards()[0]!))).toMatchObject({
-      problem: { code: 'entryForbidden' },
-    });
-    expect(phone.statuses()).toEqual(['savedTwice']);
+    await phone.run(removeCopy(phone.cards()[0]!.id));
+    expect([phone.statuses(), phone.problems()]).toMatchObject([
+      ['savedTwice'],
+      [{ code: 'entryForbidden' }],
+    ]);
     await phone.discard();
     await phone.refresh();
     expect(phone.cards()).toEqual([]);
@@ -629,24 +732,9 @@ describe('Jira saves the first try after a resend', () => {
   });
 });
 
-test('Retry sends a start that was corrected in the form, and the form then has nothing to send', async () => {
-  await lose('2h', { saved: false });
-  phone.type({ startTime: '08:00' });
-  await phone.retry();
-  expect([bodies()[1].started, timeText()]).toEqual([`${TODAY}T08:00:00.000+0800`, '']);
-});
-
-test('an automatic start, chosen next morning, keeps a failed entry on its day', async () => {
-  await lose('2h', { saved: false, startTime: '13:00' });
-  phone.returnAt(NEXT_MORNING);
-  phone.store.dispatch(chooseStart(null, TODAY));
-  await phone.tap();
-  expect([bodies()[1].started, phone.cards()]).toEqual([`${TODAY}T09:00:00.000+0800`, []]);
-});
-
 test('Retry ends, and sends nothing, if the entry is saved and undone while it checks', async () => {
   phone.jira.inject({ on: POST, as: 'late', savesAfterMs: 19_000 });
-  phone.type({ issueKey: 'PRJ-12', timeText: '30m' });
+  phone.type({ issueKey: 'PRJ-12', time: '30m' });
   await phone.start(submitDraft(), 15_000);
   const release = phone.jira.inject({ on: ISSUE, as: 'held' });
   await phone.start(retryPending(phone.cards()[0]!.id), 4000);
@@ -715,7 +803,7 @@ test("a failed check gives its own cause, on its own issue's card", async () => 
 
 test('an entry that a check finds before its reply comes is not called saved twice', async () => {
   const release = phone.jira.inject({ on: POST, as: 'held' });
-  phone.type({ issueKey: 'PRJ-12', timeText: '30m' });
+  phone.type({ issueKey: 'PRJ-12', time: '30m' });
   await phone.start(submitDraft(), 15_000);
   await phone.start(loadPeriod(TODAY));
   await phone.run(release);
@@ -727,7 +815,7 @@ test('a refused try is not looked for, so a like entry made in Jira is not taken
   await phone.log('30m', { startTime: '09:00' });
   phone.jira.seed('PRJ-12', 30);
   await phone.refresh();
-  expect([phone.cards(), timeText()]).toEqual([[], '30m']);
+  expect([phone.statuses(), typedTime()]).toEqual([['notSaved'], '30m']);
 });
 
 test('a refusal that comes after 15 seconds is shown on the card', async () => {
@@ -740,16 +828,16 @@ test('a refusal that comes after 15 seconds is shown on the card', async () => {
 test('Discard leaves a form that has moved on', async () => {
   await lose('30m', { saved: false });
   await phone.refresh();
-  phone.type({ timeText: '2h' });
+  phone.type({ time: '2h' });
   await phone.discard();
-  expect([phone.cards(), timeText()]).toEqual([[], '2h']);
+  expect([phone.cards(), typedTime()]).toEqual([[], '2h']);
 });
 
 test('a late answer leaves a start and a comment that were changed meanwhile', async () => {
   phone.jira.inject({ on: POST, as: 'late', savesAfterMs: 19_000 });
-  phone.type({ issueKey: 'PRJ-12', timeText: '30m', comment: 'First' });
+  phone.type({ issueKey: 'PRJ-12', time: '30m', comment: 'First' });
   await phone.start(submitDraft(), 15_000);
-  phone.type({ timeText: '2h', startTime: '08:00' });
+  phone.type({ time: '2h', startTime: '08:00' });
   await jest.runAllTimersAsync();
   expect(phone.state().draft).toMatchObject({ startTime: '08:00', comment: 'First' });
 });

@@ -27,7 +27,7 @@ beforeEach(async () => {
 });
 
 const target = () => ({ issueKey: 'PRJ-12', entry: selectEntries(phone.state(), TODAY)![0]! });
-const shorten = () => submitWrite({ kind: 'edit', ...target(), edit: { timeSpentSeconds: 600 } });
+const shorten = () => submitWrite({ kind: 'edit', ...target(), change: { timeSpentSeconds: 600 } });
 
 describe('a long list that arrives late', () => {
   beforeEach(async () => {
@@ -44,7 +44,7 @@ describe('a long list that arrives late', () => {
   }
 
   test.each([
-    ['a new entry', () => (phone.type({ issueKey: 'PRJ-12', timeText: '15m' }), submitDraft()), 46],
+    ['a new entry', () => (phone.type({ issueKey: 'PRJ-12', time: '15m' }), submitDraft()), 46],
     ['an edit', shorten, 11],
     ['a deletion', () => submitWrite({ kind: 'delete', ...target() }), 1],
   ])('does not undo %s, with no later read to mend it', async (_, write, minutes) => {

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import sumBy from 'lodash/sumBy';
 
 import { dayOf } from '../../domain/days';
+import { changeFor } from '../../domain/entryEdit';
 import { touch } from '../../stand-in/site';
 import { BAD_GATEWAY, type Fault } from '../../stand-in/standIn';
 import { selectKnownEntries } from '../../state/periodSelectors';
@@ -9,7 +10,7 @@ import { LIST, MONTH, NOW, SEARCH, startPhone, TODAY, type Phone } from '../../t
 import { submitDraft } from '../../test-utils/submitDraft';
 import { loadIssueTitle } from '../issues/loadIssue';
 import { loadPeriod } from '../totals/loadPeriod';
-import { submitWrite } from '../writes/submitWrite';
+import { answerQuestion, submitWrite } from '../writes/submitWrite';
 
 const PERIODS = [TODAY, '2026-03-18', MONTH, '2026-02'];
 // One short list, one long list, and one busy issue.
@@ -72,15 +73,18 @@ function player(phone: Phone) {
     const known = selectKnownEntries(phone.state(), MONTH);
     const entry = known[index % known.length];
     if (action === 'add' || !entry) {
-      phone.type({ issueKey, timeText: `${20 + index}m`, date });
-      return submitDraft(true);
+      phone.type({ issueKey, time: `${20 + index}m`, date });
+      return submitDraft();
     }
     const target = { issueKey: phone.state().titles[entry.issueId]!.key, entry };
     if (action === 'delete') return submitWrite({ kind: 'delete', ...target });
     return submitWrite({
       kind: 'edit',
       ...target,
-      edit: action === 'move' ? { date } : { timeSpentSeconds: 60 + index * 60 },
+      change: changeFor(
+        entry,
+        action === 'move' ? { date } : { timeSpentSeconds: 60 + index * 60 }
+      ),
     });
   }
 
@@ -99,12 +103,14 @@ function player(phone: Phone) {
     else if ('release' in next) releases.splice(next.release % releases.length, 1)[0]?.();
     else await events[next.event]!();
     await phone.pause();
+    for (const id of Object.keys(phone.state().writes.attempts))
+      await phone.start(answerQuestion(id, 'both'));
   }
 
   /** Gives how many totals were shown as current and whole. */
   function check() {
     // While a reply is on its way, Jira holds a change that no client can know of.
-    if (Object.keys(phone.state().writes.requests).length > 0) return 0;
+    if (Object.keys(phone.state().writes.attempts).length > 0) return 0;
     const shown = PERIODS.filter((period) => {
       const total = phone.total(period);
       return total?.isCurrent && total.withheld?.length === 0;

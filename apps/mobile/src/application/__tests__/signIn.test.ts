@@ -89,7 +89,7 @@ describe('signed in', () => {
     await phone.run(chooseLanguage('ja'));
     await phone.run(addFavoriteByKey('PRJ-7'));
     await phone.log('30m');
-    phone.type({ timeText: '1h' });
+    phone.type({ time: '1h' });
   });
 
   describe.each([true, false])('a dead token (X-AUSERNAME sent: %s)', (sendsUserHeader) => {
@@ -110,7 +110,8 @@ describe('signed in', () => {
 
       await phone.signIn('fresh');
       expect(phone.state().favorites).toHaveLength(1);
-      await phone.tap();
+      // What was submitted is on its card, and what was not is still in the form.
+      await (phone.cards().length > 0 ? phone.retry() : phone.tap());
       expect(phone.total()).toEqual(current(90, 2));
     });
   });
@@ -210,7 +211,8 @@ describe('signed in', () => {
       errors: { comment: DEMO_TOKEN },
     });
     phone.jira.inject({ on: POST, as: echo });
-    expect(await phone.tap()).toMatchObject({ problem: { reason: 'Bad header: Bearer …' } });
+    await phone.tap();
+    expect(phone.problems()).toMatchObject([{ reason: 'Bad header: Bearer …' }]);
     await phone.run(signOut());
     await phone.signIn();
     expect(seen.join()).not.toContain(DEMO_TOKEN);

@@ -66,7 +66,7 @@ test('a relaunch has all that was stored, before any request', async () => {
   expect([phone.total(), phone.jira.requests]).toEqual([asOf(30, 1), []]);
 });
 
-describe.each(['storedFormat1.json', 'storedFormat2.json'])('%s', (name) => {
+describe.each(['storedFormat1.json', 'storedFormat2.json', 'storedFormat3.json'])('%s', (name) => {
   function expectWhole() {
     const state = phone.state();
     expect([
@@ -83,11 +83,10 @@ describe.each(['storedFormat1.json', 'storedFormat2.json'])('%s', (name) => {
       },
       { draft: { parentKey: 'PRJ-7', summary: 'Notes', assignee: 'demo.user' } },
     ]);
-    expect([
-      state.draft.timeText,
-      state.titles['20000']!.summary,
-      state.preferences.lastMonthViewed,
-    ]).toEqual(['15m', 'Payment API', MONTH]);
+    expect([state.titles['20000']!.summary, state.preferences.lastMonthViewed]).toEqual([
+      'Payment API',
+      MONTH,
+    ]);
     expect(selectSyncedIssues(state)).toMatchObject([
       { key: 'PRJ-7', summary: 'Code review', status: 'Open' },
     ]);
@@ -99,7 +98,9 @@ describe.each(['storedFormat1.json', 'storedFormat2.json'])('%s', (name) => {
     expectWhole();
     await phone.run(chooseLanguage(null));
     await phone.run(chooseLanguage('ja'));
-    expect([...phone.device.rows.values()].map((text) => JSON.parse(text).format)).not.toContain(1);
+    expect(new Set([...phone.device.rows.values()].map((text) => JSON.parse(text).format))).toEqual(
+      new Set([3])
+    );
     await phone.relaunch();
     expectWhole();
   });
@@ -112,6 +113,50 @@ describe.each(['storedFormat1.json', 'storedFormat2.json'])('%s', (name) => {
     expect([phone.statuses(), phone.total()]).toEqual([['saved', 'notSaved'], current(45, 2)]);
     await phone.retry(1);
     expect(phone.jira.issue('PRJ-13').summary).toBe('Notes');
+  });
+});
+
+describe('a record of format 2', () => {
+  const START = Date.parse('2026-03-19T13:50+08:00');
+  async function launchWith(change: (entry: object) => object) {
+    const stored = fixture('storedFormat2.json');
+    const [entry] = stored.rows['work-hours/worklogs/2026-03'].data.worklogs;
+    Object.assign(stored.rows['work-hours/pending/a'].data, change(entry));
+    delete stored.rows['work-hours/pending/b'];
+    await launchFrom(stored);
+    phone.jira.isReachable = true;
+    phone.jira.own()[0]!.started = entry.started;
+  }
+  const changing = (kind: string, more: object) => (entry: object) => ({
+    write: { kind, issueKey: 'PRJ-12', entry, ...more },
+    tries: [kind],
+  });
+
+  test.each([
+    [
+      'edit',
+      { edit: { startTime: '10:00', comment: 'New' } },
+      [{ started: Date.parse('2026-03-19T10:00+08:00'), comment: 'New' }],
+      'Payment API',
+    ],
+    ['delete', {}, [], 'Payment API'],
+    ['summary', { issueId: '20000', summary: 'Renamed' }, [{}], 'Renamed'],
+  ])('of the kind %s is sent by Retry', async (kind, more, worklogs, summary) => {
+    await launchWith(changing(kind, more));
+    expect(phone.statuses()).toEqual(['notConfirmed']);
+    await phone.retry();
+    expect([phone.jira.issue('PRJ-12'), phone.cards()]).toMatchObject([{ worklogs, summary }, []]);
+  });
+
+  test('that was sent with two starts has one card, and is looked for under both', async () => {
+    await launchWith(() => ({ tries: [`${START - 3_600_000} 900`, `${START} 900`] }));
+    await phone.run(chooseLanguage('en'));
+    await phone.relaunch();
+    expect(phone.statuses()).toEqual(['notConfirmed']);
+    phone.jira.seed('PRJ-12', 15, '2026-03-19T12:50+08:00');
+    phone.jira.requests.length = 0;
+    await phone.retry();
+    expect([phone.question(), phone.jira.sent(POST)]).toEqual(['inJira', []]);
   });
 });
 
@@ -234,7 +279,7 @@ test('if storage cannot even be listed, the token and every row stay', async () 
 });
 
 test("a newer version's rows are left as they are", async () => {
-  const newer = '{"format":3,"data":"from tomorrow"}';
+  const newer = '{"format":4,"data":"from tomorrow"}';
   const names = ['preferences', 'favorites', 'worklogs/2026-03', 'timers'];
   names.forEach((name) => setRow(name, newer));
   await phone.relaunch();

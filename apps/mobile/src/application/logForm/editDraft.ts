@@ -1,48 +1,49 @@
-import { nanoid } from '@reduxjs/toolkit';
 import isEqual from 'lodash/isEqual';
 
-import { dayOfDraft, onDay, startOfDraft, withoutSentComment } from '../../domain/draft';
+import { dayOfDraft, onDay, startOfDraft, withoutSent, type Draft } from '../../domain/draft';
+import { statusOf } from '../../domain/pendingWrites';
 import type { ClockTime, DayKey, LogDraft } from '../../domain/types';
-import type { EntryWrite } from '../../domain/writes';
 import { draftChanged } from '../../state/draft';
 import { selectKnownEntries } from '../../state/periodSelectors';
 import type { RootState } from '../../state/root';
+import { toastClosed } from '../../state/toast';
+import { selectPending, selectTied } from '../../state/writeSelectors';
 import { parseDuration } from '../../validation/duration';
 import { tidyIssueKey } from '../../validation/issueKey';
-import type { LogIntent } from '../../validation/workForms';
 import type { UseCase } from '../useCase';
-
-export type DraftText = Pick<LogDraft, 'issueKey' | 'timeText' | 'comment'>;
+import { closePending, editForm, isEndedByEdit, untieForm } from '../writes/updatePending';
 
 export function selectDraftDay({ draft, clock }: RootState): DayKey {
   return dayOfDraft(draft, clock.today);
 }
 
 export function selectDraftSeconds({ draft }: RootState): number | null {
-  const parsed = parseDuration(draft.timeText);
+  const parsed = parseDuration(draft.time);
   return parsed.ok ? parsed.value : null;
 }
 
 export function selectDraftStart(state: RootState, seconds: number): number {
+  const tied = selectTied(state, 'entry')?.write;
+  if (tied?.kind === 'entry') return tied.work.started;
   const entries = selectKnownEntries(state, selectDraftDay(state));
   return startOfDraft(state.draft, seconds, state.clock.minute, entries);
 }
 
-/** Compares meaning, so tidying a key or typing `90m` as `1h30m` is no change of entry. */
-export function editDraft(change: Partial<DraftText>): UseCase {
+/** Tidying the key, or choosing what was chosen already, is no edit. */
+export function editDraft(change: Partial<Draft>): UseCase {
   return (dispatch, getState) => {
     const { draft, clock } = getState();
-    const { issueKey, timeText } = { ...draft, ...change };
-    const isOtherIssue = tidyIssueKey(issueKey) !== tidyIssueKey(draft.issueKey);
-    const isOtherEntry =
-      isOtherIssue || !isEqual(parseDuration(timeText), parseDuration(draft.timeText));
-    const edited = {
-      ...(isOtherIssue ? withoutSentComment(draft) : draft),
-      ...(isOtherEntry && { attempt: null }),
-      ...(change.comment !== undefined && { commentSentOn: null }),
-      ...change,
-    };
-    dispatch(draftChanged(onDay(edited, clock.today)));
+    const isOtherIssue =
+      tidyIssueKey(change.issueKey ?? draft.issueKey) !== tidyIssueKey(draft.issueKey);
+    const isEdit =
+      isOtherIssue || !isEqual({ ...draft, ...change, issueKey: draft.issueKey }, draft);
+    const tied = selectTied(getState(), 'entry');
+    // A correction is still the same entry, so its comment and start go with it to the right issue.
+    const own = isEdit && tied && isEndedByEdit(tied) ? { ...draft, sent: null } : draft;
+    if (isEdit) dispatch(editForm('entry'));
+    dispatch(
+      draftChanged(onDay({ ...(isOtherIssue ? withoutSent(own) : own), ...change }, clock.today))
+    );
   };
 }
 
@@ -51,31 +52,32 @@ export function chooseDate(day: DayKey): UseCase {
     const { draft, clock } = getState();
     // Today is kept as null, so that the form follows the clock past midnight.
     const date = day === clock.today ? null : day;
-    const startDate = draft.startTime && day;
-    dispatch(draftChanged(onDay({ ...draft, date, startDate, attempt: null }, clock.today)));
+    dispatch(editDraft({ date, startDate: draft.startTime && day }));
   };
 }
 
 /** `day` is the one that the form showed when the picker opened. A null start is automatic. */
 export function chooseStart(startTime: ClockTime | null, day: DayKey): UseCase {
+  return editDraft({ startTime, startDate: startTime && day });
+}
+
+/** Puts a whole entry into the form: after Undo, from a card, or from a delete's toast. */
+export function fillDraft({ date, ...fields }: LogDraft, cardId?: string): UseCase {
   return (dispatch, getState) => {
-    const state = getState();
-    const chosen = { ...state.draft, startTime, startDate: startTime && day };
-    const onItsDay = { ...state, draft: { ...chosen, date: day, attempt: null } };
-    const started = selectDraftStart(onItsDay, selectDraftSeconds(state) ?? 0);
-    const attempt = chosen.attempt && { ...chosen.attempt, started };
-    dispatch(draftChanged(onDay({ ...chosen, attempt }, state.clock.today)));
+    const { draft, clock } = getState();
+    const card = selectPending(getState(), cardId);
+    // Jira may have turned out to hold it since Edit was tapped.
+    if (card && statusOf(card) !== 'notSaved') return;
+    dispatch(untieForm('entry'));
+    if (card) dispatch(closePending(card.id));
+    dispatch(toastClosed());
+    dispatch(draftChanged({ ...draft, ...fields, sent: null }));
+    dispatch(chooseDate(date ?? clock.today));
   };
 }
 
-/** The entry that the form describes. From here on, the form keeps this entry's date and start. */
-export function attemptEntry({ issueKey, seconds, comment }: LogIntent): UseCase<EntryWrite> {
-  return (dispatch, getState) => {
-    const { draft } = getState();
-    const started = selectDraftStart(getState(), seconds);
-    const attempt = draft.attempt ?? { id: nanoid(), started };
-    dispatch(draftChanged({ ...draft, attempt }));
-    const work = { started, timeSpentSeconds: seconds, comment };
-    return { kind: 'entry', issueKey, work, attemptId: attempt.id, timeText: draft.timeText };
-  };
+/** Whether filling the form would lose something that the user typed and that no card holds. */
+export function selectHasTypedEntry(state: RootState): boolean {
+  const { time, comment } = withoutSent(state.draft);
+  return (time !== '' || comment !== '') && !selectTied(state, 'entry');
 }

@@ -6,6 +6,7 @@ import { userDataWiped } from '../../state/root';
 import { signedIn, tokenRejected, wipeFailed } from '../../state/session';
 import type { SignInForm } from '../../validation/signInForm';
 import { outcomeOf, persist, shared, type Outcome, type Services, type UseCase } from '../useCase';
+import { clearForms } from '../writes/updatePending';
 
 const CLOUD_HOST = /\.(?:atlassian\.net|jira\.com)\.?$/;
 
@@ -36,6 +37,7 @@ export function resumeSignIn(connection: Connection, token: string): UseCase {
       // The token stays in the keychain: some 401s pass, and Jira shows a token only once.
       onTokenRejected() {
         closeClient(services);
+        dispatch(clearForms());
         dispatch(tokenRejected());
       },
       onContact(isAnswering) {

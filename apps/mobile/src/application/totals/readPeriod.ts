@@ -51,7 +51,7 @@ export async function readPeriod(context: JiraContext, request: Request): Promis
   }
 
   async function readLong(issue: WorkedIssue): Promise<void> {
-    if (!(await readList(context, issue, options))) withheldIds.push(issue.id);
+    if (!(await readList(context, issue, options)).isWhole) withheldIds.push(issue.id);
   }
 
   async function readLeftOut(id: string): Promise<void> {

@@ -1,6 +1,6 @@
 import { hasProblem } from '../../domain/problems';
-import type { WorkedIssue } from '../../domain/types';
-import type { ReadList, Sequence } from '../../domain/worklogCache';
+import type { WorkedIssue, Worklog } from '../../domain/types';
+import { EMPTY_LIST, type ReadList, type Sequence } from '../../domain/worklogCache';
 import { chooseSource } from '../../domain/worklogSource';
 import type { FullIssue, ReadOptions, WorklogList } from '../../jira/JiraClient';
 import { titlesSeen } from '../../state/titles';
@@ -9,6 +9,9 @@ import { shared, type JiraContext } from '../useCase';
 import { nextSequence } from './sequence';
 
 export type ListOptions = ReadOptions & Readonly<{ force: boolean }>;
+
+/** The user's own worklogs on an issue. Not whole where Jira withheld some. */
+export type OwnList = Readonly<{ worklogs: readonly Worklog[]; isWhole: boolean }>;
 
 const PASSING_FAILURES = 2;
 const NOTHING_LISTED: WorklogList = { worklogs: [], total: 0, cutAfterId: 0 };
@@ -53,7 +56,7 @@ async function fetchList(
   { jira, dispatch, listFailures }: JiraContext,
   { id, key, updated, worklogTotal, ownWorklogs }: WorkedIssue,
   { isPatient }: ReadOptions
-): Promise<boolean> {
+): Promise<OwnList> {
   const readBegan = nextSequence();
   let list = NOTHING_LISTED;
   try {
@@ -62,7 +65,7 @@ async function fetchList(
   } catch (error) {
     if (hasProblem(error, 'notFound')) {
       dispatch(issueGone({ id, readBegan }));
-      return true;
+      return { worklogs: [], isWhole: true };
     }
     if (!isWithheld(error, id, listFailures)) throw error;
   }
@@ -74,18 +77,19 @@ async function fetchList(
   const isLong = !ownWorklogs && worklogTotal !== null && list !== NOTHING_LISTED;
   const version = isLong && updated > 0 ? { updated, total: worklogTotal, isWhole } : null;
   dispatch(listsRead([{ issueId: id, worklogs, cutAfterId, version, readBegan }]));
-  return isWhole;
+  return { worklogs, isWhole };
 }
 
-/** Brings the cache up to date with an issue's own list. False if Jira withheld some of it. */
+/** Brings the cache up to date with an issue's own list. */
 export async function readList(
   context: JiraContext,
   issue: WorkedIssue,
   options: ListOptions
-): Promise<boolean> {
+): Promise<OwnList> {
   const cache = context.getState().worklogs;
   if (chooseSource(issue, cache, options.force) === 'cached') {
-    return cache.lists[issue.id]?.version?.isWhole ?? false;
+    const { worklogs, version } = cache.lists[issue.id] ?? EMPTY_LIST;
+    return { worklogs, isWhole: version?.isWhole ?? false };
   }
   if (options.force || issue.ownWorklogs) return fetchList(context, issue, options);
   // Report may want the very list that Home is still reading.

@@ -1,130 +1,145 @@
-import uniq from 'lodash/uniq';
+import sortBy from 'lodash/sortBy';
+import uniqWith from 'lodash/uniqWith';
 
-import { withAbsences, withFindings } from '../../domain/pendingCheck';
-import { isOpen, needsCheck, type PendingWrite } from '../../domain/pendingWrites';
-import { hasProblem, meansIssueIsGone, type Problem } from '../../domain/problems';
-import { isAboutWorklogs, type IssueSnapshot } from '../../domain/writes';
-import { selectTitle } from '../../state/issueSelectors';
-import { isOnTime, watchesExpired } from '../../state/writes';
+import { isClosed, isSameIssue, statusOf, type PendingWrite } from '../../domain/pendingWrites';
+import { hasProblem, isRefusal, meansIssueIsGone } from '../../domain/problems';
+import { findMatches, isAboutWorklogs, isAddition, isApplied } from '../../domain/writes';
+import type { IssueSnapshot } from '../../domain/writes';
+import type { FullIssue } from '../../jira/JiraClient';
+import type { RootState } from '../../state/root';
+import { watchesExpired } from '../../state/writes';
 import { selectPending } from '../../state/writeSelectors';
 import { fetchAndCacheIssue, readList } from '../totals/readWorklogs';
-import { withJira, type JiraContext, type UseCase } from '../useCase';
-import { afterSaved } from './afterSaved';
+import { withJira, type JiraContext, type Running, type UseCase } from '../useCase';
+import { takeDeleted, takeProblem, takeSaved } from './takeOutcome';
 import { updatePending } from './updatePending';
 
-async function readSnapshot(
-  context: JiraContext,
-  issueKey: string,
-  { needsWorklogs, force }: Readonly<{ needsWorklogs: boolean; force: boolean }>
-): Promise<IssueSnapshot> {
-  const issue = await fetchAndCacheIssue(context, issueKey);
-  const hasAllWorklogs =
-    !!issue.ownWorklogs || (needsWorklogs && (await readList(context, issue, { force })));
-  const worklogs = context.getState().worklogs.lists[issue.id]?.worklogs ?? [];
-  return { summary: issue.summary, subtasks: issue.subtasks, worklogs, hasAllWorklogs };
+/** Asked once the issue's id is known. `cached` takes a list that Jira says is unchanged. */
+export type ListNeed = () => 'none' | 'cached' | 'fresh';
+
+export type CheckedIssue = FullIssue & IssueSnapshot;
+
+export function requestName(id: string): string {
+  return `request ${id}`;
 }
 
-/** Unsaved writes are matched first. Otherwise a saved one could take their entry for its copy. */
-function byClaim(one: PendingWrite, other: PendingWrite): number {
-  const rank = (pending: PendingWrite): number => pending.saved.length + (isOpen(pending) ? 0 : 1);
-  return rank(one) - rank(other) || other.createdAt - one.createdAt;
+/** The key that the record's issue has now. */
+export function issueKeyOf({ titles }: RootState, { write, issueId }: PendingWrite): string {
+  return titles[issueId ?? '']?.key ?? write.issueKey;
 }
 
-function takeFindings(
-  { dispatch, getState }: JiraContext,
-  { id, write, saved }: PendingWrite,
-  issue: IssueSnapshot
-): void {
-  dispatch(updatePending(id, (pending) => withFindings(pending, issue)));
-  const isNewlySaved = saved.length === 0 && !!selectPending(getState(), id)?.saved.length;
-  // If its request is still within 15 seconds, the user is told when Jira's answer comes.
-  if (isNewlySaved && !isOnTime(getState().writes.requests[id])) dispatch(afterSaved(id, write));
+function needsCheck(pending: PendingWrite): boolean {
+  return pending.tries > 0 || (!isClosed(pending) && statusOf(pending) === 'savedTwice');
 }
 
-function withIssueGone(pending: PendingWrite, lastCheck: PendingWrite['lastCheck']): PendingWrite {
-  return pending.saved.length > 0
-    ? pending
-    : { ...pending, lastCheck, problem: { code: 'notFound' } };
+function selectChecked(state: RootState, { id }: PendingWrite): PendingWrite[] {
+  const own = selectPending(state, id);
+  return state.writes.pending.filter((each) => own && isSameIssue(each, own) && needsCheck(each));
 }
 
-/** Looks in Jira for the pending writes of one issue. Rejects if Jira cannot be asked. */
+/** Where two writes would make the same entry, it goes to the one likeliest to have made it. */
+function inClaimOrder(records: PendingWrite[], running: Running): PendingWrite[] {
+  return sortBy(records, [
+    ({ id }) => !running.has(requestName(id)),
+    (pending) => pending.saved.length + Number(isClosed(pending)),
+    ({ createdAt }) => -createdAt,
+  ]);
+}
+
+function takeFindings({ id, write, knownIds }: PendingWrite, issue: IssueSnapshot): UseCase {
+  return (dispatch, getState) => {
+    const applied = !isAddition(write) && isApplied(write, issue) ? [{ id }] : [];
+    for (const item of isAddition(write) ? findMatches(write, issue) : applied) {
+      const { tries = 0, takenIds = [] } = selectPending(getState(), id) ?? {};
+      const isNew = ![...knownIds, ...takenIds].includes(item.id);
+      if (tries > 0 && isNew) dispatch(takeSaved(id, item, false));
+    }
+  };
+}
+
+/** Only an addition can be doubled, so a closed change is not looked for again. */
+function takeAbsence(id: string, isCertain: boolean): UseCase {
+  return updatePending(id, (pending) => ({
+    lastCheck: isCertain ? 'notFound' : 'unlisted',
+    ...(isClosed(pending) && !isAddition(pending.write) && { tries: 0 }),
+  }));
+}
+
+/** Reads a record's issue, and settles every record on it that the reply can speak for. */
 export async function checkIssue(
   context: JiraContext,
-  issueKey: string,
-  isChecked: (pending: PendingWrite) => boolean,
-  force: boolean
-): Promise<void> {
-  const { dispatch, getState, now } = context;
-  const onIssue = (): PendingWrite[] =>
-    getState().writes.pending.filter(
-      (pending) => pending.write.issueKey === issueKey && needsCheck(pending)
-    );
-  const before = onIssue().filter(isChecked);
-  const { requests } = getState().writes;
-  const needsWorklogs = before.some(({ write }) => isAboutWorklogs(write));
-  const issue = await readSnapshot(context, issueKey, { needsWorklogs, force }).catch(
-    (error: unknown) => {
-      if (!meansIssueIsGone(error)) throw error;
-      // An issue that exists but is now hidden may well hold the write. A mistyped key cannot.
-      const mayExist = !hasProblem(error, 'notFound') || !!selectTitle(getState(), issueKey);
-      return mayExist ? 'unlisted' : 'notFound';
+  record: PendingWrite,
+  listNeed: ListNeed
+): Promise<CheckedIssue> {
+  const { dispatch, getState, running } = context;
+  // A request that is open at any time during the read may be saved after it.
+  const before = getState().writes.pending.filter(({ id }) => !running.has(requestName(id)));
+  const isQuiet = ({ id, tries }: PendingWrite): boolean =>
+    !running.has(requestName(id)) && before.some((each) => each.id === id && each.tries === tries);
+
+  const read = fetchAndCacheIssue(context, issueKeyOf(getState(), record));
+  const issue = await read.catch((error: unknown) => {
+    if (!meansIssueIsGone(error)) throw error;
+    // An issue that exists but is now hidden may well hold the write. A mistyped key cannot.
+    const isMistyped = hasProblem(error, 'notFound') && !record.issueId;
+    for (const { id } of selectChecked(getState(), record).filter(isQuiet)) {
+      dispatch(takeProblem(id, { code: 'notFound' }));
+      dispatch(takeAbsence(id, isMistyped));
     }
-  );
-
-  if (typeof issue === 'object')
-    onIssue()
-      .sort(byClaim)
-      .forEach((pending) => takeFindings(context, pending, issue));
-
-  for (const { id, tries } of before) {
-    // A try that was open at any time during the read may have been saved after it.
-    const isOver = (pending: PendingWrite): boolean =>
-      pending.tries === tries && !requests[id] && !getState().writes.requests[id];
-    dispatch(
-      updatePending(id, (pending) => {
-        if (!isOver(pending)) return pending;
-        return typeof issue === 'object'
-          ? withAbsences(pending, issue, now())
-          : withIssueGone(pending, issue);
-      })
-    );
+    throw error;
+  });
+  // A moved issue answers under its new key, so the old one is in no title.
+  for (const { id, issueId, write } of getState().writes.pending) {
+    const isNamed = !issueId && write.issueKey === record.write.issueKey;
+    if (isNamed) dispatch(updatePending(id, () => ({ issueId: issue.id })));
   }
+
+  const need = issue.ownWorklogs ? 'none' : listNeed();
+  const list = need === 'none' ? null : await readList(context, issue, { force: need === 'fresh' });
+  const worklogs = issue.ownWorklogs ?? list?.worklogs ?? [];
+  const snapshot = { ...issue, worklogs, hasAllWorklogs: !!issue.ownWorklogs || !!list?.isWhole };
+  const checked = (): PendingWrite[] =>
+    selectChecked(getState(), record).filter(
+      ({ write }) => issue.ownWorklogs || list || !isAboutWorklogs(write)
+    );
+
+  for (const each of inClaimOrder(checked(), running)) dispatch(takeFindings(each, snapshot));
+  for (const { id, write, saved } of checked().filter(isQuiet)) {
+    const isListed = snapshot.hasAllWorklogs || !isAboutWorklogs(write);
+    if (saved.length === 0) dispatch(takeAbsence(id, isListed));
+    // Only what was saved before this read began can be missing from it.
+    for (const item of (isListed && before.find((each) => each.id === id)?.saved) || []) {
+      const isThere = [...worklogs, ...issue.subtasks].some((each) => each.id === item.id);
+      if (!isThere) dispatch(takeDeleted(item.id));
+    }
+  }
+  return snapshot;
 }
 
-/** Jira's reason for a failed try says more than why its check failed, so it stays. */
-function withCheckProblem(pending: PendingWrite, problem: Problem): PendingWrite {
-  const isUnexplained =
-    pending.lastCheck === 'none' && pending.saved.length === 0 && !pending.problem?.reason;
-  return isUnexplained && pending.problem?.code !== problem.code
-    ? { ...pending, problem }
-    : pending;
-}
-
-/** Checks the pending writes, or one of them. Nothing is sent, and a failure changes no status. */
-export function checkPendingWrites(onlyId?: string): UseCase<Promise<void>> {
+/** Checks every record that may be in Jira. Nothing is sent, and a failure changes no status. */
+export function checkPendingWrites(): UseCase<Promise<void>> {
   return async (dispatch, getState, { now }) => {
-    const { pending: all, requests } = getState().writes;
-    const due = all.filter(
-      (pending) =>
-        needsCheck(pending) &&
-        !isOnTime(requests[pending.id]) &&
-        (onlyId ?? pending.id) === pending.id
-    );
-    const isDue = ({ id }: PendingWrite): boolean => due.some((each) => each.id === id);
-    const outcomes = await Promise.all(
-      uniq(due.map(({ write }) => write.issueKey)).map(async (issueKey) => {
-        const outcome = await dispatch(
-          withJira((context) => checkIssue(context, issueKey, isDue, false))
-        );
-        for (const { id } of due.filter(({ write }) => write.issueKey === issueKey)) {
-          if (outcome.status === 'failed')
-            dispatch(updatePending(id, (pending) => withCheckProblem(pending, outcome.problem)));
-        }
-        return outcome;
-      })
-    );
-    // A closed write is forgotten after a day, but never without a check that got an answer.
-    if (!onlyId && outcomes.every(({ status }) => status === 'done'))
-      dispatch(watchesExpired(now()));
+    const unconfirmed = (record: PendingWrite): PendingWrite[] =>
+      selectChecked(getState(), record).filter((each) => statusOf(each) === 'notConfirmed');
+
+    async function check(record: PendingWrite): Promise<boolean> {
+      const listNeed: ListNeed = () => {
+        if (!selectChecked(getState(), record).some(({ write }) => isAboutWorklogs(write)))
+          return 'none';
+        return unconfirmed(record).length > 0 ? 'fresh' : 'cached';
+      };
+      const outcome = await dispatch(withJira((context) => checkIssue(context, record, listNeed)));
+      if (outcome.status !== 'failed') return outcome.status === 'done';
+      for (const { id, problem } of unconfirmed(record)) {
+        // Jira's reason for a failed try says more than why its check failed.
+        const isNews = !problem?.reason && problem?.code !== outcome.problem.code;
+        if (isNews) dispatch(takeProblem(id, outcome.problem));
+      }
+      return isRefusal(outcome.problem);
+    }
+
+    const due = uniqWith(getState().writes.pending.filter(needsCheck), isSameIssue);
+    // A closed record is forgotten after a day, but never without a check that got an answer.
+    if ((await Promise.all(due.map(check))).every(Boolean)) dispatch(watchesExpired(now()));
   };
 }

@@ -1,59 +1,120 @@
 import { nanoid } from '@reduxjs/toolkit';
 
-import { isOpen, isUnsettled, unsentWrite, type PendingWrite } from '../../domain/pendingWrites';
-import { targetOf, type Write } from '../../domain/writes';
+import { dayOf } from '../../domain/days';
+import { alreadyHas } from '../../domain/entryEdit';
+import { canRetry, statusOf, UNSENT, type PendingWrite } from '../../domain/pendingWrites';
+import { ProblemError } from '../../domain/problems';
+import type { Question } from '../../domain/questions';
+import { formOf, isAddition, type FormName, type Write } from '../../domain/writes';
+import { selectTitle } from '../../state/issueSelectors';
 import { toastClosed, toastShown } from '../../state/toast';
-import { shared, withJira, type JiraContext, type Outcome, type UseCase } from '../useCase';
-import { checkThen } from './checkThen';
-import { prepareWrite } from './prepareWrite';
-import { closeIfSavedOnce } from './updatePending';
-import { sendTracked } from './sendTracked';
+import { attemptChanged, formChanged, pendingChanged } from '../../state/writes';
+import { selectPending, selectRelated, selectTied } from '../../state/writeSelectors';
+import { loadPeriod } from '../totals/loadPeriod';
+import { outcomeOf, withJira, type JiraContext, type UseCase } from '../useCase';
+import { checkIssue } from './checkPending';
+import { checkThenSend, selectEntriesOfItsDay } from './checkThenSend';
+import { untilOverdue } from './sendTracked';
+import { deleteEntry } from './sendWrite';
+import { takeDeleted, takeProblem } from './takeOutcome';
+import { closePending, untieForm, updatePending } from './updatePending';
 
-/** The record that holds the write's outcome, or the one that the user must be asked about. */
-export type Submitted = Readonly<{ pendingId: string; needsAnswer: boolean }>;
-export type SubmitOutcome = Outcome<Submitted>;
-
-async function submit(
+type Work = (
   context: JiraContext,
-  write: Write,
-  isConfirmed: boolean
-): Promise<Submitted> {
-  const { dispatch, getState, now } = context;
-  const before = getState().writes.pending;
-  // A write that is saved during this submit still counts, although its record closes.
-  const doneIds = before
-    .filter((each) => !isOpen(each) && each.saved.length > 0)
-    .map(({ id }) => id);
-  const related = (): PendingWrite[] =>
-    getState().writes.pending.filter(
-      (each) =>
-        targetOf(each.write) === targetOf(write) &&
-        (isOpen(each) || isUnsettled(each) || (each.saved.length > 0 && !doneIds.includes(each.id)))
-    );
+  pending: PendingWrite,
+  isFirst: boolean
+) => Promise<Question | void>;
 
-  dispatch(toastClosed());
-  const prepared = await prepareWrite(context, write);
-  return checkThen(context, write, { related, isConfirmed }, async (plan) => {
-    if (plan.action === 'ask') return { pendingId: plan.pending.id, needsAnswer: true };
-    for (const each of getState().writes.pending) {
-      if (each.write.kind === write.kind && isOpen(each)) dispatch(closeIfSavedOnce(each.id));
-    }
-    if (plan.action === 'report') {
-      if (write.kind === 'entry') dispatch(toastShown({ code: 'alreadyLogged', write }));
-      return { pendingId: plan.pending.id, needsAnswer: false };
-    }
+/** Carries out one tap on a record. A second tap meanwhile does nothing. */
+function attempt(id: string, isFirst: boolean, work: Work): UseCase<Promise<unknown>> {
+  return withJira(async (context) => {
+    const { dispatch, getState } = context;
+    const pending = selectPending(getState(), id);
+    if (!pending || id in getState().writes.attempts) return;
+    dispatch(attemptChanged({ id, attempt: { isFirst } }));
+    dispatch(toastClosed());
+    const outcome = await outcomeOf(work(context, pending, isFirst));
+    if (outcome.status === 'failed') dispatch(takeProblem(id, outcome.problem));
+    const question = outcome.status === 'done' && outcome.value;
+    dispatch(attemptChanged({ id, attempt: question ? { isFirst, question } : undefined }));
 
-    const record = plan.replacing ?? unsentWrite(nanoid(), write, now());
-    await sendTracked(context, record, write, prepared);
-    return { pendingId: record.id, needsAnswer: false };
+    const { write, problem, saved, closedAt } = selectPending(getState(), id) ?? pending;
+    // The user may have left. A screen that shows the card closes this again.
+    if (closedAt === null && (saved.length !== 1 || !getState().toast)) {
+      dispatch(toastShown({ code: 'needsAttention', pendingId: id }));
+    }
+    if (problem?.code === 'entryGone' && 'entry' in write) {
+      void dispatch(loadPeriod(dayOf(write.entry.started), { force: true }));
+    }
   });
 }
 
-/** Every write starts here. A second tap joins the first, and `isConfirmed` answers its question. */
-export function submitWrite(write: Write, isConfirmed = false): UseCase<Promise<SubmitOutcome>> {
-  return withJira((context) =>
-    shared(context.running, `submit ${JSON.stringify(write)}`, () =>
-      submit(context, write, isConfirmed)
-    )
-  );
+/** Every write starts here, as a new record. Resolves to its id when the first attempt ends. */
+export function submitWrite(write: Write, form?: FormName): UseCase<Promise<string>> {
+  return async (dispatch, getState, { now }) => {
+    const id = nanoid();
+    const issueId =
+      'entry' in write ? write.entry.issueId : selectTitle(getState(), write.issueKey)?.id;
+    const knownIds = selectEntriesOfItsDay(getState(), write).map((entry) => entry.id);
+    dispatch(
+      pendingChanged({ ...UNSENT, id, write, issueId: issueId ?? null, knownIds, createdAt: now() })
+    );
+    if (form) dispatch(formChanged({ form, last: { id, isTied: true } }));
+    // The user's latest word on an entry or a title replaces the one before.
+    const replaced = isAddition(write) ? [] : selectRelated(getState(), id).slice(0, -1);
+    replaced.forEach((each) => dispatch(closePending(each.id)));
+    await dispatch(attempt(id, true, checkThenSend));
+    return id;
+  };
+}
+
+export function retryPending(id: string): UseCase<Promise<unknown>> {
+  return attempt(id, false, checkThenSend);
+}
+
+/** While a form is tied to a record, its button and that record's Retry are one action. */
+export function submitForm(write: Write): UseCase<Promise<unknown>> {
+  return (dispatch, getState) => {
+    const tied = selectTied(getState(), formOf(write));
+    const isRetry = tied?.write.kind === write.kind && canRetry(tied);
+    return dispatch(isRetry ? retryPending(tied.id) : submitWrite(write, formOf(write)));
+  };
+}
+
+export function answerQuestion(
+  id: string,
+  answer: 'both' | 'replace' | 'cancel'
+): UseCase<Promise<void>> {
+  return async (dispatch, getState) => {
+    const { isFirst = false, question } = getState().writes.attempts[id] ?? {};
+    if (!question) return;
+    dispatch(attemptChanged({ id }));
+    const [form, other] = [formOf(question.write), selectPending(getState(), question.id)];
+    if (answer === 'cancel') {
+      // A submit that is taken back at once leaves its text in the form, and no card.
+      if (!isFirst || selectTied(getState(), form)?.id !== id) return;
+      dispatch(untieForm(form));
+      return dispatch(closePending(id));
+    }
+    const askedIds = [question.id, ...(other?.saved.map((item) => item.id) ?? [])];
+    if (answer === 'both')
+      dispatch(updatePending(id, (now) => ({ knownIds: [...now.knownIds, ...askedIds] })));
+    else if (other && statusOf(other) === 'notSaved') dispatch(closePending(other.id));
+    await dispatch(attempt(id, isFirst, checkThenSend));
+  };
+}
+
+/** Deletes the later of two entries that one write made, if both are still as it made them. */
+export function removeCopy(id: string): UseCase<Promise<unknown>> {
+  return attempt(id, false, async (context, pending) => {
+    const issue = await checkIssue(context, pending, () => 'fresh');
+    const { write, saved } = selectPending(context.getState(), id) ?? pending;
+    if (write.kind !== 'entry' || saved.length < 2) return;
+    const copies = saved.map((item) => issue.worklogs.find((each) => each.id === item.id));
+    const entry = copies.every((each) => each && alreadyHas(each, write.work)) && copies.at(-1);
+    if (!entry) throw new ProblemError({ code: 'changed' });
+    await untilOverdue(deleteEntry(context, issue.key, entry));
+    context.dispatch(takeDeleted(entry.id));
+    context.dispatch(toastShown({ code: 'entryDeleted' }));
+  });
 }

@@ -28,6 +28,7 @@ export const messages = {
   'action.delete': 'Delete',
   'action.discard': 'Discard',
   'action.done': 'Done',
+  'action.edit': 'Edit',
   'action.refresh': 'Refresh',
   'action.retry': 'Retry',
   'action.save': 'Save',
@@ -43,6 +44,7 @@ export const messages = {
   'common.labelled': '{{label}}: {{value}}',
   'common.discardQuestion': 'Discard what you typed?',
   'common.listSeparator': ', ',
+  'common.none': 'None',
 
   'duration.spoken': '{{hours}} {{minutes}}',
   'duration.hours_one': '{{count}} hour',
@@ -149,8 +151,6 @@ export const messages = {
 
   'issue.title': 'Issue details',
   'issue.unassigned': 'Unassigned',
-  'issue.noParent': 'None',
-  'issue.restored': 'The old summary is back. Retry sends the one below.',
 
   'subtask.title': 'New sub-task',
   'subtask.parentHint': 'Key or summary',
@@ -193,9 +193,9 @@ export const messages = {
   'total.atLeast': 'At least this much. Jira would not give all the hours on {{issueKeys}}.',
   'total.dated': '{{total}}, {{asOf}}',
 
-  'write.entry': '{{duration}} on {{issueKey}} for {{day}}',
-  'write.edit': 'the change to {{duration}} on {{issueKey}} for {{day}}',
-  'write.delete': 'the removal of {{duration}} on {{issueKey}} for {{day}}',
+  'write.entry': '{{duration}} on {{issueKey}} for {{day}}, from {{time}}',
+  'write.edit': 'the edit of {{duration}} on {{issueKey}} for {{day}}, from {{time}}',
+  'write.delete': 'the removal of {{duration}} on {{issueKey}} for {{day}}, from {{time}}',
   'write.subtask': 'a sub-task of {{issueKey}}',
   'write.summary': 'the new summary of {{issueKey}}',
 
@@ -209,6 +209,7 @@ export const messages = {
   'status.created': 'Created',
   'status.savedTwice': 'Saved twice',
   'status.createdTwice': 'Created twice',
+  'status.inJira': 'Already in Jira',
 
   'pending.cannotTellHint':
     "Jira won't list this issue's worklogs. Look there before you send it again.",
@@ -216,11 +217,12 @@ export const messages = {
   'pending.openInJira': 'Open in Jira',
   'pending.removeCopy': 'Remove the copy',
   'pending.keepBoth': 'Keep both',
-  'pending.logAnotherQuestion': 'Log another entry?',
-  'pending.logAnother': 'Log another',
-  'pending.createAnotherQuestion': 'Create another sub-task?',
-  'pending.createAnother': 'Create another',
   'pending.toAdd': 'To add',
+  'pending.logBothQuestion': 'Log this one too?',
+  'pending.logBoth': 'Log both',
+  'pending.createBothQuestion': 'Create this one too?',
+  'pending.createBoth': 'Create both',
+  'pending.replace': 'Replace it',
 
   'storage.unreadable': "Some saved data couldn't be read. Close the app and open it again.",
   'storage.newer': 'Some data was saved by a newer version. Update the app.',
@@ -239,13 +241,12 @@ export const messages = {
   'notice.entryDeleted': 'Entry deleted',
   'notice.summarySaved': 'Summary saved',
   'notice.cacheCleared': 'Cache cleared',
-  'notice.alreadyLogged': '{{duration}} on {{issueKey}} was already logged',
-  'notice.alreadyLoggedOn': '{{duration}} on {{issueKey}} was already logged for {{day}}',
-  'notice.needsAttention': 'Jira has not confirmed {{write}}. See Home.',
+  'notice.needsAttention': '{{write}}. See Home.',
   'notice.subtaskCreated': 'Created {{issueKey}}',
   'notice.undoing': 'Undoing…',
   'notice.nothingChanged': 'Nothing has changed',
   'notice.favoritesUnreadable': "Your saved favorites couldn't be read, so none can be added now",
+  'notice.logAgain': 'Log it again',
 
   'problem.keyMissing': 'Enter an issue key',
   'problem.keyInvalid': 'Enter an issue key such as PRJ-12',
@@ -306,6 +307,6 @@ export const messages = {
     "Nothing was sent, because this device couldn't save it first. Free up some storage.",
   'problem.wipeFailed': "Couldn't remove the saved data from this device. Try again.",
   'problem.tooSlow': "Jira's answer took too long to arrive. Try again on a faster connection.",
-  'problem.notSaved': 'Not saved',
   'problem.subtaskTypeMissing': 'Choose the type of sub-task',
+  'problem.changed': 'This has changed in Jira since, so nothing was sent',
 } as const;

@@ -31,6 +31,7 @@ export const messages: Messages = {
   'action.delete': '削除',
   'action.discard': '破棄',
   'action.done': '完了',
+  'action.edit': '編集',
   'action.refresh': '更新',
   'action.retry': '再試行',
   'action.save': '保存',
@@ -45,6 +46,7 @@ export const messages: Messages = {
   'common.labelled': '{{label}}：{{value}}',
   'common.discardQuestion': '入力内容を破棄しますか？',
   'common.listSeparator': '、',
+  'common.none': 'なし',
 
   'duration.spoken': '{{hours}}{{minutes}}',
   'duration.hours_other': '{{count}}時間',
@@ -148,8 +150,6 @@ export const messages: Messages = {
 
   'issue.title': '課題の詳細',
   'issue.unassigned': '未割り当て',
-  'issue.noParent': 'なし',
-  'issue.restored': '要約を元に戻しました。再試行すると、以下の内容を送信します。',
 
   'subtask.title': 'サブタスクの作成',
   'subtask.parentHint': '課題キーまたは要約',
@@ -194,9 +194,9 @@ export const messages: Messages = {
     '{{issueKeys}}の作業ログを一部取得できませんでした。実際の合計はこれより多い可能性があります。',
   'total.dated': '{{total}}（{{asOf}}）',
 
-  'write.entry': '{{day}}の{{issueKey}}（{{duration}}）',
-  'write.edit': '{{day}}の作業ログ（{{issueKey}}、{{duration}}）の変更',
-  'write.delete': '{{day}}の作業ログ（{{issueKey}}、{{duration}}）の削除',
+  'write.entry': '{{day}}の{{issueKey}}（{{time}}から{{duration}}）',
+  'write.edit': '{{day}}の作業ログ（{{issueKey}}、{{time}}から{{duration}}）の変更',
+  'write.delete': '{{day}}の作業ログ（{{issueKey}}、{{time}}から{{duration}}）の削除',
   'write.subtask': '{{issueKey}}のサブタスク',
   'write.summary': '{{issueKey}}の要約の変更',
 
@@ -210,6 +210,7 @@ export const messages: Messages = {
   'status.created': '作成済みでした',
   'status.savedTwice': '二重に記録されています',
   'status.createdTwice': '二重に作成されています',
+  'status.inJira': 'Jiraに登録済みです',
 
   'pending.cannotTellHint':
     'この課題の作業ログを取得できません。再送信する前にJiraで確認してください。',
@@ -217,11 +218,12 @@ export const messages: Messages = {
   'pending.openInJira': 'Jiraで開く',
   'pending.removeCopy': '重複を削除',
   'pending.keepBoth': '両方残す',
-  'pending.logAnotherQuestion': 'もう1件記録しますか？',
-  'pending.logAnother': 'もう1件記録',
-  'pending.createAnotherQuestion': 'もう1件作成しますか？',
-  'pending.createAnother': 'もう1件作成',
   'pending.toAdd': '追加する内容',
+  'pending.logBothQuestion': 'こちらも記録しますか？',
+  'pending.logBoth': '両方とも記録',
+  'pending.createBothQuestion': 'こちらも作成しますか？',
+  'pending.createBoth': '両方とも作成',
+  'pending.replace': '前の内容と置き換える',
 
   'storage.unreadable': '保存データの一部を読み込めませんでした。アプリを開き直してください。',
   'storage.newer':
@@ -243,13 +245,12 @@ export const messages: Messages = {
   'notice.entryDeleted': '作業ログを削除しました',
   'notice.summarySaved': '要約を保存しました',
   'notice.cacheCleared': 'キャッシュを消去しました',
-  'notice.alreadyLogged': '{{issueKey}}（{{duration}}）はすでに記録済みです',
-  'notice.alreadyLoggedOn': '{{day}}の{{issueKey}}（{{duration}}）はすでに記録済みです',
-  'notice.needsAttention': '{{write}}は確認が必要です。ホームを開いてください。',
+  'notice.needsAttention': '{{write}}。ホームで確認してください。',
   'notice.subtaskCreated': '{{issueKey}}を作成しました',
   'notice.undoing': '元に戻しています…',
   'notice.nothingChanged': '変更はありません',
   'notice.favoritesUnreadable': '保存済みのお気に入りを読み込めないため、今は追加できません',
+  'notice.logAgain': '記録し直す',
 
   'problem.keyMissing': '課題キーを入力してください',
   'problem.keyInvalid': '課題キーはPRJ-12の形式で入力してください',
@@ -318,6 +319,6 @@ export const messages: Messages = {
     '端末に保存できなかったため、送信を中止しました。空き容量を増やしてください。',
   'problem.wipeFailed': 'この端末の保存データを削除できませんでした。もう一度お試しください。',
   'problem.tooSlow': 'Jiraの応答がタイムアウトしました。通信状態のよい場所で再試行してください。',
-  'problem.notSaved': '保存されていません',
   'problem.subtaskTypeMissing': 'サブタスクの課題タイプを選択してください',
+  'problem.changed': 'その後Jiraで変更されたため、送信しませんでした',
 };

@@ -9,6 +9,7 @@ import { MONTH, POST, SEARCH, startPhone, type Phone } from '../../test-utils/ph
 import {
   absent,
   at,
+  doubleTap,
   fill,
   focus,
   keysOf,
@@ -285,12 +286,12 @@ test('an hour in the picker is the full hour, and a start later than now gets a 
   expect(absent('future-warning')).toBe(true);
 });
 
-test('a second tap after a success shows no error, and a failure closes the toast', async () => {
+test('a double tap shows no error, but a later tap with no time does, and closes the toast', async () => {
   await show(phone);
-  await log('PRJ-12', '30m');
-  await tap('log-submit');
+  await fill({ 'log-key': 'PRJ-12', 'log-time': '30m' });
+  await doubleTap('log-submit');
   expect([absent('log-time-error'), absent('toast')]).toEqual([true, false]);
-  await log('PRJ-12', '25h');
+  await tap('log-submit');
   expect([absent('log-time-error'), absent('toast')]).toEqual([false, true]);
 });
 

@@ -104,6 +104,17 @@ test('what is already showing changes too', async () => {
   expect(screen.getByRole('heading', { name: '3月19日週四' })).toBeOnTheScreen();
 });
 
+test('a length that the app filled in follows a switch, and typed text stays', async () => {
+  await show(phone);
+  await tap('tab-settings', 'language-ja', 'tab-home', 'quick-60');
+  expect(at('log-time')).toHaveDisplayValue('1時間');
+  await tap('tab-settings', 'language-en', 'tab-home');
+  expect(at('log-time')).toHaveDisplayValue('1h');
+  await fill({ 'log-time': '2時間' });
+  await tap('tab-settings', 'language-zh-Hant', 'tab-home');
+  expect(at('log-time')).toHaveDisplayValue('2時間');
+});
+
 test('a switch renders no hidden tab, and a tab comes forward in the new language at once', async () => {
   const headings = new Set<string>();
   let isWatching = false;

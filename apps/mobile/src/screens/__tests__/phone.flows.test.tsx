@@ -102,7 +102,9 @@ describe('a screen reader hears', () => {
   test("a banner, with Jira's reason", async () => {
     phone.jira.issue('PRJ-12').isLocked = true;
     await log('PRJ-12', '1h');
-    expect(heard()).toEqual([expect.stringMatching(/^Jira refused this\n.*non-editable/)]);
+    expect(heard()).toEqual([
+      expect.stringMatching(/^Jira refused this\nNot logged.*\n.*non-editable/),
+    ]);
   });
 
   test('a result', async () => {

@@ -152,16 +152,17 @@ test('the comment of an entry over 24 hours can be edited', async () => {
   expect(long).toMatchObject({ comment: 'Leave', timeSpentSeconds: 40 * 3600 });
 });
 
-test('a slow save locks the fields; after its timeout, Retry sends what the form shows now', async () => {
+test('a slow save locks the fields; after its timeout, an edit ends its card and Save waits for it', async () => {
   await tap('day-2026-03-19', entry);
   phone.jira.inject({ on: /^PUT/, as: 'timeout' });
   await fill({ 'edit-time': '45m' });
   await tap('edit-save');
   expect(at('edit-time')).toBeDisabled();
   await wait(15_000);
-  expect(at('banner')).toHaveTextContent(/Connect to company VPN.*Not confirmed: the change/);
+  expect(at('banner')).toHaveTextContent(/Connect to company VPN.*Not confirmed: the edit/);
   await fill({ 'edit-time': '50m' });
-  await press('Retry');
+  expect(absent('banner')).toBe(true);
+  await tap('edit-save');
   await wait(45_000);
   expect([absent('edit-time'), absent('banner')]).toEqual([true, true]);
   expect(at('day-total')).toHaveTextContent('0h 50m');
@@ -174,7 +175,7 @@ test('a sheet that is closed during a save still has its failure told', async ()
   await fill({ 'edit-time': '45m' });
   await tap('edit-save', 'sheet-close');
   await wait(3000);
-  expect(at('banner')).toHaveTextContent(/No permission for this entry.*Not saved: the change/);
+  expect(at('banner')).toHaveTextContent(/No permission for this entry.*Not saved: the edit/);
 });
 
 test('delete asks first, and shows a refusal inside the sheet', async () => {
@@ -196,7 +197,7 @@ test('a late answer does not close the sheet over what was typed since', async (
   await fill({ 'edit-time': '3h' });
   await tap('edit-save');
   await wait(15_000);
-  expect(at('banner')).toHaveTextContent(/the change to 3h on PRJ-12/);
+  expect(at('banner')).toHaveTextContent(/the edit of 1h.30m on PRJ-12.*Time spent: 3h/);
   await fill({ 'edit-comment': 'Typed since' });
   await wait(10_000);
   expect(at('edit-comment')).toHaveDisplayValue('Typed since');

@@ -3,6 +3,7 @@ import { FlatList } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '../../application/hooks';
 import { chooseDate } from '../../application/logForm/editDraft';
+import { untieForm } from '../../application/writes/updatePending';
 import { ActionButton } from '../../components/ActionButton';
 import { layout } from '../../components/layout';
 import { dayOf } from '../../domain/days';
@@ -29,6 +30,7 @@ export function DayScreen({ route, navigation }: StackProps<'day'>): ReactElemen
   const editor = useSheet<Worklog>();
 
   function logOnDay(): void {
+    dispatch(untieForm('entry'));
     dispatch(chooseDate(day));
     navigation.navigate('tabs', { screen: 'home' }, { pop: true });
   }
@@ -60,7 +62,7 @@ export function DayScreen({ route, navigation }: StackProps<'day'>): ReactElemen
             <WhileFocused>
               {!editor.isOpen && (
                 <Banners
-                  shows={(write) => 'entry' in write && dayOf(write.entry.started) === day}
+                  shows={({ write }) => 'entry' in write && dayOf(write.entry.started) === day}
                   load={load}
                 />
               )}

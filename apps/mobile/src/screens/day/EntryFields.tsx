@@ -33,8 +33,8 @@ export function EntryFields(props: Props): ReactElement {
   const { entry, form, date, startTime, isLocked, onEdit, onPick, onSubmit } = props;
   const { t, format } = useI18n();
   const today = useAppSelector((state) => state.clock.today);
-  const [timeText, comment] = useWatch({ control: form.control, name: ['timeText', 'comment'] });
-  const parsed = parseDuration(timeText ?? '');
+  const [time, comment] = useWatch({ control: form.control, name: ['time', 'comment'] });
+  const parsed = parseDuration(time ?? '');
   const field = { form, editable: !isLocked, onEdit };
 
   return (
@@ -42,11 +42,10 @@ export function EntryFields(props: Props): ReactElement {
       <IssueHeading idOrKey={entry.issueId} />
       <TimeField
         {...field}
-        name="timeText"
+        name="time"
         testID="edit-time"
-        value={timeText ?? format.duration(entry.timeSpentSeconds)}
-        onChangeText={(text) => form.setValue('timeText', text)}
-        isTyped={timeText !== null}
+        time={time ?? entry.timeSpentSeconds}
+        onChangeText={(text) => form.setValue('time', text)}
         selectTextOnFocus
         onSubmitEditing={() => onSubmit()}
       />

@@ -1,6 +1,6 @@
 import isEmpty from 'lodash/isEmpty';
 import isEqual from 'lodash/isEqual';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { useAppSelector } from '../../application/hooks';
@@ -9,9 +9,9 @@ import { ClockPicker } from '../../components/ClockPicker';
 import { Confirmation } from '../../components/Confirmation';
 import { Sheet } from '../../components/Sheet';
 import { clockTimeOf, dayOf } from '../../domain/days';
-import { isOpen as isPending } from '../../domain/pendingWrites';
+import { changeFor } from '../../domain/entryEdit';
 import type { Worklog } from '../../domain/types';
-import type { Write } from '../../domain/writes';
+import { targetOf } from '../../domain/writes';
 import { useI18n } from '../../i18n/I18nProvider';
 import { selectWorklog } from '../../state/periodSelectors';
 import { parseEntryForm, type EntryForm } from '../../validation/workForms';
@@ -33,7 +33,7 @@ const TITLES = {
   discard: 'common.discardQuestion',
 } as const;
 
-const UNTOUCHED: EntryForm = { timeText: null, date: null, startTime: null, comment: null };
+const UNTOUCHED: EntryForm = { time: null, date: null, startTime: null, comment: null };
 
 /** The pickers and questions take the sheet over, since a second sheet cannot open above it. */
 export function EntrySheet({ opened, isOpen, onClose }: Props): ReactElement {
@@ -46,43 +46,52 @@ export function EntrySheet({ opened, isOpen, onClose }: Props): ReactElement {
     isOpen ? `entry ${entry.id}` : undefined
   );
   const values = { ...UNTOUCHED, ...useWatch({ control: form.control }) };
-  const parsed = parseEntryForm(values);
-  const isInForm = (sent: Write | undefined): boolean =>
-    sent?.kind === 'edit' && parsed.ok && isEqual(sent.edit, parsed.value);
-  const write = useWrite({
-    isShown: isOpen,
-    // An answer that comes late must not close the sheet over what was typed since.
-    onSaved: ({ write: saved }) => (saved.kind === 'delete' || isInForm(saved)) && onClose(),
-  });
   const [step, setStep] = useState<keyof typeof TITLES>('edit');
-  const date = values.date ?? dayOf(entry.started);
-  const startTime = values.startTime ?? clockTimeOf(entry.started);
+  const write = useWrite(
+    'edit',
+    ({ saved }) => (saved.length > 0 ? onClose() : form.reset(UNTOUCHED)),
+    isOpen
+  );
+  // A record holds an instant, which stays as it is when the phone's zone changes.
+  const sentStart = write.tied?.write.kind === 'edit' && write.tied.write.change.started;
+  const started =
+    sentStart ||
+    (changeFor(entry, { date: values.date ?? undefined, startTime: values.startTime ?? undefined })
+      .started ??
+      entry.started);
+  const [date, startTime] = [dayOf(started), clockTimeOf(started)];
 
-  const sent = write.pending && isPending(write.pending) ? write.pending.write : undefined;
-  // What has been sent is kept on its card, so closing the sheet loses nothing.
-  const isSent = write.isLoading || isInForm(sent);
-  const hasUnsent = !isEqual(values, UNTOUCHED) && !isSent;
+  // What was submitted is on its card, so closing the sheet loses nothing.
+  const hasTyped = !isEqual(values, UNTOUCHED) && write.tied?.write.kind !== 'edit';
+  const isDeleted = useAppSelector((state) => state.worklogs.deletedIds.includes(entry.id));
+  useEffect(() => {
+    if (isDeleted && !hasTyped && !write.tied) onClose();
+  }, [isDeleted, hasTyped, write.tied, onClose]);
 
-  const remove = (): void => void write.submit({ kind: 'delete', issueKey, entry });
+  const remove = (): void => write.submit({ kind: 'delete', issueKey, entry });
   const save = (): void =>
     void form.handleSubmit((edit) =>
-      isEmpty(edit) ? onClose() : write.submit({ kind: 'edit', issueKey, entry, edit })
+      isEmpty(edit)
+        ? onClose()
+        : write.submit({ kind: 'edit', issueKey, entry, change: changeFor(entry, edit) })
     )();
 
-  function goTo(next: typeof step): void {
-    write.forget();
-    setStep(next);
+  function choose(name: 'date' | 'startTime', value: string): void {
+    write.onEdit();
+    form.setValue(name, value);
   }
 
   function goBack(): void {
-    if (step !== 'edit' && !write.isLoading) goTo('edit');
-    else if (hasUnsent) goTo('discard');
-    else onClose();
+    if (step === 'edit' || write.isSending)
+      return hasTyped && step === 'edit' ? setStep('discard') : onClose();
+    // Cancel gives up a delete that failed.
+    if (write.tied?.write.kind === 'delete') write.onEdit();
+    setStep('edit');
   }
 
   const footers: Partial<Record<typeof step, ReactElement>> = {
     edit: (
-      <EntryActions isLoading={write.isLoading} onSave={save} onDelete={() => goTo('delete')} />
+      <EntryActions isLoading={write.isSending} onSave={save} onDelete={() => setStep('delete')} />
     ),
     start: <ActionButton testID="pick-done" label={t('action.done')} onPress={goBack} />,
   };
@@ -96,15 +105,7 @@ export function EntrySheet({ opened, isOpen, onClose }: Props): ReactElement {
       footer={footers[step]}
     >
       {isOpen && (step === 'edit' || step === 'delete') && (
-        <Banners
-          shows={(pending) => 'entry' in pending && pending.entry.id === entry.id}
-          form={{
-            problem: write.problem,
-            onRetry: step === 'delete' ? remove : save,
-            standsFor: (pending) => pending === sent,
-            isEdited: hasUnsent && sent?.kind === 'edit',
-          }}
-        />
+        <Banners shows={({ write: each }) => targetOf(each) === entry.id} />
       )}
       {step === 'edit' && (
         <EntryFields
@@ -112,9 +113,9 @@ export function EntrySheet({ opened, isOpen, onClose }: Props): ReactElement {
           form={form}
           date={date}
           startTime={startTime}
-          isLocked={write.isLoading}
-          onEdit={write.forgetRefusal}
-          onPick={goTo}
+          isLocked={write.isSending}
+          onEdit={write.onEdit}
+          onPick={setStep}
           onSubmit={save}
         />
       )}
@@ -122,13 +123,13 @@ export function EntrySheet({ opened, isOpen, onClose }: Props): ReactElement {
         <DatePicker
           value={date}
           onPick={(day) => {
-            form.setValue('date', day);
+            choose('date', day);
             goBack();
           }}
         />
       )}
       {step === 'start' && (
-        <ClockPicker value={startTime} onChange={(time) => form.setValue('startTime', time)} />
+        <ClockPicker value={startTime} onChange={(time) => choose('startTime', time)} />
       )}
       {step === 'delete' && (
         <Confirmation
@@ -137,7 +138,7 @@ export function EntrySheet({ opened, isOpen, onClose }: Props): ReactElement {
             duration: format.duration(entry.timeSpentSeconds),
           })}
           action={t('action.delete')}
-          isLoading={write.isLoading}
+          isLoading={write.isSending}
           onConfirm={remove}
           onCancel={goBack}
         />

@@ -9,8 +9,6 @@ import { useI18n } from '../../i18n/I18nProvider';
 export type ProblemBannerProps = Readonly<{
   problem: Problem | null;
   onRetry?: () => void;
-  /** Text that is no longer in its field. Retry sends it, and is offered after a refusal too. */
-  unsent?: Readonly<{ note: string; text: string }>;
   scrollsIntoView?: boolean;
   testID?: string;
   messageID?: string;
@@ -18,7 +16,7 @@ export type ProblemBannerProps = Readonly<{
 
 /** Our message, with Jira's own reason beneath. */
 export function ProblemBanner(props: ProblemBannerProps): ReactElement | null {
-  const { problem, onRetry, unsent, scrollsIntoView = true, testID = 'banner', messageID } = props;
+  const { problem, onRetry, scrollsIntoView = true, testID = 'banner', messageID } = props;
   const { t } = useI18n();
   if (!problem) return null;
   const isPassing = isWorthRetrying(problem);
@@ -29,13 +27,12 @@ export function ProblemBanner(props: ProblemBannerProps): ReactElement | null {
       tone={isPassing ? 'caution' : 'critical'}
       icon={problem.code === 'offline' ? 'lan-disconnect' : 'alert-circle-outline'}
       message={describeProblem(t, problem)}
-      notes={unsent && [unsent.note]}
-      quotes={[...(unsent ? [unsent.text] : []), ...jiraReasons(t, problem)]}
+      quotes={jiraReasons(t, problem)}
       cause={problem}
       scrollsIntoView={scrollsIntoView}
       action={
         onRetry &&
-        (isPassing || unsent) && (
+        isPassing && (
           <ActionButton
             testID="banner-retry"
             look="outlined"

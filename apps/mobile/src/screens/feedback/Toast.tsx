@@ -3,13 +3,14 @@ import { StyleSheet } from 'react-native';
 
 import { useAppSelector, useAppStore } from '../../application/hooks';
 import { insertFavorite } from '../../application/issues/favorites';
-import { undoLog } from '../../application/logForm/undoLog';
+import { undoLog } from '../../application/logForm/logDraft';
 import { ActionButton } from '../../components/ActionButton';
 import { Label } from '../../components/Label';
 import { layout } from '../../components/layout';
 import { Panel } from '../../components/Panel';
 import { useI18n } from '../../i18n/I18nProvider';
 import { HEIGHT, MAX_SCALE, RADIUS, SPACE } from '../../theme/metrics';
+import { useEditOnHome } from '../hooks/useEditOnHome';
 import { describeNotice } from './describeNotice';
 
 /** It takes room of its own at the foot of the page, so that it covers no control. */
@@ -17,8 +18,10 @@ export function Toast(): ReactElement | null {
   const i18n = useI18n();
   const { dispatch, getState } = useAppStore();
   const notice = useAppSelector((state) => state.toast);
-  const today = useAppSelector((state) => state.clock.today);
-  if (!notice) return null;
+  const text = useAppSelector((state) => describeNotice(i18n, state));
+  const editOnHome = useEditOnHome();
+  if (!notice || !text) return null;
+  const offer = 'offer' in notice && notice.offer;
 
   function undo(): void {
     const shown = getState().toast;
@@ -35,7 +38,7 @@ export function Toast(): ReactElement | null {
         maxFontSizeMultiplier={MAX_SCALE.tight}
         style={[layout.wideEnough, styles.text]}
       >
-        {describeNotice(i18n, notice, today)}
+        {text}
       </Label>
       {'undo' in notice && (
         <ActionButton
@@ -43,6 +46,14 @@ export function Toast(): ReactElement | null {
           look="onInk"
           label={i18n.t('action.undo')}
           onPress={undo}
+        />
+      )}
+      {offer && (
+        <ActionButton
+          testID="toast-edit"
+          look="onInk"
+          label={i18n.t('notice.logAgain')}
+          onPress={() => editOnHome(offer)}
         />
       )}
     </Panel>

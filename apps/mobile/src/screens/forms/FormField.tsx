@@ -11,6 +11,7 @@ import { FieldNote } from '../../components/FieldNote';
 import { layout } from '../../components/layout';
 import { TextField, type TextFieldProps } from '../../components/TextField';
 import type { InputProblem } from '../../domain/problems';
+import type { TimeInput } from '../../domain/types';
 import type { ValidatedForm } from './useValidatedForm';
 
 export type FormFieldProps<Form extends FieldValues, Value> = Omit<
@@ -19,7 +20,7 @@ export type FormFieldProps<Form extends FieldValues, Value> = Omit<
 > &
   Readonly<{
     form: ValidatedForm<Form, Value>;
-    name: FieldPathByValue<Form, string | null>;
+    name: FieldPathByValue<Form, TimeInput | null>;
     /** Shown in place of the form's own value, for text that lives elsewhere. */
     value?: string;
     /** Takes typed text in place of the form. */

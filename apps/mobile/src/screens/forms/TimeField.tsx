@@ -8,6 +8,7 @@ import { FieldNote } from '../../components/FieldNote';
 import { Label } from '../../components/Label';
 import { layout } from '../../components/layout';
 import { VERBATIM } from '../../components/TextField';
+import type { TimeInput } from '../../domain/types';
 import { useI18n } from '../../i18n/I18nProvider';
 import { MAX_SCALE, SPACE } from '../../theme/metrics';
 import { parseDuration } from '../../validation/duration';
@@ -15,21 +16,19 @@ import { secondReading } from '../../validation/secondReading';
 import { useTypingPause } from '../hooks/useTypingPause';
 import { FormField, type FormFieldProps } from './FormField';
 
-type Props<Form extends FieldValues, Value> = Omit<FormFieldProps<Form, Value>, 'label'> &
-  Readonly<{
-    value: string;
-    onChangeText: (text: string) => void;
-    /** False for a time that came from Jira, which may be past the app's own limit. */
-    isTyped?: boolean;
-  }>;
+type Props<Form extends FieldValues, Value> = Omit<FormFieldProps<Form, Value>, 'label' | 'value'> &
+  Readonly<{ time: TimeInput; onChangeText: (text: string) => void }>;
 
 /** Shows how it reads what was typed, or why it cannot. */
 export function TimeField<Form extends FieldValues, Value>({
-  isTyped = true,
+  time,
   ...props
 }: Props<Form, Value>): ReactElement {
   const { t, format } = useI18n();
-  const { form, name, value, onChangeText, onEdit, testID, editable } = props;
+  const { form, name, onChangeText, onEdit, testID, editable } = props;
+  // A length that came from Jira may be past the app's own limit, which is no fault of the user's.
+  const isTyped = typeof time === 'string';
+  const value = isTyped ? time : format.duration(time);
   // `0.5` passes through `0`, so a problem waits for a pause.
   const hasPaused = useTypingPause(value);
   const parsed = parseDuration(value);
@@ -69,6 +68,7 @@ export function TimeField<Form extends FieldValues, Value>({
     <FormField
       {...props}
       {...VERBATIM}
+      value={value}
       type="large"
       label={t('field.time')}
       placeholder={t('field.timeHint')}

@@ -13,15 +13,12 @@ import { titleOf } from '../../domain/titles';
 import { useI18n } from '../../i18n/I18nProvider';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
+import { useIsLogging } from './useLogForm';
 
-type Props = Readonly<{ isLocked: boolean }>;
-
-const FavoriteChip = memo(function FavoriteChip({
-  id,
-  isLocked,
-}: Props & Readonly<{ id: string }>): ReactElement {
+const FavoriteChip = memo(function FavoriteChip({ id }: Readonly<{ id: string }>): ReactElement {
   const palette = usePalette();
   const dispatch = useAppDispatch();
+  const isLocked = useIsLogging();
   const favorite = useAppSelector((state) => titleOf(state.titles, id), shallowEqual);
   const isInForm = useAppSelector((state) => state.draft.issueKey === favorite.key);
   const colors = isInForm
@@ -47,7 +44,7 @@ const FavoriteChip = memo(function FavoriteChip({
   );
 });
 
-export function FavoriteChips({ isLocked }: Props): ReactElement | null {
+export function FavoriteChips(): ReactElement | null {
   const { t } = useI18n();
   const favorites = useAppSelector((state) => state.favorites);
   if (useAppSelector(selectAreFavoritesUnreadable)) return null;
@@ -65,7 +62,7 @@ export function FavoriteChips({ isLocked }: Props): ReactElement | null {
     <FlatList
       horizontal
       data={favorites}
-      renderItem={({ item }) => <FavoriteChip id={item.id} isLocked={isLocked} />}
+      renderItem={({ item }) => <FavoriteChip id={item.id} />}
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.strip}

@@ -1,4 +1,3 @@
-import { useRoute, type RouteProp } from '@react-navigation/native';
 import { use, useEffect, type ReactElement } from 'react';
 
 import { useAppDispatch, useAppSelector } from '../../application/hooks';
@@ -8,11 +7,11 @@ import { useI18n } from '../../i18n/I18nProvider';
 import { DemoContext } from '../DemoContext';
 import { UnreadableDataNotice } from '../feedback/UnreadableDataNotice';
 import { Page } from '../layout/Page';
-import type { TabRoutes } from '../routes';
+import type { HomeProps } from '../routes';
 import { usePeriodLoader } from '../totals/usePeriodLoader';
-import { AddAnotherSheet } from '../writes/AddAnotherSheet';
 import { Banners } from '../writes/Banners';
 import { FavoriteChips } from './FavoriteChips';
+import { IncomingEntrySheet } from './IncomingEntrySheet';
 import { LogButton } from './LogButton';
 import { LogFields } from './LogFields';
 import { OtherDayNotice } from './OtherDayNotice';
@@ -20,19 +19,18 @@ import { TodayPanel } from './TodayPanel';
 import { useBackgroundReads } from './useBackgroundReads';
 import { useLogForm } from './useLogForm';
 
-export function HomeScreen(): ReactElement {
+export function HomeScreen({ route, navigation }: HomeProps): ReactElement {
   const { t, format } = useI18n();
   const dispatch = useAppDispatch();
   const isDemo = use(DemoContext) !== null;
   const today = useAppSelector((state) => state.clock.today);
-  const attemptId = useAppSelector((state) => state.draft.attempt?.id);
   const load = usePeriodLoader(today);
-  const { form, write, submit } = useLogForm();
+  const { form, submit } = useLogForm();
   useBackgroundReads(today);
 
-  const focusTime = useRoute<RouteProp<TabRoutes, 'home'>>().params?.focusTime;
+  const focusTime = route.params?.focusTime;
   useEffect(() => {
-    if (focusTime) form.setFocus('timeText');
+    if (focusTime) form.setFocus('time');
   }, [form, focusTime]);
 
   function refresh(): void {
@@ -53,24 +51,16 @@ export function HomeScreen(): ReactElement {
       banner={
         <>
           <UnreadableDataNotice />
-          <Banners
-            shows={() => true}
-            form={{
-              problem: write.problem,
-              onRetry: submit,
-              standsFor: (pending) => pending.kind === 'entry' && pending.attemptId === attemptId,
-            }}
-            load={load}
-          />
+          <Banners shows={() => true} load={load} />
         </>
       }
-      footer={<LogButton isLoading={write.isLoading} onPress={submit} />}
+      footer={<LogButton onPress={submit} />}
     >
       <TodayPanel today={today} onRefresh={refresh} />
-      <LogFields form={form} isLocked={write.isLoading} onSubmit={submit} />
-      <OtherDayNotice isLocked={write.isLoading} />
-      <FavoriteChips isLocked={write.isLoading} />
-      <AddAnotherSheet state={write} />
+      <LogFields form={form} onSubmit={submit} />
+      <OtherDayNotice />
+      <FavoriteChips />
+      <IncomingEntrySheet route={route} navigation={navigation} />
     </Page>
   );
 }

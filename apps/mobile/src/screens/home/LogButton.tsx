@@ -5,17 +5,22 @@ import { selectDraftDay, selectDraftSeconds } from '../../application/logForm/ed
 import { ActionButton } from '../../components/ActionButton';
 import { useI18n } from '../../i18n/I18nProvider';
 import { parseIssueKey } from '../../validation/issueKey';
+import { useIsLogging } from './useLogForm';
 
-type Props = Readonly<{ isLoading: boolean; onPress: () => void }>;
+type Props = Readonly<{ onPress: () => void }>;
 
 /** Names what a tap will log. */
-export function LogButton({ isLoading, onPress }: Props): ReactElement {
+export function LogButton({ onPress }: Props): ReactElement {
   const { t, format } = useI18n();
   const seconds = useAppSelector(selectDraftSeconds);
   const typedKey = useAppSelector((state) => state.draft.issueKey);
   const day = useAppSelector(selectDraftDay);
   const today = useAppSelector((state) => state.clock.today);
-  const isUndoing = useAppSelector((state) => state.writes.isUndoing);
+  const isLogging = useIsLogging();
+  // The form is about to be given back.
+  const isUndoing = useAppSelector(({ writes }) =>
+    writes.pending.some(({ id, write }) => 'isUndo' in write && writes.attempts[id]?.isFirst)
+  );
 
   function label(): string {
     const key = parseIssueKey(typedKey);
@@ -30,7 +35,7 @@ export function LogButton({ isLoading, onPress }: Props): ReactElement {
     <ActionButton
       testID="log-submit"
       label={label()}
-      isLoading={isLoading || isUndoing}
+      isLoading={isLogging || isUndoing}
       onPress={onPress}
     />
   );

@@ -11,21 +11,21 @@ import { FormField } from '../forms/FormField';
 import { TimeField } from '../forms/TimeField';
 import { LogKeyField } from './LogKeyField';
 import { QuickDurations } from './QuickDurations';
-import type { LogFormState } from './useLogForm';
+import { useIsLogging, type LogFormState } from './useLogForm';
 import { WhenFields } from './WhenFields';
 
 type FieldProps = Pick<LogFormState, 'form'> & Readonly<{ isLocked: boolean; onFocus: () => void }>;
-type Props = Omit<FieldProps, 'onFocus'> & Readonly<{ onSubmit: () => void }>;
+type Props = Pick<LogFormState, 'form'> & Readonly<{ onSubmit: () => void }>;
 
 function LogTimeField({ form, isLocked, onFocus, onSubmit }: FieldProps & Props): ReactElement {
   const dispatch = useAppDispatch();
   return (
     <TimeField
       form={form}
-      name="timeText"
+      name="time"
       testID="log-time"
-      value={useAppSelector((state) => state.draft.timeText)}
-      onChangeText={(timeText) => dispatch(editDraft({ timeText }))}
+      time={useAppSelector((state) => state.draft.time)}
+      onChangeText={(time) => dispatch(editDraft({ time }))}
       editable={!isLocked}
       onFocus={onFocus}
       onSubmitEditing={onSubmit}
@@ -54,7 +54,8 @@ function CommentField({ form, isLocked, onFocus }: FieldProps): ReactElement {
 }
 
 /** Each field reads its own part of the draft, so that a keystroke renders only that field. */
-export function LogFields({ form, isLocked, onSubmit }: Props): ReactElement {
+export function LogFields({ form, onSubmit }: Props): ReactElement {
+  const isLocked = useIsLogging();
   const palette = usePalette();
   // Not closed on blur: the list would vanish between the press and the release of a tap below it.
   const [isSuggesting, setIsSuggesting] = useState(false);

@@ -6,7 +6,6 @@ import { editDraft } from '../../application/logForm/editDraft';
 import { loadRecentDays } from '../../application/totals/backgroundReads';
 import { IconButton } from '../../components/IconButton';
 import { useScroller } from '../../components/ScrollArea';
-import { shieldTaps } from '../../components/TapShield';
 import { useI18n } from '../../i18n/I18nProvider';
 import { KeyField } from '../forms/KeyField';
 import { KeyTitle } from './KeyTitle';
@@ -54,7 +53,7 @@ export function LogKeyField({
 
   function finish(): void {
     onSuggestingChange(false);
-    form.setFocus('timeText');
+    form.setFocus('time');
   }
 
   return (
@@ -103,7 +102,6 @@ export function LogKeyField({
           typed={typed === value ? typed : ''}
           current={value}
           onPick={(issueKey) => {
-            shieldTaps();
             change(issueKey);
             finish();
           }}

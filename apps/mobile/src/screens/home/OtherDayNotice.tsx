@@ -11,16 +11,12 @@ import { selectAsOf, selectEntries } from '../../state/periodSelectors';
 import { UNKNOWN } from '../totals/useDayLooks';
 import { usePeriodLoader } from '../totals/usePeriodLoader';
 import { useWithheldKeys } from '../totals/useWithheldKeys';
+import { useIsLogging } from './useLogForm';
 
-type Props = Readonly<{ isLocked: boolean }>;
-
-function Notice({
-  day,
-  today,
-  isLocked,
-}: Props & Readonly<{ day: DayKey; today: DayKey }>): ReactElement {
+function Notice({ day, today }: Readonly<{ day: DayKey; today: DayKey }>): ReactElement {
   const { t, format } = useI18n();
   const dispatch = useAppDispatch();
+  const isLocked = useIsLogging();
   usePeriodLoader(day);
   const entries = useAppSelector((state) => selectEntries(state, day));
   const asOf = useAppSelector((state) => selectAsOf(state, day));
@@ -55,8 +51,8 @@ function Notice({
 }
 
 /** Marks a date other than today, and shows that day's total. */
-export function OtherDayNotice({ isLocked }: Props): ReactElement | null {
+export function OtherDayNotice(): ReactElement | null {
   const day = useAppSelector(selectDraftDay);
   const today = useAppSelector((state) => state.clock.today);
-  return day === today ? null : <Notice day={day} today={today} isLocked={isLocked} />;
+  return day === today ? null : <Notice day={day} today={today} />;
 }

@@ -50,7 +50,7 @@ export function QuickDurations({ isLocked, onFill }: Props): ReactElement {
             disabled={isLocked}
             onPress={() => {
               Keyboard.dismiss();
-              dispatch(editDraft({ timeText: duration }));
+              dispatch(editDraft({ time: seconds }));
               onFill();
             }}
             text={isRepeat ? t('home.fillDay') : duration}

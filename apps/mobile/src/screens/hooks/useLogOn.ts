@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 
 import { useAppDispatch } from '../../application/hooks';
 import { editDraft } from '../../application/logForm/editDraft';
-import { shieldTaps } from '../../components/TapShield';
+import { untieForm } from '../../application/writes/updatePending';
 import { useStack } from '../routes';
 
 /** Goes to Home's time field with the key filled in. The rest of the draft stays. */
@@ -12,8 +12,9 @@ export function useLogOn(): (issueKey: string) => void {
   const stack = useStack();
   return useCallback(
     (issueKey) => {
+      // From here, no refusal on Home is in view, so this is no correction of it.
+      dispatch(untieForm('entry'));
       dispatch(editDraft({ issueKey }));
-      shieldTaps();
       stack.navigate('tabs', { screen: 'home', params: { focusTime: uniqueId() } }, { pop: true });
     },
     [dispatch, stack]

@@ -18,7 +18,7 @@ export type RequestState = Readonly<{
 
 type Failure = Readonly<{ problem: Problem; recoveries: number }>;
 
-/** The progress and failure of a use case that a screen starts. */
+/** The progress and failure of a read, or of signing in. A write has its record for this. */
 export function useRequest(): RequestState {
   const { dispatch, getState } = useAppStore();
   const [isLoading, setIsLoading] = useState(false);

@@ -29,7 +29,7 @@ export function IssueFacts({ issueId, isStale }: Props): ReactElement {
         <FactRow
           name={t('field.parent')}
           value={issue?.parentKey}
-          otherwise={issue ? t('issue.noParent') : notLoaded}
+          otherwise={issue ? t('common.none') : notLoaded}
         />
       </Panel>
       {issue && isStale && <AsOfNote testID="issue-as-of" instant={Date.parse(issue.fetchedAt)} />}

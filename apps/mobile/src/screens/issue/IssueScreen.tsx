@@ -5,7 +5,6 @@ import { useAppSelector } from '../../application/hooks';
 import { loadIssueDetails } from '../../application/issues/loadIssue';
 import { ActionButton } from '../../components/ActionButton';
 import { Panel } from '../../components/Panel';
-import type { Problem } from '../../domain/problems';
 import { titleOf } from '../../domain/titles';
 import { useI18n } from '../../i18n/I18nProvider';
 import { DiscardGuard } from '../forms/DiscardGuard';
@@ -17,13 +16,11 @@ import { Banners } from '../writes/Banners';
 import { IssueFacts } from './IssueFacts';
 import { useSummaryEditor } from './useSummaryEditor';
 
-const NOT_SAVED: Problem = { code: 'notSaved' };
-
 export function IssueScreen({ route, navigation }: StackProps<'issue'>): ReactElement {
   const { t } = useI18n();
   const { issueId } = route.params;
   const title = useAppSelector((state) => titleOf(state.titles, issueId), shallowEqual);
-  const { form, write, text, isEdited, unsent, onEdit, save } = useSummaryEditor(title);
+  const { form, text, hasTyped, isSending, isOwn, onEdit, save } = useSummaryEditor(title);
 
   const { run, problem } = useRequest();
   const [isStale, setIsStale] = useState(false);
@@ -37,24 +34,12 @@ export function IssueScreen({ route, navigation }: StackProps<'issue'>): ReactEl
     <Page
       title={t('issue.title')}
       onBack={navigation.goBack}
-      banner={
-        <Banners
-          shows={(pending) => pending.kind === 'summary' && pending.issueId === issueId}
-          form={{
-            problem: write.problem ?? (unsent === null ? null : NOT_SAVED),
-            unsent: unsent === null ? undefined : { note: t('issue.restored'), text: unsent },
-            onRetry: save,
-            standsFor: () => true,
-            isEdited,
-          }}
-          load={{ problem, onRetry: load }}
-        />
-      }
+      banner={<Banners shows={isOwn} load={{ problem, onRetry: load }} />}
       footer={
         <ActionButton
           testID="issue-save"
           label={t('action.save')}
-          isLoading={write.isLoading}
+          isLoading={isSending}
           onPress={save}
         />
       }
@@ -67,14 +52,14 @@ export function IssueScreen({ route, navigation }: StackProps<'issue'>): ReactEl
           testID="issue-summary"
           label={t('field.summary')}
           value={text}
-          editable={!write.isLoading}
+          editable={!isSending}
           onEdit={onEdit}
           returnKeyType="done"
           submitBehavior="blurAndSubmit"
         />
       </Panel>
       <IssueFacts issueId={issueId} isStale={isStale} />
-      <DiscardGuard isActive={isEdited || unsent !== null} />
+      <DiscardGuard isActive={hasTyped} />
     </Page>
   );
 }

@@ -4,7 +4,7 @@ import { useAppDispatch, useAppSelector } from '../../application/hooks';
 import { signOut } from '../../application/session/signIn';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Label } from '../../components/Label';
-import { isOpen as isPending, statusOf } from '../../domain/pendingWrites';
+import { isClosed, statusOf } from '../../domain/pendingWrites';
 import { useI18n } from '../../i18n/I18nProvider';
 import { PendingLine } from '../writes/PendingLine';
 
@@ -14,7 +14,7 @@ export function SignOutSheet({ isOpen, onClose }: Props): ReactElement {
   const { t } = useI18n();
   const dispatch = useAppDispatch();
   const unfinished = useAppSelector((state) => state.writes.pending).filter(
-    (pending) => isPending(pending) && statusOf(pending) !== 'saved'
+    (pending) => !isClosed(pending) && statusOf(pending) !== 'saved'
   );
   return (
     <ConfirmSheet
@@ -30,7 +30,7 @@ export function SignOutSheet({ isOpen, onClose }: Props): ReactElement {
     >
       {unfinished.length > 0 && <Label tone="caution">{t('settings.signOutPending')}</Label>}
       {unfinished.map((pending) => (
-        <PendingLine key={pending.id} pending={pending} />
+        <PendingLine key={pending.id} write={pending.write} status={statusOf(pending)} />
       ))}
     </ConfirmSheet>
   );

@@ -5,7 +5,6 @@ import { ActionButton } from '../../components/ActionButton';
 import { Label } from '../../components/Label';
 import { layout } from '../../components/layout';
 import { Panel } from '../../components/Panel';
-import { useShieldOnChange } from '../../components/TapShield';
 import { useI18n } from '../../i18n/I18nProvider';
 import { IssueHeading } from '../layout/IssueHeading';
 import { ParentSearch } from './ParentSearch';
@@ -18,7 +17,6 @@ type Props = Readonly<{
 
 export function ParentField({ parentKey, isLocked, onChange }: Props): ReactElement {
   const { t } = useI18n();
-  useShieldOnChange(parentKey);
   if (parentKey === '') return <ParentSearch onPick={onChange} />;
   return (
     <Panel style={layout.wrappingRow}>

@@ -1,26 +1,19 @@
-import isEqual from 'lodash/isEqual';
 import { useState, type ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 
 import { useAppStore } from '../../application/hooks';
-import { closeIfSavedOnce } from '../../application/writes/updatePending';
 import { ActionButton } from '../../components/ActionButton';
 import { FieldNote } from '../../components/FieldNote';
 import { Panel } from '../../components/Panel';
-import { useShieldOnChange } from '../../components/TapShield';
 import { VERBATIM } from '../../components/TextField';
-import { isOpen, type PendingWrite } from '../../domain/pendingWrites';
 import type { IssueRef, SubtaskDraft } from '../../domain/types';
-import type { Write } from '../../domain/writes';
 import { useI18n } from '../../i18n/I18nProvider';
-import { toastClosed } from '../../state/toast';
 import { parseSubtaskForm } from '../../validation/issueForms';
 import { DiscardGuard } from '../forms/DiscardGuard';
 import { FormField } from '../forms/FormField';
 import { useValidatedForm } from '../forms/useValidatedForm';
 import { Page } from '../layout/Page';
 import type { StackProps } from '../routes';
-import { AddAnotherSheet } from '../writes/AddAnotherSheet';
 import { Banners } from '../writes/Banners';
 import { useWrite } from '../writes/useWrite';
 import { CreatedSubtask } from './CreatedSubtask';
@@ -29,7 +22,7 @@ import { TypeChoice } from './TypeChoice';
 
 export function SubtaskScreen({ route, navigation }: StackProps<'subtask'>): ReactElement {
   const { t } = useI18n();
-  const { dispatch, getState } = useAppStore();
+  const { getState } = useAppStore();
   const blank: SubtaskDraft = {
     parentKey: route.params.parentKey ?? '',
     typeId: null,
@@ -41,39 +34,22 @@ export function SubtaskScreen({ route, navigation }: StackProps<'subtask'>): Rea
   const values = { ...blank, ...useWatch({ control: form.control }) };
   const { errors } = useFormState({ control: form.control, name: 'parentKey' });
   const [created, setCreated] = useState<IssueRef | null>(null);
-  useShieldOnChange(created);
 
-  const parsed = parseSubtaskForm(values);
-  const isInForm = (write: Write): boolean =>
-    write.kind === 'subtask' && parsed.ok && isEqual(write.draft, parsed.value);
-  const standsFor = (write: Write): boolean =>
-    write.kind === 'subtask' &&
-    parsed.ok &&
-    write.issueKey === parsed.value.parentKey &&
-    write.draft.summary === parsed.value.summary;
-
-  function showCreated({ id, write, saved: [item] }: PendingWrite): void {
-    // A form that was edited since keeps its text; the card tells of the sub-task.
-    if (!item?.key || !isInForm(write)) return;
-    setCreated({ id: item.id, key: item.key, summary: item.signature });
-    dispatch(closeIfSavedOnce(id));
-    dispatch(toastClosed());
-  }
-
-  const write = useWrite({ onSaved: showCreated });
+  const write = useWrite('subtask', ({ write: sent, saved: [item] }) => {
+    form.reset(blank);
+    if (item?.key && sent.kind === 'subtask')
+      setCreated({ id: item.id, key: item.key, summary: sent.draft.summary });
+  });
   const create = (): void =>
     void form.handleSubmit((draft) =>
       write.submit({ kind: 'subtask', issueKey: draft.parentKey, draft })
     )();
-  // What has been sent is kept on its card, so leaving loses nothing.
-  const isSent =
-    write.isLoading || (!!write.pending && isOpen(write.pending) && isInForm(write.pending.write));
 
   function choose(change: Pick<SubtaskDraft, 'parentKey' | 'typeId'>): void {
     form.setValue('parentKey', change.parentKey);
     form.setValue('typeId', change.typeId);
     form.clearErrors('parentKey');
-    write.forgetRefusal();
+    write.onEdit();
   }
 
   const frame = { title: t('subtask.title'), onBack: navigation.goBack };
@@ -85,30 +61,23 @@ export function SubtaskScreen({ route, navigation }: StackProps<'subtask'>): Rea
     );
   }
   const { parentKey, typeId } = values;
-  const field = { form, editable: !write.isLoading, onEdit: write.forgetRefusal };
+  const field = { form, editable: !write.isSending, onEdit: write.onEdit };
   return (
     <Page
       {...frame}
-      banner={
-        <Banners
-          shows={(sent, { saved }) =>
-            sent.kind === 'subtask' && !(saved.length === 1 && isInForm(sent))
-          }
-          form={{ problem: write.problem, onRetry: create, standsFor, isEdited: !isSent }}
-        />
-      }
+      banner={<Banners shows={({ write: { kind } }) => kind === 'subtask'} />}
       footer={
         <ActionButton
           testID="subtask-submit"
           label={t('subtask.create')}
-          isLoading={write.isLoading}
+          isLoading={write.isSending}
           onPress={create}
         />
       }
     >
       <ParentField
         parentKey={parentKey}
-        isLocked={write.isLoading}
+        isLocked={write.isSending}
         onChange={(key) => choose({ parentKey: key, typeId: null })}
       />
       <FieldNote
@@ -123,7 +92,7 @@ export function SubtaskScreen({ route, navigation }: StackProps<'subtask'>): Rea
             key={parentKey}
             parentKey={parentKey}
             value={typeId}
-            isLocked={write.isLoading}
+            isLocked={write.isSending}
             onChange={(id) => choose({ parentKey, typeId: id })}
           />
         )}
@@ -144,8 +113,7 @@ export function SubtaskScreen({ route, navigation }: StackProps<'subtask'>): Rea
           hint={t('subtask.assigneeHint')}
         />
       </Panel>
-      <DiscardGuard isActive={values.summary + values.description !== '' && !isSent} />
-      <AddAnotherSheet state={write} />
+      <DiscardGuard isActive={values.summary + values.description !== '' && !write.tied} />
     </Page>
   );
 }

@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '../../application/hooks';
-import { defaultType, loadSubtaskTypes } from '../../application/writes/prepareSubtask';
+import { defaultType, loadSubtaskTypes } from '../../application/writes/createSubtask';
 import { ChoiceChip } from '../../components/ChoiceChip';
 import { Label } from '../../components/Label';
 import { layout } from '../../components/layout';

@@ -2,20 +2,16 @@ import type { ReactElement } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '../../application/hooks';
-import { discardPending } from '../../application/writes/updatePending';
-import { removeCopy, retryPending } from '../../application/writes/retryPending';
+import { removeCopy, retryPending } from '../../application/writes/submitWrite';
+import { closePending } from '../../application/writes/updatePending';
 import { ActionButton } from '../../components/ActionButton';
 import { layout } from '../../components/layout';
-import { statusOf, type PendingWrite } from '../../domain/pendingWrites';
+import { draftOf } from '../../domain/draft';
+import { canRetry, statusOf, type PendingWrite } from '../../domain/pendingWrites';
 import { useI18n } from '../../i18n/I18nProvider';
-import type { RequestState } from '../hooks/useRequest';
+import { useEditOnHome } from '../hooks/useEditOnHome';
 
-type Props = Readonly<{
-  pending: PendingWrite;
-  request: RequestState;
-  isBanner: boolean;
-  onRetry: (() => void) | undefined;
-}>;
+type Props = Readonly<{ pending: PendingWrite; isLoading: boolean; isBanner: boolean }>;
 
 const CLOSE_KEYS = {
   notConfirmed: null,
@@ -25,51 +21,65 @@ const CLOSE_KEYS = {
   savedTwice: 'pending.keepBoth',
 } as const;
 
-/** What the user can do about a pending write in its present state. */
-export function PendingActions({ pending, request, isBanner, onRetry }: Props): ReactElement {
+/** What the user can do about a record in its present state. */
+export function PendingActions({ pending, isLoading, isBanner }: Props): ReactElement {
   const { t } = useI18n();
   const dispatch = useAppDispatch();
+  const editOnHome = useEditOnHome();
+  const { id, write, saved, problem } = pending;
   const baseUrl = useAppSelector((state) => state.session.connection?.baseUrl);
-  const { id, write, saved } = pending;
+  // Beside the corrected text, Retry would seem to send that. The form's own button checks first.
+  const isCorrected = useAppSelector(
+    ({ writes: { forms } }) => forms.subtask?.id === id && !forms.subtask.isTied
+  );
   const status = statusOf(pending);
   const closeKey = CLOSE_KEYS[status];
-  const canRemoveCopy = status === 'savedTwice' && write.kind === 'entry';
+  const canRemoveCopy =
+    status === 'savedTwice' && write.kind === 'entry' && problem?.code !== 'changed';
   const link = `${baseUrl}/browse/${encodeURIComponent(saved.at(-1)?.key ?? write.issueKey)}`;
+  const idOf = (action: string): string => `pending-${action}-${write.issueKey}`;
+  const minor = { look: 'plain', isDisabled: isLoading } as const;
+  const main = { look: 'outlined', isLoading } as const;
 
   return (
     <View style={[layout.wrappingRow, styles.actions]}>
       {closeKey && (
         <ActionButton
-          testID={`pending-discard-${write.issueKey}`}
-          look="plain"
+          {...minor}
+          testID={idOf('discard')}
           label={t(closeKey)}
-          isDisabled={request.isLoading}
-          onPress={() => dispatch(discardPending(pending))}
+          onPress={() => dispatch(closePending(id))}
         />
       )}
-      {(status === 'notConfirmed' || status === 'notSaved') && (
+      {status === 'notSaved' && write.kind === 'entry' && (
+        <ActionButton
+          {...minor}
+          testID={idOf('edit')}
+          label={t('action.edit')}
+          onPress={() => editOnHome(draftOf(write.issueKey, write.work), id)}
+        />
+      )}
+      {canRetry(pending) && !isCorrected && (
         <View testID={isBanner ? 'banner-retry' : undefined}>
           <ActionButton
-            testID={`pending-retry-${write.issueKey}`}
-            look="outlined"
+            {...main}
+            testID={idOf('retry')}
             label={t('action.retry')}
-            isLoading={request.isLoading}
-            onPress={onRetry ?? (() => request.run(retryPending(id)))}
+            onPress={() => dispatch(retryPending(id))}
           />
         </View>
       )}
       {canRemoveCopy && (
         <ActionButton
-          testID={`pending-remove-copy-${write.issueKey}`}
-          look="outlined"
+          {...main}
+          testID={idOf('remove-copy')}
           label={t('pending.removeCopy')}
-          isLoading={request.isLoading}
-          onPress={() => request.run(removeCopy(pending))}
+          onPress={() => dispatch(removeCopy(id))}
         />
       )}
       {(status === 'cannotTell' || (status === 'savedTwice' && !canRemoveCopy)) && (
         <ActionButton
-          look="outlined"
+          {...main}
           label={t('pending.openInJira')}
           onPress={() => Linking.openURL(link)}
         />
@@ -79,5 +89,5 @@ export function PendingActions({ pending, request, isBanner, onRetry }: Props): 
 }
 
 const styles = StyleSheet.create({
-  actions: { justifyContent: 'flex-end', maxWidth: '100%' },
+  actions: { justifyContent: 'flex-end', columnGap: 0, maxWidth: '100%' },
 });

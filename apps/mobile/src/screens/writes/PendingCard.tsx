@@ -5,20 +5,13 @@ import { useAppSelector } from '../../application/hooks';
 import type { IconName } from '../../components/AppIcon';
 import { Callout } from '../../components/Callout';
 import { statusOf, type PendingStatus, type PendingWrite } from '../../domain/pendingWrites';
-import type { Problem } from '../../domain/problems';
+import { isWorthRetrying } from '../../domain/problems';
 import { describeProblem, jiraReasons } from '../../i18n/describeProblem';
-import { describeStatus, quotesOf } from '../../i18n/describeWrite';
+import { describeWrite } from '../../i18n/describeWrite';
 import { useI18n } from '../../i18n/I18nProvider';
-import { useRequest } from '../hooks/useRequest';
 import { PendingActions } from './PendingActions';
 
-type Props = Readonly<{
-  pending: PendingWrite;
-  /** Makes this card the screen's banner, with this problem as its headline. */
-  bannerProblem: Problem | null;
-  /** For a form that was edited since: Retry sends that, so the card does not quote the old text. */
-  onRetry?: () => void;
-}>;
+type Props = Readonly<{ pending: PendingWrite; isBanner: boolean; isVpnNamed: boolean }>;
 
 const ICONS: Readonly<Record<PendingStatus, IconName>> = {
   notConfirmed: 'lan-disconnect',
@@ -28,50 +21,39 @@ const ICONS: Readonly<Record<PendingStatus, IconName>> = {
   savedTwice: 'content-duplicate',
 };
 
-export function PendingCard({ pending, bannerProblem, onRetry }: Props): ReactElement {
+export function PendingCard({ pending, isBanner, isVpnNamed }: Props): ReactElement {
   const i18n = useI18n();
   const { t } = i18n;
-  const request = useRequest();
   const today = useAppSelector((state) => state.clock.today);
-  const isWaiting = useAppSelector((state) => state.writes.requests[pending.id] === 'awaited');
-  const { write, saved } = pending;
+  const attempt = useAppSelector((state) => state.writes.attempts[pending.id]);
   const status = statusOf(pending);
   // The VPN is named once on a screen, by its banner.
-  const ownProblem = pending.problem?.code === 'offline' ? null : pending.problem;
-  const problem = request.problem ?? bannerProblem ?? ownProblem;
-
+  const problem =
+    pending.problem?.code === 'offline' && isVpnNamed && !isBanner ? null : pending.problem;
+  const text = describeWrite(i18n, pending.write, status, today);
   const [message = '', ...notes] = [
     ...(problem ? [describeProblem(t, problem)] : []),
-    describeStatus(i18n, write, status, today),
+    text.line,
+    ...text.notes,
     ...(status === 'cannotTell' ? [t('pending.cannotTellHint')] : []),
-    ...(isWaiting && status === 'notConfirmed' ? [t('pending.waiting')] : []),
+    ...(attempt?.isWaiting ? [t('pending.waiting')] : []),
   ];
-  const madeKeys = saved.flatMap(({ key }) => key ?? []);
-  const quotes = [
-    ...madeKeys,
-    ...(onRetry ? [] : quotesOf(write)),
-    ...(problem ? jiraReasons(t, problem) : []),
-  ];
+  const madeKeys = pending.saved.flatMap(({ key }) => key ?? []);
+  const trouble = problem && !isWorthRetrying(problem) ? 'critical' : 'caution';
 
   return (
-    <View testID={bannerProblem ? 'banner' : undefined}>
+    <View testID={isBanner ? 'banner' : undefined}>
       <Callout
-        testID={`pending-${write.issueKey}`}
-        tone={status === 'saved' ? 'brand' : 'caution'}
+        testID={`pending-${pending.write.issueKey}`}
+        tone={status === 'saved' ? 'brand' : trouble}
         icon={ICONS[status]}
         message={message}
         notes={notes}
-        quotes={quotes}
-        cause={`${status} ${problem?.code} ${isWaiting}`}
+        quotes={[...madeKeys, ...text.quotes, ...(problem ? jiraReasons(t, problem) : [])]}
+        // It is told again when a Retry ends as the last one did.
+        cause={attempt && !attempt.isWaiting ? null : `${status} ${problem?.code} ${!attempt}`}
         scrollsIntoView
-        action={
-          <PendingActions
-            pending={pending}
-            request={request}
-            isBanner={!!bannerProblem}
-            onRetry={onRetry}
-          />
-        }
+        action={<PendingActions pending={pending} isLoading={!!attempt} isBanner={isBanner} />}
       />
     </View>
   );

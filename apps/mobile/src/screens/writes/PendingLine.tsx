@@ -3,23 +3,23 @@ import { View } from 'react-native';
 
 import { useAppSelector } from '../../application/hooks';
 import { Label, RawText } from '../../components/Label';
-import { statusOf, type PendingWrite } from '../../domain/pendingWrites';
-import { describeStatus, quotesOf } from '../../i18n/describeWrite';
+import type { Write } from '../../domain/writes';
+import { describeWrite, type Status } from '../../i18n/describeWrite';
 import { useI18n } from '../../i18n/I18nProvider';
 import { MAX_SCALE } from '../../theme/metrics';
 
-/** Names a pending write in a question. */
-export function PendingLine({ pending }: Readonly<{ pending: PendingWrite }>): ReactElement {
-  const i18n = useI18n();
+type Props = Readonly<{ write: Write; status: Status }>;
+
+/** Names a write in a question. */
+export function PendingLine({ write, status }: Props): ReactElement {
   const today = useAppSelector((state) => state.clock.today);
+  const { line, notes, quotes } = describeWrite(useI18n(), write, status, today);
   return (
     <View>
       <Label type="row" maxFontSizeMultiplier={MAX_SCALE.wide}>
-        {describeStatus(i18n, pending.write, statusOf(pending), today)}
+        {[line, ...notes].join('\n')}
       </Label>
-      {quotesOf(pending.write).map((quote) => (
-        <RawText key={quote}>{quote}</RawText>
-      ))}
+      {quotes[0] && <RawText numberOfLines={3}>{quotes[0]}</RawText>}
     </View>
   );
 }

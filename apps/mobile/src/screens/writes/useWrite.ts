@@ -1,65 +1,56 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { Keyboard } from 'react-native';
 
-import { useAppDispatch, useAppSelector } from '../../application/hooks';
-import { submitWrite, type SubmitOutcome } from '../../application/writes/submitWrite';
-import { tellAbsentUser } from '../../application/writes/tellAbsentUser';
+import { useAppSelector, useAppStore } from '../../application/hooks';
+import { submitForm } from '../../application/writes/submitWrite';
+import { editForm } from '../../application/writes/updatePending';
 import type { PendingWrite } from '../../domain/pendingWrites';
-import type { Write } from '../../domain/writes';
-import { selectPending } from '../../state/writeSelectors';
-import { useRequest, type RequestState } from '../hooks/useRequest';
-import { useSheet, type SheetState } from '../hooks/useSheet';
+import type { FormName, Write } from '../../domain/writes';
+import { formChanged } from '../../state/writes';
+import { selectIsSending, selectPending, selectTied } from '../../state/writeSelectors';
 
-/** A write that waits for a yes, and the earlier one that it may double. */
-export type Question = Readonly<{ write: Write; pendingId: string }>;
-
-export type WriteState = Omit<RequestState, 'run'> &
-  Readonly<{
-    submit: (write: Write, isConfirmed?: boolean) => Promise<SubmitOutcome>;
-    question: SheetState<Question>;
-    /** The record of this form's last write, once that has left the phone. */
-    pending: PendingWrite | undefined;
-  }>;
-
-type Options = Readonly<{
-  /** Also called when a late answer, a check or a Retry settles the write. */
-  onSaved?: (pending: PendingWrite) => void;
-  /** False while the form is in a closed sheet. */
-  isShown?: boolean;
+export type WriteState = Readonly<{
+  /** The record that holds what the form shows. */
+  tied: PendingWrite | undefined;
+  isSending: boolean;
+  submit: (write: Write) => void;
+  onEdit: () => void;
 }>;
 
-/** Sends a form's writes. If the user leaves before the result, it reaches them anyway. */
-export function useWrite({ onSaved, isShown = true }: Options = {}): WriteState {
-  const dispatch = useAppDispatch();
-  const navigation = useNavigation();
-  const { run, ...request } = useRequest();
-  const question = useSheet<Question>();
-  const [pendingId, setPendingId] = useState<string>();
-  const pending = useAppSelector((state) => selectPending(state, pendingId));
-
-  const isPresent = useRef(false);
+/**
+ * For a form that keeps its own text. `onCleared` must empty it: the record that it was tied to
+ * is saved, discarded, or left to its card.
+ */
+export function useWrite(
+  form: FormName,
+  onCleared: (pending: PendingWrite) => void,
+  isOpen = true
+): WriteState {
+  const { dispatch, getState, subscribe } = useAppStore();
+  const clear = useEffectEvent(onCleared);
   useEffect(() => {
-    isPresent.current = isShown;
-    return () => void (isPresent.current = false);
-  }, [isShown]);
+    if (!isOpen) return undefined;
+    dispatch(formChanged({ form, last: null }));
+    let tiedId: string | undefined;
+    // Not an effect of the render: a 401 clears the form and unmounts it in one go.
+    const unsubscribe = subscribe(() => {
+      const cleared = !getState().writes.forms[form] && selectPending(getState(), tiedId);
+      tiedId = selectTied(getState(), form)?.id;
+      if (cleared) clear(cleared);
+    });
+    return () => {
+      unsubscribe();
+      dispatch(formChanged({ form }));
+    };
+  }, [dispatch, getState, subscribe, form, isOpen]);
 
-  const savedId = pending?.saved[0]?.id;
-  const reportSaved = useEffectEvent(() => pending && onSaved?.(pending));
-  useEffect(() => {
-    if (savedId) reportSaved();
-  }, [savedId]);
-
-  async function submit(write: Write, isConfirmed = false): Promise<SubmitOutcome> {
-    Keyboard.dismiss();
-    const outcome = await run(submitWrite(write, isConfirmed));
-    const isHere = isPresent.current && navigation.isFocused();
-    if (!isHere || outcome.status === 'dropped') dispatch(tellAbsentUser(write, outcome));
-    if (outcome.status !== 'done') return outcome;
-    if (!outcome.value.needsAnswer) setPendingId(outcome.value.pendingId);
-    else if (isHere) question.open({ write, pendingId: outcome.value.pendingId });
-    return outcome;
-  }
-
-  return { ...request, submit, question, pending };
+  return {
+    tied: useAppSelector((state) => selectTied(state, form)),
+    isSending: useAppSelector((state) => selectIsSending(state, form)),
+    submit(write) {
+      Keyboard.dismiss();
+      void dispatch(submitForm(write));
+    },
+    onEdit: () => dispatch(editForm(form)),
+  };
 }

@@ -1,12 +1,10 @@
 import { hasProblem, ProblemError } from '../../domain/problems';
-import type { SubtaskType } from '../../domain/types';
+import type { Issue, SubtaskDraft, SubtaskType } from '../../domain/types';
 import { placeholderTitle } from '../../domain/titles';
-import type { SubtaskWrite } from '../../domain/writes';
 import type { JiraClient, SubtaskTarget } from '../../jira/JiraClient';
 import { titlesSeen } from '../../state/titles';
-import { fetchAndCacheIssue } from '../totals/readWorklogs';
 import { withJira, type JiraContext, type Outcome, type UseCase } from '../useCase';
-import type { PreparedWrite } from './preparedWrite';
+import type { Answer } from './takeOutcome';
 
 /** Where there are several types and none is the plain one, the user must choose. */
 export function defaultType(types: readonly SubtaskType[]): SubtaskType | undefined {
@@ -29,27 +27,24 @@ async function nameRefusedFields(
   throw new ProblemError({ ...error.problem, fields });
 }
 
+/** Reads the project's types, and gives the function that sends the sub-task. */
 export async function prepareSubtask(
-  context: JiraContext,
-  { issueKey, draft }: SubtaskWrite
-): Promise<PreparedWrite> {
-  const { jira, dispatch } = context;
-  const { isSubtask, projectKey, subtasks } = await fetchAndCacheIssue(context, issueKey);
-  if (isSubtask) throw new ProblemError({ code: 'parentIsSubtask' });
-  const types = await jira.listSubtaskTypes(projectKey);
+  { jira, dispatch }: JiraContext,
+  parent: Issue,
+  draft: SubtaskDraft
+): Promise<() => Promise<Answer>> {
+  if (parent.isSubtask) throw new ProblemError({ code: 'parentIsSubtask' });
+  const types = await jira.listSubtaskTypes(parent.projectKey);
   if (types.length === 0) throw new ProblemError({ code: 'subtasksDisabled' });
   const type = draft.typeId ? types.find(({ id }) => id === draft.typeId) : defaultType(types);
   if (!type) throw new ProblemError({ code: 'subtaskTypeMissing' });
 
-  const target = { projectKey, typeId: type.id };
-  return {
-    knownIds: () => subtasks.map(({ id }) => id),
-    async send() {
-      const { id, key } = await jira
-        .createSubtask(target, draft)
-        .catch((error: unknown) => nameRefusedFields(jira, target, error));
-      dispatch(titlesSeen([placeholderTitle(id, key, draft.summary)]));
-      return { id, key };
-    },
+  const target = { projectKey: parent.projectKey, typeId: type.id };
+  return async () => {
+    const { id, key } = await jira
+      .createSubtask(target, { ...draft, parentKey: parent.key })
+      .catch((error: unknown) => nameRefusedFields(jira, target, error));
+    dispatch(titlesSeen([placeholderTitle(id, key, draft.summary)]));
+    return { id, key };
   };
 }

@@ -1,0 +1,38 @@
+import { draftChanged } from '../../state/draft';
+import { toastShown, type LoggedEntry } from '../../state/toast';
+import { selectPending } from '../../state/writeSelectors';
+import type { LogIntent } from '../../validation/workForms';
+import type { UseCase } from '../useCase';
+import { submitForm, submitWrite } from '../writes/submitWrite';
+import { fillDraft, selectDraftStart, selectHasTypedEntry } from './editDraft';
+
+export function logDraft({ issueKey, seconds, comment }: LogIntent): UseCase<Promise<unknown>> {
+  return (dispatch, getState) => {
+    const { draft } = getState();
+    const work = {
+      started: selectDraftStart(getState(), seconds),
+      timeSpentSeconds: seconds,
+      comment,
+    };
+    const sent = { comment: draft.comment, startTime: draft.startTime, loggedOn: null };
+    dispatch(draftChanged({ ...draft, sent }));
+    return dispatch(submitForm({ kind: 'entry', issueKey, work }));
+  };
+}
+
+/** Deletes the entry and, once Jira has confirmed that, gives its form back. */
+export function undoLog({ worklog, draft }: LoggedEntry): UseCase<Promise<void>> {
+  return async (dispatch, getState) => {
+    const deleting = dispatch(
+      submitWrite({ kind: 'delete', issueKey: draft.issueKey, entry: worklog, isUndo: true })
+    );
+    dispatch(toastShown({ code: 'undoing' }));
+    const id = await deleting;
+    const isDeleted = !!selectPending(getState(), id)?.saved.length;
+    // The next entry is not overwritten. The toast offers the deleted one instead.
+    if (!isDeleted || getState().draft.time !== '' || selectHasTypedEntry(getState())) return;
+    // The key stays after a log, so another one there is the user's correction.
+    dispatch(fillDraft({ ...draft, issueKey: getState().draft.issueKey || draft.issueKey }));
+    dispatch(toastShown({ code: 'entryDeleted' }));
+  };
+}
