@@ -1,12 +1,15 @@
 import { LIMITS, LONGEST_ENTRY_MINUTES } from '../domain/limits';
 import type { InputProblem } from '../domain/problems';
 import type { TimeInput } from '../domain/types';
+import { withEnglishDigits } from './englishNumbers';
+import { withoutFractions } from './fractions';
 import { hanFractionDigits, hanNumberValue } from './hanNumerals';
 import { plainCharacters } from './plainCharacters';
 import { accept, refuse, type ParseResult } from './parseResult';
 
-const HOUR_WORDS = /hours?|hrs?|時間|时间|小[时時]|[钟鐘][头頭]|じかん/g;
+const HOUR_WORDS = /hours?|hrs?|時間|时间|小[时時]|工[时時]|[钟鐘][头頭]|じかん/g;
 const MINUTE_WORDS = /minutes?|mins?|分[間钟鐘]?|[ふぷ]ん/g;
+const EXACTLY = /^(?:exactly|整整|ちょうど|丁度)|(?:exactly|整|ちょうど|丁度)(?=\.?$)/;
 const HAN_DECIMAL =
   /([\d零〇一二两兩三四五六七八九十])[点點](\d+|[零〇一二三四五六七八九]+)(?=[个個]?h)/;
 const HAN_NUMERAL = /[零〇一二两兩三四五六七八九十百]+/g;
@@ -41,16 +44,23 @@ const FORMS: readonly Form[] = [
   [whole(String.raw`(\d*):([0-5]\d)h?`), (hours, minutes) => [hours, minutes]],
   [whole(String.raw`(\d+)h半`), (hours) => [hours, '30']],
   [whole(String.raw`(\d*)半h`), (hours) => [hours, '30']],
+  // 刻 is a quarter of an hour.
+  [
+    whole(String.raw`(?:(\d+)h又?)?([1-3])刻[钟鐘]?`),
+    (hours, quarters) => [hours, String(15 * Number(quarters))],
+  ],
 ];
 
 // Why text that fits no form was refused. The first match names the cause.
 const CAUSES: readonly (readonly [RegExp, InputProblem])[] = [
   [/^-[\d.:]/, 'timeNegative'],
-  [/\d[ap]\.?m|o'?clock|[时時点點]|午[前後]|[上下]午/, 'timeOfDay'],
-  [/\d(?:d|days?|w|wks?|weeks?)(?![a-z])|[日天周週]|星期/, 'timeInDays'],
+  [/\d[ap]\.?m|o'?clock|[时時点點]|午[前後]|[上下]午|past|noon|\/4to/, 'timeOfDay'],
+  // From one time of day to another: `9:00-12:00`, `9-12:30`
+  [/:\d\d(?:[-~〜到至]|to|から)\d|\d(?:[-~〜到至]|to|から)\d+:/, 'timeOfDay'],
+  [/\d(?:d|days?|w|wks?|weeks?)(?![a-z])|day|week|[日天周週]|星期/, 'timeInDays'],
   [/\d(?:s|secs?|seconds?)$|秒|:\d+:\d/, 'timeInSeconds'],
   [
-    /[\dhm](?:[-~〜到至]|to|から)\d|[~〜約约弱強多几幾]|about|[くぐ]らい|左右|ほど|程度/,
+    /[\dhm](?:[-~〜到至]|to|から)\d|[~〜約约弱強多几幾]|\dor\d|about|around|roughly|approx|almost|nearly|couple|few|several|ish|orso|[くぐ]らい|左右|ほど|程度/,
     'timeInexact',
   ],
   [/^\d*:\dh?$/, 'timeAmbiguousColon'],
@@ -72,20 +82,29 @@ export function listsGuesses(text: string): boolean {
 
 /** Brings every spelling down to ASCII digits with `h` and `m`; a bad numeral becomes `~`. */
 function toShortForm(text: string): string {
-  return withShortUnits(text.replace(/([a-z])\.\s/g, '$1').replace(/\s/g, ''))
-    .replace(/、/g, ',')
-    .replace(/([hm半])\.$/, '$1')
-    .replace(/h[零〇](?=[\d一二两兩三四五六七八九十])/, 'h')
-    .replace(HAN_DECIMAL, (_, last: string, fraction: string) => {
-      return `${last}.${/\d/.test(fraction) ? fraction : hanFractionDigits(fraction)}`;
-    })
-    .replace(HAN_NUMERAL, (numeral, at: number, all: string) => {
-      const besideDigit =
-        /[\d.]/.test(all.charAt(at - 1)) || /\d/.test(all.charAt(at + numeral.length));
-      const value = hanNumberValue(numeral);
-      return besideDigit || Number.isNaN(value) ? '~' : String(value);
-    })
-    .replace(/([\d半])[个個](?=半?h)/, '$1');
+  const digits = withShortUnits(withEnglishDigits(text.replace(/([a-z])\.\s/g, '$1 ')));
+  return (
+    withShortUnits(withoutFractions(digits.replace(EXACTLY, '')).replace(/\s/g, ''))
+      .replace(/はん/, '半')
+      .replace(/[俩倆]/, '两个')
+      .replace(/仨/, '三个')
+      .replace(/、/g, ',')
+      .replace(/([hm半个個刻钟鐘])\.$/, '$1')
+      .replace(/h[零〇](?=[\d一二两兩三四五六七八九十])/, 'h')
+      .replace(HAN_DECIMAL, (_, last: string, fraction: string) => {
+        return `${last}.${/\d/.test(fraction) ? fraction : hanFractionDigits(fraction)}`;
+      })
+      .replace(HAN_NUMERAL, (numeral, at: number, all: string) => {
+        const besideDigit =
+          /[\d.]/.test(all.charAt(at - 1)) || /\d/.test(all.charAt(at + numeral.length));
+        const value = hanNumberValue(numeral);
+        return besideDigit || Number.isNaN(value) ? '~' : String(value);
+      })
+      // After 个, the word for an hour can be cut short or left out: 两个钟, 兩個半
+      .replace(/([个個]半?)[钟鐘]/, '$1h')
+      .replace(/^(\d+[个個]半)$/, '$1h')
+      .replace(/([\d半])[个個](?=半?h)/, '$1')
+  );
 }
 
 function toSeconds([hours, minutes]: Amounts): ParseResult<number> {
@@ -102,7 +121,7 @@ export function parseDuration(typed: TimeInput): ParseResult<number> {
   if (typed.trim().length > LIMITS.timeText) return refuse('timeTooLong');
   const plain = plainCharacters(typed).toLowerCase();
   const short = toShortForm(plain);
-  if (short === '') return refuse('timeMissing');
+  if (plain === '') return refuse('timeMissing');
   if (listsGuesses(plain)) return refuse('timeInexact');
   // `20.` is hours with a decimal point, or minutes with a full stop.
   if (/^[1-9]\d+\.$/.test(short)) return refuse('timeUnreadable');

@@ -12,6 +12,10 @@ const REWRITES: readonly (readonly [RegExp, string])[] = [
   [/^[.,]([0-5]\d)\s*[hm]?$/, '0:$1'],
   // A clock form without its colon, which the leading zero gives away: `0800`
   [/^0(\d)([0-5]\d)\s*h?$/, '$1:$2'],
+  // Without that zero, only a quarter hour does: `745`. A multiple of 60 is meant as minutes.
+  [/^(?![369]00$|1200$)(\d\d?)(00|15|30|45)\s*h?$/, '$1:$2'],
+  // A long day, where the rule for whole numbers has just turned to minutes: `10`
+  [/^(1[0-4])$/, '$1h'],
   // A space in place of the point: `1 5h`
   [/^(\d\d?)\s+(\d\d?)\s*h?$/, '$1.$2'],
 ];
