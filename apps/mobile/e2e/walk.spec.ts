@@ -11,7 +11,7 @@ import {
 import { SCENES } from './support/scenes';
 
 const NEVER_TRANSLATED =
-  /Jira( Server)?|VPN|URL|English|[A-Z][A-Z\d_]+-\d+|jira\.example\.com|\d[hm]/g;
+  /Jira( Server)?|VPN|URL|English|(?<=故事（)Story|[A-Z][A-Z\d_]+-\d+|jira\.example\.com|\d[hm]/g;
 
 const SMALLEST = { width: 320, height: 568 };
 
@@ -25,6 +25,7 @@ function jiraTexts({ jira: { site } }: App) {
     ...site.users.flatMap(({ name, displayName }) => [name, displayName]),
     ...site.issues.flatMap(({ summary, status, worklogs }) => [
       summary,
+      summary.replace(/^(【.*?】)+/, ''),
       status,
       ...worklogs.map(({ comment }) => comment ?? ''),
     ]),
@@ -58,7 +59,7 @@ for (const [name, show] of Object.entries(SCENES)) {
         const texts = (await inspectTexts(page)).map(({ text }) => text);
         expect(texts.length).toBeGreaterThan(3);
         if (language !== 'en') expect.soft(texts.filter(isEnglish), language).toEqual([]);
-        for (const scale of [2, 1]) {
+        for (const scale of [2, 1.3, 1]) {
           await scaleText(page, scale);
           const faults = [...(await cutTexts()), ...(await brokenValues(page))];
           expect.soft(faults, `${language}, ${size.width} wide, text at ${scale}`).toEqual([]);
@@ -97,6 +98,30 @@ for (const [name, show] of Object.entries(SCENES)) {
   }
 }
 
+for (const name of ['home', 'home-tagged', 'home-tagged-other-day']) {
+  test(`${name} needs no scrolling at 375×667, and has its lengths on one row`, async ({
+    app,
+    page,
+  }) => {
+    // Less the status bar.
+    await page.setViewportSize({ width: 375, height: 667 - 20 });
+    await SCENES[name]!(app);
+    await expect(app.at('toast')).toBeHidden();
+    for (const language of LANGUAGE_CODES) {
+      await app.setDeviceLanguage(language);
+      await expect(page.locator('html')).toHaveAttribute('lang', language);
+      const chip = page.getByTestId(/^chip-/).first();
+      for (const part of [app.at('summary-open'), chip, app.at('log-submit')]) {
+        await expect(part, language).toBeInViewport({ ratio: 1 });
+      }
+      const [first, last] = await Promise.all(
+        ['quick-15', 'quick-rest'].map((id) => app.at(id).boundingBox())
+      );
+      expect(last!.y, language).toBe(first!.y);
+    }
+  });
+}
+
 test('the walk notices text that does not fit, and a break inside a duration', async ({
   app,
   page,
@@ -108,6 +133,8 @@ test('the walk notices text that does not fit, and a break inside a duration', a
   expect(await inspectTexts(page)).toContainEqual(
     expect.objectContaining({ text: 'Settings', isCut: true })
   );
+  await app.fill({ 'log-time': '10 小時 30 分' });
+  expect(await inspectTexts(page)).toContainEqual({ text: '10 小時 30 分', isCut: true });
   await page.addStyleTag({
     content:
       '[data-testid=toast] span { white-space: normal !important; display: block; width: 0 }',

@@ -39,12 +39,12 @@ export function lengthenWords(page: Page) {
   });
 }
 
-/** The durations, dates and times of day that a line break runs through. */
+/** The durations, dates, times of day and short keys that a line break runs through. */
 export function brokenValues(page: Page) {
   return page.evaluate(() => {
     // Written apart from the catalogues' own patterns, so that a gap in those shows.
     const VALUE =
-      /(?:\d+ ?(?:[hm]\b|[年月日]|時間|小[时時]|分[钟鐘]?) ?)+(?:[周週].|\(.\))?(?<! )|(?:[上下]午|午[前後])?\d+:\d\d(?: [AP]M)?|\w{3}, \w{3} \d+(?:, \d{4})?/g;
+      /(?:\d+ ?(?:[hm]\b|[年月日]|時間|小[时時]|分[钟鐘]?) ?)+(?:[周週].|\(.\))?(?<! )|(?:[上下]午|午[前後])?\d+:\d\d(?: [AP]M)?|\w{3}, \w{3} \d+(?:, \d{4})?|\b[A-Z]{2,8}-\d{1,5}\b/g;
     return [...document.querySelectorAll('[dir=auto]:not(input, textarea)')].flatMap((element) => {
       const walker = document.createTreeWalker(element, NodeFilter.SHOW_TEXT);
       const boxes: DOMRect[] = [];
@@ -109,6 +109,11 @@ export function inspectTexts(page: Page) {
       const { textOverflow } = getComputedStyle(holder);
       const isCut = boxes.some((box) => sticksOut(box, holder));
       found.push({ text, isCut, mayBeCut: textOverflow === 'ellipsis' });
+    }
+    // A longer value may scroll in its input. One as short as a length must be seen whole.
+    for (const input of document.querySelectorAll('input')) {
+      const isCut = input.value.length <= 12 && input.scrollWidth > input.clientWidth + 1;
+      if (isCut && input.checkVisibility()) found.push({ text: input.value, isCut });
     }
     for (const node of document.querySelectorAll('[aria-label], [placeholder]')) {
       if (!node.checkVisibility()) continue;

@@ -61,6 +61,18 @@ const morning = [
   favorites,
   'tab-home',
 ];
+const TAGGED = ['對帳報表', '退款流程', '定期扣款'].map((words, index) => ({
+  key: `MEM-${index + 101}`,
+  summary: `【會員中心 2.0】【金流模組】${words}：第三階段的規格確認、實作與上線前驗證`,
+}));
+const taggedFavorites: Step = (app) =>
+  app.addFavorites(
+    ...TAGGED.map(({ key, summary }) => addIssue(app.jira.site, key, { summary }).key)
+  );
+const pastMidnight: Step = async ({ page }) => {
+  await page.clock.setSystemTime(Date.parse('2026-03-20T00:40+08:00'));
+  await page.reload();
+};
 const offline: Step = async (app) => {
   // Lets the background reads end first, so that the app has not yet noticed.
   await app.page.waitForTimeout(500);
@@ -106,6 +118,46 @@ export const SCENES: Record<string, Scene> = {
   home: scene('log-time-reading', ...morning, 'chip-PRJ-12', typed({ 'log-time': '1.5' })),
   'home-suggestions': scene(`suggest-${LONG_KEY}`, ...morning, typed({ 'log-key': 'pay' })),
   'home-logged': scene('toast-undo', ...morning, `chip-${LONG_KEY}`, 'quick-rest', 'log-submit'),
+  'home-no-match': scene('log-no-match', typed({ 'log-key': '請求書' })),
+  'home-tagged': scene(
+    'quick-rest',
+    seed('OPS-1', '2026-03-19T09:00+08:00', 15),
+    taggedFavorites,
+    'tab-home',
+    'chip-MEM-101',
+    'quick-rest'
+  ),
+  'home-tagged-other-day': scene(
+    'quick-rest',
+    seed('OPS-1', '2026-03-15T09:00+08:00', 15),
+    taggedFavorites,
+    'tab-home',
+    'chip-MEM-101',
+    'log-date',
+    'pick-2026-03-15',
+    'quick-rest'
+  ),
+  'home-past-midnight': scene(
+    'log-yesterday',
+    pastMidnight,
+    typed({ 'log-key': 'PRJ-12', 'log-time': '4' })
+  ),
+  'home-two-blocked': scene(
+    'pending-edit-PRJ-7',
+    offline,
+    typed({ 'log-comment': 'Stand-up' }),
+    log('PRJ-12', '2h'),
+    shows('banner'),
+    log('PRJ-7', '30m')
+  ),
+  'replace-question': scene(
+    'confirm-replace',
+    losesReply(false),
+    typed({ 'log-comment': 'Stand-up' }),
+    log('PRJ-12', '2h'),
+    shows('pending-discard-PRJ-12'),
+    log('PRJ-12', '45m')
+  ),
   'home-unknown-key': scene('log-issue-title', typed({ 'log-key': 'PRJ-404', 'log-time': '1 30' })),
   'home-key-error': failing('log-key-error', log('12', '1:5')),
   'home-time-error': failing('log-time-error', log('PRJ-12', '1,200')),
@@ -214,6 +266,7 @@ export const SCENES: Record<string, Scene> = {
     'edit-save'
   ),
   'delete-question': scene('confirm-yes', ...day, entry, 'edit-delete'),
+  'entry-deleted': scene('toast-edit', ...day, entry, 'edit-delete', 'confirm-yes'),
   settings: scene('sign-out', 'tab-settings'),
   'sign-out-question': scene(
     'confirm-yes',

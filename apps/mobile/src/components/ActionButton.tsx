@@ -14,6 +14,7 @@ const LOOKS = {
   plain: { ground: null, text: 'brand', border: null },
   destructive: { ground: 'critical', text: 'onCritical', border: 'critical' },
   onInk: { ground: null, text: 'brandOnInk', border: null },
+  onOtherDay: { ground: null, text: 'onOtherDay', border: null },
   plainDestructive: { ground: null, text: 'critical', border: null },
 } satisfies Record<string, Record<string, Tone | null>>;
 

@@ -23,7 +23,6 @@ type Props = Readonly<{
   scrollsIntoView?: boolean;
   testID?: string;
   messageID?: string;
-  noteID?: string;
 }>;
 
 export function Callout(props: Props): ReactElement {
@@ -49,12 +48,7 @@ export function Callout(props: Props): ReactElement {
             {message}
           </Label>
           {notes.map((note, index) => (
-            <Label
-              key={index}
-              testID={props.noteID}
-              maxFontSizeMultiplier={MAX_SCALE.wide}
-              type="note"
-            >
+            <Label key={index} maxFontSizeMultiplier={MAX_SCALE.wide} type="note">
               {note}
             </Label>
           ))}

@@ -1,5 +1,5 @@
 import range from 'lodash/range';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { clockTimeAt, minutesIntoDay } from '../domain/days';
@@ -57,10 +57,16 @@ function Choices({
 export function ClockPicker(props: Props): ReactElement {
   const { t, format } = useI18n();
   const minutes = minutesIntoDay(props.value);
+  // An hour alone means the full hour, not the odd minute that the picker opened on.
+  const [hasMinute, setHasMinute] = useState(false);
+  function chooseMinute(time: ClockTime): void {
+    setHasMinute(true);
+    props.onChange(time);
+  }
   const hourChoice = (hour: number): Choice => ({
     id: `pick-hour-${hour}`,
     text: format.hour(hour),
-    time: clockTimeAt(hour * 60),
+    time: clockTimeAt(hour * 60 + (hasMinute ? minutes % 60 : 0)),
     isChosen: hour === Math.floor(minutes / 60),
   });
   const minuteChoice = (minute: number): Choice => ({
@@ -77,7 +83,7 @@ export function ClockPicker(props: Props): ReactElement {
         value={format.clock(props.value)}
         previousLabel={t('picker.minuteEarlier')}
         nextLabel={t('picker.minuteLater')}
-        onStep={(by) => props.onChange(clockTimeAt(minutes + by))}
+        onStep={(by) => chooseMinute(clockTimeAt(minutes + by))}
       />
       <View style={layout.tightStack}>
         <Choices
@@ -93,6 +99,7 @@ export function ClockPicker(props: Props): ReactElement {
       </View>
       <Choices
         {...props}
+        onChange={chooseMinute}
         caption={t('picker.minute')}
         choices={range(0, 60, 5).map(minuteChoice)}
       />

@@ -11,11 +11,15 @@ import { keepTogether } from './keepTogether';
 
 type Props = TextProps & Readonly<{ type?: TypeStyle; tone?: Tone }>;
 
+/** react-native-web drops `maxFontSizeMultiplier`. The browser tests read it from the attribute. */
+export function scaleLimit(maxScale: number): object {
+  return { maxFontSizeMultiplier: maxScale, dataSet: { maxScale } };
+}
+
 /** Text from Jira or the user. It keeps the system font, which has every character. */
 export function RawText({ type = 'body', tone = 'ink', style, ...rest }: Props): ReactElement {
   const palette = usePalette();
-  // react-native-web drops `maxFontSizeMultiplier`. The browser tests read it from this attribute.
-  const limit = rest.maxFontSizeMultiplier && { dataSet: { maxScale: rest.maxFontSizeMultiplier } };
+  const limit = rest.maxFontSizeMultiplier && scaleLimit(rest.maxFontSizeMultiplier);
   return (
     <Text
       {...rest}

@@ -12,7 +12,7 @@ import {
 import { HEIGHT, MAX_SCALE, RADIUS, SPACE } from '../theme/metrics';
 import { usePalette } from '../theme/palette';
 import { AppIcon, type IconName } from './AppIcon';
-import { Label } from './Label';
+import { Label, scaleLimit } from './Label';
 import { layout } from './layout';
 
 export type TextFieldProps = Omit<
@@ -41,9 +41,8 @@ const TEXT_STYLES = {
   plain: { fontSize: 16 },
   strong: { fontSize: 16, fontWeight: '700' },
   large: {
-    fontSize: 26,
+    fontSize: 24,
     fontWeight: '700',
-    minHeight: HEIGHT.row - 2,
     paddingVertical: SPACE.hair,
   },
 } as const;
@@ -82,7 +81,7 @@ export function TextField(props: TextFieldProps): ReactElement {
   };
 
   return (
-    <View style={[layout.tightStack, rest.editable === false && styles.locked, style]}>
+    <View style={[styles.field, rest.editable === false && styles.locked, style]}>
       {!icon && (
         <Label aria-hidden type="caption" tone="inkMuted">
           {label}
@@ -109,6 +108,7 @@ export function TextField(props: TextFieldProps): ReactElement {
             )}
             <TextInput
               {...rest}
+              {...(type === 'large' && scaleLimit(MAX_SCALE.tight))}
               key={input.serial}
               aria-label={label}
               defaultValue={input.initial}
@@ -147,11 +147,12 @@ export function TextField(props: TextFieldProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  field: { gap: 2 },
   box: { borderRadius: RADIUS.field, borderWidth: 1 },
   line: { flexDirection: 'row', alignItems: 'center' },
   locked: { opacity: 0.6 },
   input: {
-    minHeight: HEIGHT.field - 2,
+    minHeight: HEIGHT.touch,
     maxHeight: 160,
     paddingHorizontal: SPACE.gap,
     paddingVertical: SPACE.tight,

@@ -18,5 +18,5 @@ export const layout = StyleSheet.create({
   stack: { gap: SPACE.gap },
   tightStack: { gap: SPACE.hair },
   page: { padding: SPACE.gutter, paddingTop: SPACE.hair, gap: SPACE.gap },
-  footer: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.hair, paddingBottom: SPACE.gap },
+  footer: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.hair, paddingBottom: SPACE.tight },
 });

@@ -7,13 +7,16 @@ export type Draft = LogDraft &
   Readonly<{
     /** The day on which the start was chosen. An automatic date stays on it past midnight. */
     startDate: DayKey | null;
+    /** When the user last edited or submitted it. */
+    touchedAt: number;
     /** What the last submit left in the form, and its day once it is logged. */
     sent: (Pick<LogDraft, 'comment' | 'startTime'> & { loggedOn: DayKey | null }) | null;
   }>;
 
+const IDLE_MS = 3_600_000;
 const NO_ENTRY = { time: '', startTime: null, startDate: null, comment: '', sent: null };
 
-export const EMPTY_DRAFT: Draft = { ...NO_ENTRY, issueKey: '', date: null };
+export const EMPTY_DRAFT: Draft = { ...NO_ENTRY, issueKey: '', date: null, touchedAt: 0 };
 
 export function dayOfDraft(draft: Draft, today: DayKey): DayKey {
   return draft.date ?? draft.startDate ?? today;
@@ -50,6 +53,17 @@ export function withoutSent(draft: Draft): Draft {
 export function onDay(draft: Draft, today: DayKey): Draft {
   const day = draft.sent?.loggedOn;
   return day && day !== dayOfDraft(draft, today) ? withoutSent(draft) : draft;
+}
+
+/** With no time typed, another date returns to today after an idle hour, or on a new day. */
+export function withoutOldDate(draft: Draft, now: number): Draft {
+  const today = dayOf(now);
+  // Whoever chooses a start just before midnight is about to type its length.
+  const isNewDay = dayOf(draft.touchedAt) !== today && draft.startTime === null;
+  const isOld = isNewDay || now - draft.touchedAt >= IDLE_MS;
+  return isOld && String(draft.time).trim() === '' && dayOfDraft(draft, today) !== today
+    ? { ...draft, date: null, startTime: null, startDate: null }
+    : draft;
 }
 
 /** Takes the entry out of the form. The comment of one that was logged stays for the next. */

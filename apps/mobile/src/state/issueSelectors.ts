@@ -2,6 +2,8 @@ import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import max from 'lodash/max';
 import sortBy from 'lodash/sortBy';
 
+import { titleOf } from '../domain/titles';
+import { withoutSharedTags } from '../domain/titleTags';
 import type { Issue, IssueTitle, SyncedIssue } from '../domain/types';
 import type { RootState } from './root';
 
@@ -47,6 +49,15 @@ export function selectIssue(state: RootState, id: string): KnownIssue | undefine
 export const selectFavoriteIds = createSelector(
   [(state: RootState) => state.favorites],
   (favorites): ReadonlySet<string> => new Set(favorites.map(({ id }) => id))
+);
+
+/** By issue id. */
+export const selectChipTitles = createSelector(
+  [(state: RootState) => state.favorites, selectTitles],
+  (favorites, titles): ReadonlyMap<string, string | undefined> => {
+    const short = withoutSharedTags(favorites.map(({ id }) => titleOf(titles, id).summary));
+    return new Map(favorites.map(({ id }, index) => [id, short[index]]));
+  }
 );
 
 export function selectIsFavorite(state: RootState, issueId: string): boolean {

@@ -11,24 +11,33 @@ function titlesOf(titles: Titles, ids: readonly string[]): IssueTitle[] {
   return [...new Set(ids)].flatMap((id) => titles[id] ?? []);
 }
 
-/** Every issue that typing can find: favorites, then those logged on lately, then synced ones. */
+/** The sub-tasks that the user has just created, the latest first. */
+const selectCreatedIds = createSelector([(state: RootState) => state.writes.pending], (pending) =>
+  pending.flatMap(({ saved }) => saved.flatMap(({ id, key }) => (key ? id : []))).reverse()
+);
+
+/** Every issue that typing can find: favorites, then those made or logged on lately, then synced ones. */
 export const selectSuggestible = createSelector(
   [
     (state: RootState) => state.titles,
     selectFavoriteIds,
+    selectCreatedIds,
     selectRecentIds,
     (state: RootState) => state.issues,
   ],
-  (titles, favoriteIds, recentIds, synced): readonly IssueTitle[] =>
-    titlesOf(titles, [...favoriteIds, ...recentIds, ...synced.map(({ id }) => id)])
+  (titles, favoriteIds, createdIds, recentIds, synced): readonly IssueTitle[] =>
+    titlesOf(titles, [...favoriteIds, ...createdIds, ...recentIds, ...synced.map(({ id }) => id)])
 );
 
 /** What an empty field offers. Favorites come last, since they have chips of their own. */
 export const selectRecentIssues = createSelector(
-  [(state: RootState) => state.titles, selectFavoriteIds, selectRecentIds],
-  (titles, favoriteIds, recentIds): readonly IssueTitle[] =>
+  [(state: RootState) => state.titles, selectFavoriteIds, selectCreatedIds, selectRecentIds],
+  (titles, favoriteIds, createdIds, recentIds): readonly IssueTitle[] =>
     titlesOf(
       titles,
-      partition(recentIds.slice(0, RECENT_ISSUES), (id) => !favoriteIds.has(id)).flat()
+      partition(
+        [...createdIds, ...recentIds.slice(0, RECENT_ISSUES)],
+        (id) => !favoriteIds.has(id)
+      ).flat()
     )
 );

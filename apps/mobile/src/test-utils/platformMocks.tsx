@@ -1,4 +1,4 @@
-// Only native modules are mocked. The store, the client and the navigators are the real ones.
+// Only the platform is mocked. The store, the client and the navigators are the real ones.
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest')
 );
@@ -22,3 +22,7 @@ jest.mock('react-native-reanimated', () => {
   const useOffset = () => real.useSharedValue(0);
   return { __esModule: true, ...real, useScrollOffset: useOffset, useScrollViewOffset: useOffset };
 });
+// The joiners are not drawn, but a query would see them. language.flows.test.tsx has the real ones.
+jest.mock('../components/keepTogether', () => ({
+  keepTogether: (pieces: string[]) => ({ children: pieces.join('') }),
+}));

@@ -1,6 +1,7 @@
 import union from 'lodash/union';
 
 import { belongsTo, isOfKind } from '../../domain/issueFilters';
+import { LIMITS } from '../../domain/limits';
 import type { Issue, IssueQuery, IssueRef } from '../../domain/types';
 import { foldText } from '../../domain/searchWords';
 import { parseIssueKey } from '../../validation/issueKey';
@@ -24,6 +25,7 @@ export function matchIssues<Match extends IssueRef>(
   issues: readonly Match[],
   typed: string
 ): Match[] {
+  if (typed.length > LIMITS.pastedLink) return [];
   const key = parseIssueKey(typed);
   if (!key.ok) return issues.filter(holdsAll(foldText(typed).split(/\s+/)));
   const foldedKey = foldText(key.value);

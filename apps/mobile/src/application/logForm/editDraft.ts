@@ -1,5 +1,6 @@
 import isEqual from 'lodash/isEqual';
 
+import { dayOf } from '../../domain/days';
 import { dayOfDraft, onDay, startOfDraft, withoutSent, type Draft } from '../../domain/draft';
 import { statusOf } from '../../domain/pendingWrites';
 import type { ClockTime, DayKey, LogDraft } from '../../domain/types';
@@ -41,9 +42,8 @@ export function editDraft(change: Partial<Draft>): UseCase {
     // A correction is still the same entry, so its comment and start go with it to the right issue.
     const own = isEdit && tied && isEndedByEdit(tied) ? { ...draft, sent: null } : draft;
     if (isEdit) dispatch(editForm('entry'));
-    dispatch(
-      draftChanged(onDay({ ...(isOtherIssue ? withoutSent(own) : own), ...change }, clock.today))
-    );
+    const kept = isOtherIssue ? withoutSent(own) : own;
+    dispatch(draftChanged(onDay({ ...kept, ...change, touchedAt: clock.minute }, clock.today)));
   };
 }
 
@@ -59,6 +59,14 @@ export function chooseDate(day: DayKey): UseCase {
 /** `day` is the one that the form showed when the picker opened. A null start is automatic. */
 export function chooseStart(startTime: ClockTime | null, day: DayKey): UseCase {
   return editDraft({ startTime, startDate: startTime && day });
+}
+
+/** The start, yesterday, of a length that ends now and is longer than today has lasted. */
+export function selectStartYesterday(state: RootState): number | null {
+  const { draft, clock } = state;
+  const start = clock.minute - (selectDraftSeconds(state) ?? 0) * 1000;
+  const isAutomatic = !draft.startTime && selectDraftDay(state) === clock.today;
+  return isAutomatic && !selectTied(state, 'entry') && dayOf(start) !== clock.today ? start : null;
 }
 
 /** Puts a whole entry into the form: after Undo, from a card, or from a delete's toast. */

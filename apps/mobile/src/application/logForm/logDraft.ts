@@ -8,14 +8,14 @@ import { fillDraft, selectDraftStart, selectHasTypedEntry } from './editDraft';
 
 export function logDraft({ issueKey, seconds, comment }: LogIntent): UseCase<Promise<unknown>> {
   return (dispatch, getState) => {
-    const { draft } = getState();
+    const { draft, clock } = getState();
     const work = {
       started: selectDraftStart(getState(), seconds),
       timeSpentSeconds: seconds,
       comment,
     };
     const sent = { comment: draft.comment, startTime: draft.startTime, loggedOn: null };
-    dispatch(draftChanged({ ...draft, sent }));
+    dispatch(draftChanged({ ...draft, sent, touchedAt: clock.minute }));
     return dispatch(submitForm({ kind: 'entry', issueKey, work }));
   };
 }

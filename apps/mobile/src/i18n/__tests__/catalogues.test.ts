@@ -14,7 +14,7 @@ const baseKey = (key: string) => key.replace(/_(zero|one|two|few|many|other)$/, 
 const KEYS = [...new Set(Object.keys(english).map(baseKey))];
 const placeholders = (text: string) => (text.match(/{{\w+}}/g) ?? []).sort();
 const NEVER_TRANSLATED =
-  /{{\w+}}|Jira( Server| Cloud)?|Data Center|VPN|URL|IT|PRJ-12|\S*example\.com|https|[\d}][hm]/g;
+  /{{\w+}}|Jira( Server| Cloud)?|Data Center|(?<=故事（)Story|VPN|URL|IT|PRJ-12|\S*example\.com|https|[\d}][hm]/g;
 
 describe.each(LANGUAGE_CODES)('%s', (language) => {
   const entries = Object.entries(LANGUAGES[language].messages);

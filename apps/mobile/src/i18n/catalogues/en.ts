@@ -112,8 +112,8 @@ export const messages = {
   'setup.stepPaste': 'Paste it above',
 
   'home.total': "Today's total",
+  'home.dayTotal': 'Total for {{day}}',
   'home.log': 'Log work',
-  'home.notToday': 'Logging for {{day}}',
   'home.useToday': 'Use today',
   'home.logEntry': 'Log {{duration}} on {{issueKey}}',
   'home.logEntryOn': 'Log {{duration}} on {{issueKey}} for {{day}}',
@@ -123,6 +123,10 @@ export const messages = {
   'home.clearKey': 'Clear the issue key',
   'home.noSuchIssue': "Jira has no such issue, or you can't view it",
   'home.fillDay': 'To 8h',
+  'home.quickMinutes': '{{minutes}}m',
+  'home.longerThanToday': 'That is longer than today has lasted',
+  'home.logYesterday': 'Log it on yesterday',
+  'home.noMatch': 'No issue on this phone matches. Look in Search.',
 
   'favorites.empty': 'Star issues from search or add by key',
   'favorites.add': 'Add',
@@ -191,7 +195,6 @@ export const messages = {
 
   'total.captionAtLeast': '{{caption}}, at least',
   'total.atLeast': 'At least this much. Jira would not give all the hours on {{issueKeys}}.',
-  'total.dated': '{{total}}, {{asOf}}',
 
   'write.entry': '{{duration}} on {{issueKey}} for {{day}}, from {{time}}',
   'write.edit': 'the edit of {{duration}} on {{issueKey}} for {{day}}, from {{time}}',

@@ -113,8 +113,8 @@ export const messages: Messages = {
   'setup.stepPaste': '貼到上方的欄位',
 
   'home.total': '今日合計',
+  'home.dayTotal': '{{day}}合計',
   'home.log': '記錄工時',
-  'home.notToday': '正在補登 {{day}}的工時',
   'home.useToday': '改為今天',
   'home.logEntry': '記錄 {{duration}}到 {{issueKey}}',
   'home.logEntryOn': '補登 {{duration}}到 {{issueKey}}（{{day}}）',
@@ -124,6 +124,10 @@ export const messages: Messages = {
   'home.clearKey': '清除議題編號',
   'home.noSuchIssue': '這個議題不存在，或您沒有檢視權限',
   'home.fillDay': '補滿',
+  'home.quickMinutes': '{{minutes}} 分',
+  'home.longerThanToday': '這比今天已經過的時間還長',
+  'home.logYesterday': '記錄到昨天',
+  'home.noMatch': '這部裝置上沒有符合的議題。請到「搜尋」尋找。',
 
   'favorites.empty': '點搜尋結果的星號或輸入議題編號，加入我的最愛',
   'favorites.add': '新增',
@@ -131,12 +135,12 @@ export const messages: Messages = {
   'favorites.moveUp': '往上移',
   'favorites.moveDown': '往下移',
 
-  'search.title': '主管負責的任務',
+  'search.title': '搜尋任務',
   'search.keyword': '關鍵字',
   'search.keywordHint': '摘要中的字詞',
   'search.manager': '主管帳號',
   'search.managerHint': '搜尋這個帳號負責或回報的議題',
-  'search.storiesOnly': '只顯示故事',
+  'search.storiesOnly': '只顯示故事（Story）',
   'search.submit': '搜尋',
   'search.prompt': '請輸入關鍵字或主管帳號，也可以兩個都填',
   'search.empty': '沒有符合的任務',
@@ -191,7 +195,6 @@ export const messages: Messages = {
 
   'total.captionAtLeast': '{{caption}}（至少）',
   'total.atLeast': '無法取得 {{issueKeys}} 的完整工時，實際合計可能更多',
-  'total.dated': '{{total}}（{{asOf}}）',
 
   'write.entry': '{{issueKey}} 的 {{duration}}（{{day}} {{time}} 起）',
   'write.edit': '修改 {{issueKey}} 的 {{duration}}（{{day}} {{time}} 起）',
@@ -295,7 +298,7 @@ export const messages: Messages = {
   'problem.entryGone': '找不到這筆紀錄，可能已被移動、隱藏或刪除',
   'problem.tooMuchData': '這段期間的資料太多，無法加總。請到 Jira 查看合計。',
   'problem.unknownAccount': 'Jira 中沒有名為 {{account}} 的帳號',
-  'problem.noStoryType': 'Jira 中沒有「故事」這個類型。請取消勾選「只顯示故事」後再搜尋。',
+  'problem.noStoryType': 'Jira 中沒有故事（Story）這個類型。請取消勾選該選項後再搜尋。',
   'problem.subtasksDisabled': '這個專案未啟用子任務',
   'problem.parentIsSubtask': '子任務不能作為上層議題。請選擇其他議題。',
   'problem.favoriteExists': '這個議題已在我的最愛中',

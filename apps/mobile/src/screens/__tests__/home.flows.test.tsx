@@ -1,5 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { AccessibilityInfo, DeviceEventEmitter } from 'react-native';
 
 import { addFavoriteByKey } from '../../application/issues/favorites';
 import { searchIssues } from '../../application/issues/searchIssues';
@@ -18,6 +18,7 @@ import {
   returnToApp,
   show,
   tap,
+  textOf,
   wait,
 } from '../../test-utils/screens';
 
@@ -251,6 +252,49 @@ describe('suggestions', () => {
     expect([keysOf('suggest'), at('log-key').props.defaultValue]).toEqual([keys, '']);
   });
 
+  test.each([
+    ['1203', 'PAY-1203', []],
+    ['支付', '支付', ['PAY-1203', 'PAY-1230']],
+    // A whole key is never taken for the start of another.
+    ['PAY-123', 'PAY-123', []],
+  ])('Return on %s leaves %s in the field', async (typed, value, keys) => {
+    await focus('log-key');
+    await fill({ 'log-key': typed });
+    await fireEvent(at('log-key'), 'submitEditing');
+    expect(at('log-key')).toHaveDisplayValue(value);
+    expect(keysOf('suggest')).toEqual(keys);
+  });
+
+  test('stay on words that were refused as a key, when the field has the focus again', async () => {
+    await log('1230', '1h');
+    await focus('log-key');
+    expect(keysOf('suggest')).toEqual(['PAY-1230']);
+  });
+
+  test('say when a word matches nothing, and lead to Search', async () => {
+    await focus('log-key');
+    await fill({ 'log-key': 'nothing' });
+    await wait(600);
+    await press(/No issue on this phone matches/);
+    expect(at('tab-search')).toBeSelected();
+  });
+
+  test("come back at a tap after Android's Back has hidden the keyboard", async () => {
+    await focus('log-key');
+    await act(() => DeviceEventEmitter.emit('keyboardDidHide'));
+    expect(keysOf('suggest')).toEqual([]);
+    await fireEvent(at('log-key'), 'pressIn');
+    expect(keysOf('suggest')).toEqual(['OPS-1', 'PRJ-7']);
+  });
+
+  test('start with a sub-task that was just created', async () => {
+    await tap('tab-search', 'search-new-subtask', 'parent-PAY-1230');
+    await fill({ 'subtask-summary': 'Write notes' });
+    await tap('subtask-submit', 'back', 'tab-home');
+    await focus('log-key');
+    expect(keysOf('suggest')).toEqual(['PAY-1231', 'OPS-1', 'PRJ-7']);
+  });
+
   test('the clear button empties the field', async () => {
     await tap('chip-PAY-1203', 'log-key-clear');
     expect(at('log-key')).toHaveDisplayValue('');
@@ -270,11 +314,118 @@ test("quick durations fill the field, and the last is what the form's day lacks"
   await tap('log-date');
   expect(at('pick-2026-03-17')).toHaveTextContent('175:30');
   await tap('pick-2026-03-17', 'quick-rest');
-  expect(at('log-day-total')).toHaveTextContent('Day total: 5h 30m');
+  expect(at('log-day-total')).toHaveTextContent('5h 30m');
   await fill({ 'log-key': 'PRJ-7' });
   await press('Log 2h 30m on PRJ-7 for Tue, Mar 17');
-  expect(at('log-day-total')).toHaveTextContent('Day total: 8h 0m');
+  expect(at('log-day-total')).toHaveTextContent('8h 0m');
   expect([absent('quick-rest'), phone.total(MONTH)?.minutes]).toEqual([true, 735]);
+});
+
+test('the rest of the day is not offered while an entry is unconfirmed', async () => {
+  await show(phone);
+  phone.jira.inject({ on: POST, as: 'timeout', afterSaving: true });
+  await log('PRJ-12', '2h');
+  await wait(15_000);
+  expect(absent('quick-rest')).toBe(true);
+  await press('Retry');
+  expect(at('quick-rest')).toHaveTextContent('6h');
+});
+
+test('the reading is left out where it would repeat the field', async () => {
+  await show(phone);
+  await tap('quick-120');
+  expect(absent('log-time-reading')).toBe(true);
+  await fill({ 'log-time': 'two hours' });
+  expect(at('log-time-reading')).toHaveTextContent('= 2h');
+});
+
+test('a chip leaves out the leading tags that other favorites share', async () => {
+  const titles = [
+    '【會員 2.0】【金流】退款',
+    '【會員 2.0】 [UI] 登入 [金流]',
+    '【金流】',
+    'Fix 【金流】',
+  ];
+  for (const [index, summary] of titles.entries()) {
+    await phone.run(addFavoriteByKey(addIssue(phone.jira.site, `MEM-${index}`, { summary }).key));
+  }
+  await show(phone);
+  expect(titles.map((_, index) => textOf(`chip-MEM-${index}`).slice(5))).toEqual([
+    '退款',
+    '[UI] 登入 [金流]',
+    '【金流】',
+    'Fix 【金流】',
+  ]);
+});
+
+describe('another day', () => {
+  beforeEach(async () => {
+    phone.jira.seed('PRJ-12', 480);
+    phone.jira.seed('PRJ-7', 90, '2026-03-03T09:00+08:00');
+    await show(phone);
+    await tap('log-date', 'pick-2026-03-03');
+  });
+
+  test("has the top card, with today's total in a small line", async () => {
+    expect(at('summary-open')).toHaveTextContent(
+      /^Total for Tue, Mar 3.*1 entry.*6h 30m short of 8h$/
+    );
+    expect(within(at('summary-open')).getByTestId('log-day-total')).toHaveTextContent('1h 30m');
+    expect(at('summary-open').parent).toHaveStyle({ backgroundColor: '#F4C769' });
+    expect(at('summary-total')).toHaveTextContent('8h 0m');
+    await tap('summary-open');
+    expect(at('day-total')).toHaveTextContent('1h 30m');
+  });
+
+  test('that cannot be read has the banner, and its Retry', async () => {
+    phone.jira.inject({ on: SEARCH, as: 'reset', times: 2 });
+    await tap('log-date', 'pick-month-prev', 'pick-2026-02-03');
+    expect(at('log-day-total')).toHaveTextContent('–');
+    await press('Retry');
+    expect(at('log-day-total')).toHaveTextContent('0h 0m');
+  });
+
+  test.each([
+    ['2026-03-19T15:04', '', 'Tue, Mar 3'],
+    ['2026-03-19T15:05', '', 'Today'],
+    ['2026-03-23T09:00', '1h', 'Tue, Mar 3'],
+  ])('at %s, with the time "%s", gives the date %s', async (now, time, date) => {
+    await fill({ 'log-time': time });
+    jest.setSystemTime(new Date(`${now}+08:00`));
+    await returnToApp();
+    expect(at('log-date')).toHaveAccessibleName(`Date: ${date}`);
+  });
+
+  test('stays for an hour after each log, but not past midnight', async () => {
+    const dateAt = async (now: string) => {
+      jest.setSystemTime(new Date(`${now}+08:00`));
+      await returnToApp();
+      return textOf('log-date');
+    };
+    await fill({ 'log-key': 'PRJ-7', 'log-time': '1h' });
+    await dateAt('2026-03-19T23:30');
+    await tap('log-submit');
+    expect([await dateAt('2026-03-19T23:59'), await dateAt('2026-03-20T00:01')]).toEqual([
+      'Tue, Mar 3',
+      'Today',
+    ]);
+  });
+});
+
+test('4h at 00:40 offers yesterday, and one tap logs it there, ending now', async () => {
+  phone = await startPhone({ now: '2026-03-20T00:40:00+08:00' });
+  await show(phone);
+  await fill({ 'log-key': 'PRJ-12', 'log-time': '40' });
+  expect(absent('log-yesterday')).toBe(true);
+  await fill({ 'log-time': '4' });
+  await press('Log it on yesterday');
+  expect(phone.jira.own()).toMatchObject([
+    { started: Date.parse('2026-03-19T20:40+08:00'), timeSpentSeconds: 4 * 3600 },
+  ]);
+  expect([textOf('toast'), textOf('log-date')]).toEqual([
+    'Logged 4h on PRJ-12 for Thu, Mar 19',
+    'Today',
+  ]);
 });
 
 test('an hour in the picker is the full hour, and a start later than now gets a warning', async () => {

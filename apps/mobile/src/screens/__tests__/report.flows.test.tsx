@@ -72,7 +72,7 @@ test('a day after it was chosen, the last month viewed gives way to this one', a
 
 test('"Log time on this day" leads to Home with that date', async () => {
   await tap('day-2026-03-05', 'day-log');
-  expect(at('log-day-total')).toHaveTextContent('Day total: 8h 0m');
+  expect(at('log-day-total')).toHaveTextContent('8h 0m');
 });
 
 test('the sheet can move an entry to another day, but not to a future one', async () => {
@@ -140,6 +140,24 @@ test('an edit reaches Jira, and the day, the month and Home follow', async () =>
   expect(at('month-total')).toHaveTextContent('8h 45m');
   await tap('tab-home');
   expect(at('summary-total')).toHaveTextContent('0h 45m');
+});
+
+test("the start picker's × drops the change, and Done keeps it", async () => {
+  await tap('day-2026-03-19', entry, 'edit-start', 'pick-hour-10', 'sheet-close');
+  expect(at('edit-start')).toHaveAccessibleName('Start time: 9:00 AM');
+  await tap('edit-start', 'pick-minute-30', 'pick-hour-10', 'pick-done');
+  expect(at('edit-start')).toHaveAccessibleName('Start time: 10:30 AM');
+});
+
+test('a deleted entry can be logged again on another issue, with its comment and start', async () => {
+  await tap('day-2026-03-19', entry, 'edit-delete', 'confirm-yes');
+  await press('Log it again');
+  await fill({ 'log-key': 'PRJ-7' });
+  await press('Log 1h 30m on PRJ-7');
+  expect(phone.jira.issue('PRJ-7').worklogs.at(-1)).toMatchObject({
+    started: Date.parse('2026-03-19T09:00+08:00'),
+    comment: 'Refunds',
+  });
 });
 
 test('the comment of an entry over 24 hours can be edited', async () => {

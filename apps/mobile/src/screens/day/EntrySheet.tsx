@@ -10,7 +10,7 @@ import { Confirmation } from '../../components/Confirmation';
 import { Sheet } from '../../components/Sheet';
 import { clockTimeOf, dayOf } from '../../domain/days';
 import { changeFor } from '../../domain/entryEdit';
-import type { Worklog } from '../../domain/types';
+import type { ClockTime, Worklog } from '../../domain/types';
 import { targetOf } from '../../domain/writes';
 import { useI18n } from '../../i18n/I18nProvider';
 import { selectWorklog } from '../../state/periodSelectors';
@@ -61,6 +61,9 @@ export function EntrySheet({ opened, isOpen, onClose }: Props): ReactElement {
       entry.started);
   const [date, startTime] = [dayOf(started), clockTimeOf(started)];
 
+  // Like Home's, this picker changes nothing until Done.
+  const [picked, setPicked] = useState<ClockTime | null>(null);
+
   // What was submitted is on its card, so closing the sheet loses nothing.
   const hasTyped = !isEqual(values, UNTOUCHED) && write.tied?.write.kind !== 'edit';
   const isDeleted = useAppSelector((state) => state.worklogs.deletedIds.includes(entry.id));
@@ -79,6 +82,7 @@ export function EntrySheet({ opened, isOpen, onClose }: Props): ReactElement {
   function choose(name: 'date' | 'startTime', value: string): void {
     write.onEdit();
     form.setValue(name, value);
+    goBack();
   }
 
   function goBack(): void {
@@ -86,6 +90,7 @@ export function EntrySheet({ opened, isOpen, onClose }: Props): ReactElement {
       return hasTyped && step === 'edit' ? setStep('discard') : onClose();
     // Cancel gives up a delete that failed.
     if (write.tied?.write.kind === 'delete') write.onEdit();
+    setPicked(null);
     setStep('edit');
   }
 
@@ -93,7 +98,13 @@ export function EntrySheet({ opened, isOpen, onClose }: Props): ReactElement {
     edit: (
       <EntryActions isLoading={write.isSending} onSave={save} onDelete={() => setStep('delete')} />
     ),
-    start: <ActionButton testID="pick-done" label={t('action.done')} onPress={goBack} />,
+    start: (
+      <ActionButton
+        testID="pick-done"
+        label={t('action.done')}
+        onPress={() => (picked ? choose('startTime', picked) : goBack())}
+      />
+    ),
   };
 
   return (
@@ -119,18 +130,8 @@ export function EntrySheet({ opened, isOpen, onClose }: Props): ReactElement {
           onSubmit={save}
         />
       )}
-      {step === 'date' && (
-        <DatePicker
-          value={date}
-          onPick={(day) => {
-            choose('date', day);
-            goBack();
-          }}
-        />
-      )}
-      {step === 'start' && (
-        <ClockPicker value={startTime} onChange={(time) => choose('startTime', time)} />
-      )}
+      {step === 'date' && <DatePicker value={date} onPick={(day) => choose('date', day)} />}
+      {step === 'start' && <ClockPicker value={picked ?? startTime} onChange={setPicked} />}
       {step === 'delete' && (
         <Confirmation
           consequence={t('day.deleteHint', {

@@ -19,7 +19,11 @@ import { FormField, type FormFieldProps } from './FormField';
 type Props<Form extends FieldValues, Value> = Omit<FormFieldProps<Form, Value>, 'label' | 'value'> &
   Readonly<{ time: TimeInput; onChangeText: (text: string) => void }>;
 
-/** Shows how it reads what was typed, or why it cannot. */
+function squeezed(text: string): string {
+  return text.replace(/\s/g, '');
+}
+
+/** Shows how it reads what was typed, unless that would only repeat it, or why it cannot. */
 export function TimeField<Form extends FieldValues, Value>({
   time,
   ...props
@@ -32,6 +36,7 @@ export function TimeField<Form extends FieldValues, Value>({
   // `0.5` passes through `0`, so a problem waits for a pause.
   const hasPaused = useTypingPause(value);
   const parsed = parseDuration(value);
+  const reading = parsed.ok ? format.duration(parsed.value) : value;
   const other = secondReading(value);
   const offer = other && t('field.timeAlternative', { duration: format.duration(other.seconds) });
 
@@ -77,7 +82,7 @@ export function TimeField<Form extends FieldValues, Value>({
       returnKeyType="done"
       renderNote={renderNote}
       trailing={
-        parsed.ok && (
+        squeezed(reading) !== squeezed(value) && (
           <View style={styles.reading}>
             <Label
               testID={`${testID}-reading`}
@@ -85,7 +90,7 @@ export function TimeField<Form extends FieldValues, Value>({
               tone="brand"
               maxFontSizeMultiplier={MAX_SCALE.tight}
             >
-              {t('field.timeReading', { duration: format.duration(parsed.value) })}
+              {t('field.timeReading', { duration: reading })}
             </Label>
           </View>
         )

@@ -2,21 +2,21 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppSelector } from '../../application/hooks';
-import { selectDraftDay, selectDraftSeconds } from '../../application/logForm/editDraft';
+import { selectDraftSeconds } from '../../application/logForm/editDraft';
 import type { Worklog } from '../../domain/types';
 import { secondsToFullDay, totalSeconds } from '../../domain/totals';
 import { RADIUS, SPACE } from '../../theme/metrics';
-import { usePalette } from '../../theme/palette';
+import { usePalette, type Tone } from '../../theme/palette';
 
 // More than this would be thinner than the gaps between them.
 const MOST_SEGMENTS = 12;
 
+type Props = Readonly<{ entries: readonly Worklog[]; tone: Tone }>;
+
 /** A segment for each entry, a fainter one for the typed time, and the rest of 8 hours. */
-export function DayProgress({ entries }: Readonly<{ entries: readonly Worklog[] }>): ReactElement {
+export function DayProgress({ entries, tone }: Props): ReactElement {
   const palette = usePalette();
-  const typed = useAppSelector(
-    (state) => (selectDraftDay(state) === state.clock.today && selectDraftSeconds(state)) || 0
-  );
+  const typed = useAppSelector(selectDraftSeconds) ?? 0;
   const logged =
     entries.length > MOST_SEGMENTS
       ? [totalSeconds(entries)]
@@ -35,7 +35,7 @@ export function DayProgress({ entries }: Readonly<{ entries: readonly Worklog[] 
               key={index}
               style={[
                 styles.segment,
-                { flexGrow: seconds, opacity, backgroundColor: palette.onTotal },
+                { flexGrow: seconds, opacity, backgroundColor: palette[tone] },
               ]}
             />
           )

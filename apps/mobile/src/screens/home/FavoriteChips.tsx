@@ -1,6 +1,5 @@
 import { memo, type ReactElement } from 'react';
 import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
-import { shallowEqual } from 'react-redux';
 
 import { useAppDispatch, useAppSelector } from '../../application/hooks';
 import { selectAreFavoritesUnreadable } from '../../application/issues/favorites';
@@ -9,36 +8,38 @@ import { AppIcon } from '../../components/AppIcon';
 import { Label, RawText } from '../../components/Label';
 import { layout } from '../../components/layout';
 import { Touchable } from '../../components/Touchable';
-import { titleOf } from '../../domain/titles';
 import { useI18n } from '../../i18n/I18nProvider';
+import { selectChipTitles } from '../../state/issueSelectors';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
+import { useIssueKey } from '../hooks/useIssueKey';
 import { useIsLogging } from './useLogForm';
 
 const FavoriteChip = memo(function FavoriteChip({ id }: Readonly<{ id: string }>): ReactElement {
   const palette = usePalette();
   const dispatch = useAppDispatch();
   const isLocked = useIsLogging();
-  const favorite = useAppSelector((state) => titleOf(state.titles, id), shallowEqual);
-  const isInForm = useAppSelector((state) => state.draft.issueKey === favorite.key);
+  const issueKey = useIssueKey(id);
+  const title = useAppSelector((state) => selectChipTitles(state).get(id));
+  const isInForm = useAppSelector((state) => state.draft.issueKey === issueKey);
   const colors = isInForm
     ? { borderColor: palette.brand, backgroundColor: palette.brandTint }
     : { borderColor: palette.outline };
   return (
     <Touchable
-      testID={`chip-${favorite.key}`}
+      testID={`chip-${issueKey}`}
       disabled={isLocked}
       style={[styles.chip, colors]}
       onPress={() => {
         Keyboard.dismiss();
-        dispatch(editDraft({ issueKey: favorite.key }));
+        dispatch(editDraft({ issueKey }));
       }}
     >
       <RawText type="caption" tone={isInForm ? 'brand' : 'ink'}>
-        {favorite.key}
+        {issueKey}
       </RawText>
       <RawText type="note" tone="inkMuted" numberOfLines={1} style={styles.summary}>
-        {favorite.summary}
+        {title}
       </RawText>
     </Touchable>
   );
@@ -77,9 +78,9 @@ const styles = StyleSheet.create({
   chip: {
     justifyContent: 'center',
     paddingHorizontal: SPACE.gap,
-    paddingVertical: 6,
+    paddingVertical: SPACE.hair,
     borderRadius: RADIUS.panel,
     borderWidth: 1,
   },
-  summary: { maxWidth: 120 },
+  summary: { maxWidth: 136 },
 });

@@ -1,6 +1,7 @@
 import { use, useEffect, type ReactElement } from 'react';
 
 import { useAppDispatch, useAppSelector } from '../../application/hooks';
+import { selectDraftDay } from '../../application/logForm/editDraft';
 import { refreshFavoriteTitles } from '../../application/totals/backgroundReads';
 import { Label } from '../../components/Label';
 import { useI18n } from '../../i18n/I18nProvider';
@@ -14,9 +15,9 @@ import { FavoriteChips } from './FavoriteChips';
 import { IncomingEntrySheet } from './IncomingEntrySheet';
 import { LogButton } from './LogButton';
 import { LogFields } from './LogFields';
-import { OtherDayNotice } from './OtherDayNotice';
-import { TodayPanel } from './TodayPanel';
+import { SummaryPanel } from './SummaryPanel';
 import { useBackgroundReads } from './useBackgroundReads';
+import { useIsShortScreen } from './useIsShortScreen';
 import { useLogForm } from './useLogForm';
 
 export function HomeScreen({ route, navigation }: HomeProps): ReactElement {
@@ -24,7 +25,13 @@ export function HomeScreen({ route, navigation }: HomeProps): ReactElement {
   const dispatch = useAppDispatch();
   const isDemo = use(DemoContext) !== null;
   const today = useAppSelector((state) => state.clock.today);
-  const load = usePeriodLoader(today);
+  const day = useAppSelector(selectDraftDay);
+  const loads = [usePeriodLoader(today), usePeriodLoader(day === today ? null : day)];
+  const load = {
+    problem: loads.find(({ problem }) => problem)?.problem ?? null,
+    onRetry: () => loads.forEach(({ onRetry }) => onRetry()),
+  };
+  const isShort = useIsShortScreen();
   const { form, submit } = useLogForm();
   useBackgroundReads(today);
 
@@ -34,13 +41,14 @@ export function HomeScreen({ route, navigation }: HomeProps): ReactElement {
   }, [form, focusTime]);
 
   function refresh(): void {
-    load.refresh();
+    loads.forEach((each) => each.refresh());
     void dispatch(refreshFavoriteTitles());
   }
 
   return (
     <Page
-      title={format.day(today, today)}
+      title={isShort ? null : format.day(day, today)}
+      isDense
       action={
         isDemo && (
           <Label type="caption" tone="brand">
@@ -56,9 +64,8 @@ export function HomeScreen({ route, navigation }: HomeProps): ReactElement {
       }
       footer={<LogButton onPress={submit} />}
     >
-      <TodayPanel today={today} onRefresh={refresh} />
+      <SummaryPanel day={day} today={today} onRefresh={refresh} />
       <LogFields form={form} onSubmit={submit} />
-      <OtherDayNotice />
       <FavoriteChips />
       <IncomingEntrySheet route={route} navigation={navigation} />
     </Page>

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '../../application/hooks';
 import { loadIssueTitle } from '../../application/issues/loadIssue';
+import { selectDraftDay } from '../../application/logForm/editDraft';
 import { Announcement } from '../../components/Announcement';
 import { Label, RawText } from '../../components/Label';
 import { useI18n } from '../../i18n/I18nProvider';
@@ -10,6 +11,7 @@ import { selectTitle } from '../../state/issueSelectors';
 import { SPACE } from '../../theme/metrics';
 import { parseIssueKey } from '../../validation/issueKey';
 import { useTypingPause } from '../hooks/useTypingPause';
+import { useIsShortScreen } from './useIsShortScreen';
 
 /** The title of the issue that a typed key names: at once if it is known, else after a pause. */
 export function KeyTitle({ typed }: Readonly<{ typed: string }>): ReactElement | null {
@@ -23,6 +25,9 @@ export function KeyTitle({ typed }: Readonly<{ typed: string }>): ReactElement |
   const id = answer?.key === key ? answer.id : undefined;
   const summary = useAppSelector((state) => selectTitle(state, id ?? key)?.summary);
   const recoveries = useAppSelector((state) => state.contact.recoveries);
+  const isShort = useIsShortScreen();
+  // Another day's total takes a line more.
+  const isOtherDay = useAppSelector((state) => selectDraftDay(state) !== state.clock.today);
 
   const isDue = key !== '' && hasPaused && !summary && id === undefined;
   useEffect(() => {
@@ -43,7 +48,7 @@ export function KeyTitle({ typed }: Readonly<{ typed: string }>): ReactElement |
         testID="log-issue-title"
         type="note"
         tone="inkMuted"
-        numberOfLines={2}
+        numberOfLines={isShort && isOtherDay ? 1 : 2}
         style={styles.title}
       >
         {summary}
@@ -70,9 +75,9 @@ export function KeyTitle({ typed }: Readonly<{ typed: string }>): ReactElement |
 
 const styles = StyleSheet.create({
   title: {
-    marginTop: -SPACE.tight,
+    marginTop: -SPACE.gap,
     paddingHorizontal: SPACE.gap,
-    marginBottom: SPACE.tight,
+    marginBottom: 6,
     pointerEvents: 'none',
   },
 });

@@ -13,6 +13,7 @@ import { LogKeyField } from './LogKeyField';
 import { QuickDurations } from './QuickDurations';
 import { useIsLogging, type LogFormState } from './useLogForm';
 import { WhenFields } from './WhenFields';
+import { YesterdayOffer } from './YesterdayOffer';
 
 type FieldProps = Pick<LogFormState, 'form'> & Readonly<{ isLocked: boolean; onFocus: () => void }>;
 type Props = Pick<LogFormState, 'form'> & Readonly<{ onSubmit: () => void }>;
@@ -70,6 +71,7 @@ export function LogFields({ form, onSubmit }: Props): ReactElement {
       />
       <LogTimeField {...field} onSubmit={onSubmit} />
       <QuickDurations isLocked={isLocked} onFill={field.onFocus} />
+      <YesterdayOffer onSubmit={onSubmit} />
       <View>
         <WhenFields isLocked={isLocked} />
         <View style={[styles.divided, { borderColor: palette.hairline }]}>
@@ -81,6 +83,6 @@ export function LogFields({ form, onSubmit }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  panel: { paddingTop: SPACE.gap, paddingBottom: 2, gap: SPACE.tight },
+  panel: { paddingHorizontal: SPACE.gap, paddingTop: SPACE.tight, paddingBottom: 0, gap: 6 },
   divided: { borderTopWidth: 1 },
 });

@@ -1,12 +1,15 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 
-import { useAppDispatch, useAppSelector } from '../../application/hooks';
+import { useAppSelector, useAppStore } from '../../application/hooks';
+import { matchIssues } from '../../application/issues/matchIssues';
 import { editDraft } from '../../application/logForm/editDraft';
 import { loadRecentDays } from '../../application/totals/backgroundReads';
 import { IconButton } from '../../components/IconButton';
 import { useScroller } from '../../components/ScrollArea';
 import { useI18n } from '../../i18n/I18nProvider';
+import { selectSuggestible } from '../../state/suggestionSelectors';
+import { parseIssueKey } from '../../validation/issueKey';
 import { KeyField } from '../forms/KeyField';
 import { KeyTitle } from './KeyTitle';
 import { Suggestions } from './Suggestions';
@@ -27,12 +30,13 @@ export function LogKeyField({
   onSuggestingChange,
 }: Props): ReactElement {
   const { t } = useI18n();
-  const dispatch = useAppDispatch();
+  const { dispatch, getState } = useAppStore();
   const scroller = useScroller();
   const ref = useRef<View>(null);
   const value = useAppSelector((state) => state.draft.issueKey);
   // Until the user types, the key left from the last entry does not narrow the suggestions.
   const [typed, setTyped] = useState('');
+  const isKey = parseIssueKey(value).ok;
 
   useEffect(() => {
     if (isLocked) onSuggestingChange(false);
@@ -51,9 +55,17 @@ export function LogKeyField({
     dispatch(editDraft({ issueKey }));
   }
 
-  function finish(): void {
+  function finish(issueKey: string): void {
+    change(issueKey);
     onSuggestingChange(false);
     form.setFocus('time');
+  }
+
+  /** A key stands as typed. Words give way to their only match, or else leave the list open. */
+  function onReturn(): void {
+    if (isKey || value.trim() === '') return finish(value);
+    const [only, another] = matchIssues(selectSuggestible(getState()), value);
+    if (only && !another) finish(only.key);
   }
 
   return (
@@ -73,7 +85,9 @@ export function LogKeyField({
         selectTextOnFocus
         returnKeyType="next"
         submitBehavior="submit"
-        onSubmitEditing={finish}
+        onSubmitEditing={onReturn}
+        // Android's Back hides the keyboard but keeps the focus, so the next tap is no new focus.
+        onPressIn={() => onSuggestingChange(true)}
         onFocus={() => {
           setTyped('');
           onSuggestingChange(true);
@@ -99,12 +113,9 @@ export function LogKeyField({
       />
       {isSuggesting && (
         <Suggestions
-          typed={typed === value ? typed : ''}
+          typed={typed === value || !isKey ? value : ''}
           current={value}
-          onPick={(issueKey) => {
-            change(issueKey);
-            finish();
-          }}
+          onPick={finish}
         />
       )}
     </View>

@@ -7,20 +7,20 @@ import { ChoiceChip } from '../../components/ChoiceChip';
 import { layout } from '../../components/layout';
 import { secondsToFullDay } from '../../domain/totals';
 import { useI18n } from '../../i18n/I18nProvider';
-import { selectEntries, selectRead } from '../../state/periodSelectors';
+import { selectAsOf, selectKnownEntries, selectRead } from '../../state/periodSelectors';
 import type { RootState } from '../../state/root';
+import { SPACE } from '../../theme/metrics';
 
 const QUICK_MINUTES = [15, 30, 60, 120];
 
 type Props = Readonly<{ isLocked: boolean; onFill: () => void }>;
 
-/** What the form's day lacks of 8 hours. Zero where that is not known. */
+/** What the form's day lacks of 8 hours. Zero unless its total is current and whole. */
 function selectRest(state: RootState): number {
   const day = selectDraftDay(state);
-  const entries = selectEntries(state, day);
-  return entries && selectRead(state, day)?.withheldIds.length === 0
-    ? secondsToFullDay(entries)
-    : 0;
+  const isCurrent =
+    selectAsOf(state, day) === null && selectRead(state, day)?.withheldIds.length === 0;
+  return isCurrent ? secondsToFullDay(selectKnownEntries(state, day)) : 0;
 }
 
 /** They fill the time field without a keyboard, which may open in kana or Zhuyin. */
@@ -38,6 +38,7 @@ export function QuickDurations({ isLocked, onFill }: Props): ReactElement {
     <View style={[layout.wrappingRow, styles.row]}>
       {choices.map(({ id, seconds }) => {
         const duration = format.duration(seconds);
+        const short = seconds < 3600 ? t('home.quickMinutes', { minutes: seconds / 60 }) : duration;
         // Two chips with one text would look like a mistake.
         const isRepeat = id === 'rest' && QUICK_MINUTES.includes(seconds / 60);
         return (
@@ -53,7 +54,7 @@ export function QuickDurations({ isLocked, onFill }: Props): ReactElement {
               dispatch(editDraft({ time: seconds }));
               onFill();
             }}
-            text={isRepeat ? t('home.fillDay') : duration}
+            text={isRepeat ? t('home.fillDay') : short}
           />
         );
       })}
@@ -62,5 +63,5 @@ export function QuickDurations({ isLocked, onFill }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { gap: 6 },
+  row: { gap: SPACE.hair },
 });

@@ -16,7 +16,10 @@ import { Toast } from '../feedback/Toast';
 import { WhileFocused } from './WhileFocused';
 
 type Props = Readonly<{
-  title: string;
+  /** Null leaves the heading out. */
+  title: string | null;
+  /** Smaller gaps, for a page that should not have to scroll. */
+  isDense?: boolean;
   onBack?: () => void;
   action?: ReactNode;
   /** Before the title. */
@@ -34,6 +37,7 @@ type Props = Readonly<{
 
 export function Page({
   title,
+  isDense = false,
   onBack,
   action,
   mark,
@@ -58,23 +62,30 @@ export function Page({
 
   return (
     <View style={[layout.fill, ground, clearance]}>
-      <View style={[styles.heading, onBack && styles.headingWithBack]}>
-        {onBack && (
-          <WhileFocused>
-            <IconButton testID="back" icon="arrow-left" label={t('action.back')} onPress={onBack} />
-          </WhileFocused>
-        )}
-        {mark}
-        <Label
-          role="heading"
-          maxFontSizeMultiplier={MAX_SCALE.tight}
-          type={onBack ? 'header' : 'title'}
-          style={layout.fill}
-        >
-          {title}
-        </Label>
-        {action}
-      </View>
+      {title !== null && (
+        <View style={[styles.heading, onBack && styles.headingWithBack]}>
+          {onBack && (
+            <WhileFocused>
+              <IconButton
+                testID="back"
+                icon="arrow-left"
+                label={t('action.back')}
+                onPress={onBack}
+              />
+            </WhileFocused>
+          )}
+          {mark}
+          <Label
+            role="heading"
+            maxFontSizeMultiplier={MAX_SCALE.tight}
+            type={onBack ? 'header' : 'title'}
+            style={layout.fill}
+          >
+            {title}
+          </Label>
+          {action}
+        </View>
+      )}
       {toolbar && <View style={styles.fixed}>{toolbar}</View>}
       {holdsList ? (
         <>
@@ -87,7 +98,7 @@ export function Page({
         <ScrollArea
           scrollRef={scrollRef}
           bottomOffset={footerHeight + HEIGHT.field}
-          contentContainerStyle={layout.page}
+          contentContainerStyle={[layout.page, isDense && styles.dense]}
         >
           <WhileFocused>{banner}</WhileFocused>
           {children}
@@ -118,5 +129,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.hair,
   },
   headingWithBack: { paddingLeft: SPACE.hair },
+  dense: { gap: SPACE.tight, paddingBottom: 0 },
   fixed: { paddingHorizontal: SPACE.gutter },
 });

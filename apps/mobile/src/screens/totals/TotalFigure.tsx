@@ -5,12 +5,13 @@ import { Label } from '../../components/Label';
 import { layout } from '../../components/layout';
 import { useI18n } from '../../i18n/I18nProvider';
 import { MAX_SCALE, TYPE_SCALE } from '../../theme/metrics';
+import type { Tone } from '../../theme/palette';
 import { UNKNOWN } from './useDayLooks';
 
-type Props = Readonly<{ seconds: number | null; testID: string }>;
+type Props = Readonly<{ seconds: number | null; tone: Tone; testID: string }>;
 
 /** A total on one line, with its units smaller than its digits. */
-export function TotalFigure({ seconds, testID }: Props): ReactElement {
+export function TotalFigure({ seconds, tone, testID }: Props): ReactElement {
   const { t, format } = useI18n();
   const pieces = seconds === null ? [UNKNOWN] : format.total(seconds).split(/(\D+)/);
   return (
@@ -18,7 +19,7 @@ export function TotalFigure({ seconds, testID }: Props): ReactElement {
       testID={testID}
       accessibilityLabel={seconds === null ? t('common.notLoaded') : format.spokenDuration(seconds)}
       type="figure"
-      tone="onTotal"
+      tone={tone}
       numberOfLines={1}
       maxFontSizeMultiplier={MAX_SCALE.tight}
       style={layout.figures}
@@ -30,7 +31,7 @@ export function TotalFigure({ seconds, testID }: Props): ReactElement {
           <Label
             key={index}
             type="header"
-            tone="onTotal"
+            tone={tone}
             maxFontSizeMultiplier={MAX_SCALE.tight}
             style={styles.unit}
           >

@@ -12,7 +12,7 @@ import type { Period } from '../../domain/periods';
 import { totalSeconds } from '../../domain/totals';
 import { useI18n } from '../../i18n/I18nProvider';
 import { selectAsOf, selectEntries, selectLoad } from '../../state/periodSelectors';
-import { HEIGHT, SPACE } from '../../theme/metrics';
+import { HEIGHT, MAX_SCALE, SPACE } from '../../theme/metrics';
 import { AsOfNote } from '../feedback/AsOfNote';
 import { TotalFigure } from './TotalFigure';
 import { useWithheldKeys } from './useWithheldKeys';
@@ -27,6 +27,8 @@ type Props = Readonly<{
   progress?: ReactNode;
   /** Beside the count, while the total is current and whole. */
   remark?: string;
+  /** Marks a day other than today in amber, and stands at the foot. */
+  otherDay?: ReactNode;
   /** Its parts are `<id>-total`, `-count`, `-as-of`, `-at-least`, `-open` and `-refresh`. */
   id: string;
 }>;
@@ -39,6 +41,7 @@ export function TotalPanel({
   onOpen,
   progress,
   remark,
+  otherDay,
   id,
 }: Props): ReactElement {
   const { t } = useI18n();
@@ -46,6 +49,9 @@ export function TotalPanel({
   const asOf = useAppSelector((state) => selectAsOf(state, period));
   const isLoading = useAppSelector((state) => selectLoad(state, period).ticket !== null);
   const withheldKeys = useWithheldKeys(period);
+  const [ground, tone] = otherDay
+    ? (['otherDay', 'onOtherDay'] as const)
+    : (['total', 'onTotal'] as const);
   const Frame = onOpen ? Touchable : View;
 
   function countText(): string {
@@ -55,38 +61,48 @@ export function TotalPanel({
   }
 
   return (
-    <Panel ground="total" style={styles.panel}>
+    <Panel ground={ground} style={styles.panel}>
       <Frame {...(onOpen && { testID: `${id}-open`, onPress: onOpen })} style={styles.content}>
-        <Label type="caption" tone="onTotal" style={styles.caption}>
+        <Label
+          type="caption"
+          tone={tone}
+          maxFontSizeMultiplier={MAX_SCALE.wide}
+          style={styles.caption}
+        >
           {withheldKeys ? t('total.captionAtLeast', { caption }) : caption}
         </Label>
-        <TotalFigure testID={`${id}-total`} seconds={entries && totalSeconds(entries)} />
+        <TotalFigure
+          testID={otherDay ? 'log-day-total' : `${id}-total`}
+          tone={tone}
+          seconds={entries && totalSeconds(entries)}
+        />
         {progress}
         <View style={[layout.wrappingRow, styles.footing]}>
           <View style={styles.count}>
-            <Label testID={`${id}-count`} type="row" tone="onTotal" style={layout.shrink}>
+            <Label testID={`${id}-count`} type="row" tone={tone} style={layout.shrink}>
               {countText()}
             </Label>
-            {onOpen && <AppIcon name="chevron-right" tone="onTotal" size={20} />}
+            {onOpen && <AppIcon name="chevron-right" tone={tone} size={20} />}
           </View>
-          {asOf !== null && <AsOfNote testID={`${id}-as-of`} instant={asOf} tone="onTotal" />}
+          {asOf !== null && <AsOfNote testID={`${id}-as-of`} instant={asOf} tone={tone} />}
           {asOf === null && !withheldKeys && remark && (
-            <Label testID={`${id}-remark`} type="note" tone="onTotal" style={layout.shrink}>
+            <Label testID={`${id}-remark`} type="note" tone={tone} style={layout.shrink}>
               {remark}
             </Label>
           )}
         </View>
         {withheldKeys !== '' && (
-          <Label testID={`${id}-at-least`} type="note" tone="onTotal">
+          <Label testID={`${id}-at-least`} type="note" tone={tone}>
             {t('total.atLeast', { issueKeys: withheldKeys })}
           </Label>
         )}
       </Frame>
+      {otherDay}
       <View style={styles.refresh}>
         <IconButton
           testID={`${id}-refresh`}
           icon="refresh"
-          tone="onTotal"
+          tone={tone}
           label={t('action.refresh')}
           showsSpinner={isLoading}
           onPress={onRefresh}
@@ -97,8 +113,12 @@ export function TotalPanel({
 }
 
 const styles = StyleSheet.create({
-  panel: { padding: 0 },
-  content: { paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.gap, gap: 2 },
+  panel: { padding: 0, gap: 0 },
+  content: {
+    paddingHorizontal: SPACE.gutter,
+    paddingTop: SPACE.tight + 2,
+    paddingBottom: SPACE.tight,
+  },
   caption: { marginRight: HEIGHT.touch - SPACE.gap },
   footing: { justifyContent: 'space-between', rowGap: 0 },
   count: { flexDirection: 'row', alignItems: 'center', flexShrink: 1 },

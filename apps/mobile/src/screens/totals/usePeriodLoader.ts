@@ -15,13 +15,13 @@ export type PeriodLoader = Readonly<{
   refresh: () => void;
 }>;
 
-/** Reads the period on focus and on return to the foreground. */
-export function usePeriodLoader(period: Period): PeriodLoader {
+/** Reads the period on focus and on return to the foreground. Null reads nothing. */
+export function usePeriodLoader(period: Period | null): PeriodLoader {
   const dispatch = useAppDispatch();
   const foregroundCount = useAppSelector((state) => state.clock.foregroundCount);
-  const problem = useAppSelector((state) => selectLoad(state, period).problem);
+  const problem = useAppSelector((state) => (period ? selectLoad(state, period).problem : null));
   const load = useCallback(
-    () => void dispatch(loadPeriod(period)),
+    () => void (period && dispatch(loadPeriod(period))),
     // eslint-disable-next-line react-hooks/exhaustive-deps -- the count is the trigger
     [dispatch, period, foregroundCount]
   );
@@ -29,6 +29,6 @@ export function usePeriodLoader(period: Period): PeriodLoader {
   return {
     problem,
     onRetry: load,
-    refresh: () => void dispatch(loadPeriod(period, { force: true })),
+    refresh: () => void (period && dispatch(loadPeriod(period, { force: true }))),
   };
 }

@@ -1,20 +1,23 @@
 import type { ReactElement } from 'react';
 
 import { useAppSelector } from '../../application/hooks';
-import type { DayKey } from '../../domain/types';
 import { secondsToFullDay } from '../../domain/totals';
+import type { DayKey } from '../../domain/types';
 import { useI18n } from '../../i18n/I18nProvider';
 import { selectEntries } from '../../state/periodSelectors';
 import { useStack } from '../routes';
 import { TotalPanel } from '../totals/TotalPanel';
 import { DayProgress } from './DayProgress';
+import { TodayLine } from './TodayLine';
 
-type Props = Readonly<{ today: DayKey; onRefresh: () => void }>;
+type Props = Readonly<{ day: DayKey; today: DayKey; onRefresh: () => void }>;
 
-export function TodayPanel({ today, onRefresh }: Props): ReactElement {
+/** The total of the day that the form logs on. */
+export function SummaryPanel({ day, today, onRefresh }: Props): ReactElement {
   const { t, format } = useI18n();
   const stack = useStack();
-  const entries = useAppSelector((state) => selectEntries(state, today));
+  const entries = useAppSelector((state) => selectEntries(state, day));
+  const isToday = day === today;
 
   function remark(): string | undefined {
     if (!entries?.length) return undefined;
@@ -27,11 +30,12 @@ export function TodayPanel({ today, onRefresh }: Props): ReactElement {
   return (
     <TotalPanel
       id="summary"
-      caption={t('home.total')}
-      period={today}
-      progress={<DayProgress entries={entries ?? []} />}
+      caption={isToday ? t('home.total') : t('home.dayTotal', { day: format.day(day, today) })}
+      period={day}
+      progress={<DayProgress entries={entries ?? []} tone={isToday ? 'onTotal' : 'onOtherDay'} />}
       remark={remark()}
-      onOpen={() => stack.navigate('day', { day: today })}
+      otherDay={!isToday && <TodayLine today={today} />}
+      onOpen={() => stack.navigate('day', { day })}
       onRefresh={onRefresh}
     />
   );
