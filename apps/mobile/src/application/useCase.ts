@@ -1,4 +1,9 @@
-import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
+import {
+  SHOULD_AUTOBATCH,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
 
 import { AbandonedError, ProblemError, type Problem } from '../domain/problems';
 import type { JiraClient, OpenJira } from '../jira/JiraClient';
@@ -76,6 +81,11 @@ export function shared<Value>(
     start().finally(() => running.delete(name));
   running.set(name, work);
   return work;
+}
+
+/** The screens hear of this with the next action or turn, so a request can leave before they render. */
+export function batched(action: UnknownAction): UnknownAction {
+  return { ...action, meta: { [SHOULD_AUTOBATCH]: true } };
 }
 
 /** Resolves once the present state is in storage, to false if it could not be put there. */

@@ -1,5 +1,5 @@
 import range from 'lodash/range';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
 
 import { daysIn, weekdayOf } from '../domain/days';
@@ -29,12 +29,61 @@ type Props = Readonly<{
   id: string;
 }>;
 
+type CellProps = DayLook &
+  Pick<Props, 'id' | 'onPress'> &
+  Readonly<{ day: DayKey; isToday: boolean; isTall?: boolean }>;
+
 // Just under a seventh, so that rounding never wraps a week's last day.
 const COLUMN_PERCENT = 14.28;
 
 function columns(count: number): DimensionValue {
   return `${count * COLUMN_PERCENT}%`;
 }
+
+/** Memoised, so that a change to one day's hours does not render the other thirty. */
+const DayCell = memo(function DayCell(props: CellProps): ReactElement {
+  const { id, day, isToday, isTall, onPress, ground, text, note, spokenNote, isChosen } = props;
+  const { t, format } = useI18n();
+  const palette = usePalette();
+  const [number, date] = [Number(day.slice(-2)), format.fullDate(day)];
+  // The name starts with what the cell prints, so that voice control can find it.
+  const name =
+    note && spokenNote ? t('picker.dayWithNote', { number, note, date, spokenNote }) : date;
+  const borderColor = isToday || isChosen ? palette.ink : palette[ground];
+  return (
+    <Touchable
+      testID={`${id}-${day}`}
+      aria-label={name}
+      accessibilityState={{ selected: isChosen }}
+      onPress={() => onPress(day)}
+      style={styles.cell}
+    >
+      <View
+        style={[
+          styles.day,
+          isTall && styles.tall,
+          isChosen && styles.chosen,
+          { backgroundColor: palette[ground], borderColor },
+        ]}
+      >
+        <Label type="row" tone={text} maxFontSizeMultiplier={MAX_SCALE.tight}>
+          {number}
+        </Label>
+        {note && (
+          <Label
+            type="tiny"
+            tone={text}
+            maxFontSizeMultiplier={MAX_SCALE.tight}
+            numberOfLines={1}
+            style={styles.note}
+          >
+            {note}
+          </Label>
+        )}
+      </View>
+    </Touchable>
+  );
+});
 
 /** One wrapping row of days, so that another week start moves cells and remounts none. */
 export function CalendarGrid({
@@ -45,8 +94,7 @@ export function CalendarGrid({
   hasTallCells,
   id,
 }: Props): ReactElement {
-  const { t, format } = useI18n();
-  const palette = usePalette();
+  const { format } = useI18n();
   const blanks = (weekdayOf(`${month}-01`) - format.weekStart + 7) % 7;
 
   return (
@@ -64,50 +112,17 @@ export function CalendarGrid({
         </Label>
       ))}
       <View style={{ width: columns(blanks) }} />
-      {daysIn(month).map((day, index) => {
-        const { ground, text, note, spokenNote, isChosen } = lookOf(day);
-        const date = format.fullDate(day);
-        // The name starts with what the cell prints, so that voice control can find it.
-        const name =
-          note && spokenNote
-            ? t('picker.dayWithNote', { number: index + 1, note, date, spokenNote })
-            : date;
-        const borderColor = day === today || isChosen ? palette.ink : palette[ground];
-        return (
-          <Touchable
-            key={day}
-            testID={`${id}-${day}`}
-            aria-label={name}
-            accessibilityState={{ selected: isChosen }}
-            onPress={() => onPress(day)}
-            style={styles.cell}
-          >
-            <View
-              style={[
-                styles.day,
-                hasTallCells && styles.tall,
-                isChosen && styles.chosen,
-                { backgroundColor: palette[ground], borderColor },
-              ]}
-            >
-              <Label type="row" tone={text} maxFontSizeMultiplier={MAX_SCALE.tight}>
-                {index + 1}
-              </Label>
-              {note && (
-                <Label
-                  type="tiny"
-                  tone={text}
-                  maxFontSizeMultiplier={MAX_SCALE.tight}
-                  numberOfLines={1}
-                  style={styles.note}
-                >
-                  {note}
-                </Label>
-              )}
-            </View>
-          </Touchable>
-        );
-      })}
+      {daysIn(month).map((day) => (
+        <DayCell
+          key={day}
+          {...lookOf(day)}
+          id={id}
+          day={day}
+          isToday={day === today}
+          isTall={hasTallCells}
+          onPress={onPress}
+        />
+      ))}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import type { Language } from '../i18n/languages';
@@ -11,7 +11,7 @@ import { keepTogether } from './keepTogether';
 
 type Props = TextProps & Readonly<{ type?: TypeStyle; tone?: Tone }>;
 
-/** react-native-web drops `maxFontSizeMultiplier`. The browser tests read it from the attribute. */
+/** Limits how far text grows. react-native-web drops that prop, so browser tests read a data attribute. */
 export function scaleLimit(maxScale: number): object {
   return { maxFontSizeMultiplier: maxScale, dataSet: { maxScale } };
 }
@@ -30,7 +30,7 @@ export function RawText({ type = 'body', tone = 'ink', style, ...rest }: Props):
 }
 
 /** The app's own words, in the letterforms of their language. */
-export function Label({
+export const Label = memo(function Label({
   language,
   style,
   children,
@@ -48,7 +48,7 @@ export function Label({
       style={[fontFor(shown, isBold), style]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   text: { includeFontPadding: false, minWidth: 0 },

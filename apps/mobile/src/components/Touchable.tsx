@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -9,6 +9,7 @@ import {
 
 import { useI18n } from '../i18n/I18nProvider';
 import { HEIGHT } from '../theme/metrics';
+import { LockContext } from './Lockable';
 import { ignoringSecondTap } from './TapShield';
 
 type Props = Omit<PressableProps, 'style'> &
@@ -20,12 +21,14 @@ type Props = Omit<PressableProps, 'style'> &
 /** Anything that can be tapped: high enough for a thumb, and dimmed while pressed. */
 export function Touchable({ style, onPress, repeats = false, ...rest }: Props): ReactElement {
   const { language } = useI18n();
+  const lockRef = use(LockContext);
+  const press = onPress && !repeats ? ignoringSecondTap(onPress) : onPress;
   return (
     <Pressable
       role="button"
       accessibilityLanguage={language}
       {...rest}
-      onPress={onPress && !repeats ? ignoringSecondTap(onPress) : onPress}
+      onPress={(event) => !lockRef?.current && press?.(event)}
       style={({ pressed }) => [styles.target, style, (pressed || rest.disabled) && styles.dimmed]}
     />
   );

@@ -78,3 +78,8 @@ export function withSaved(pending: PendingWrite, item: SavedItem): PendingWrite 
     ? { ...saved, tries: Math.max(0, pending.tries - 1), closedAt: null }
     : { ...saved, tries: 0 };
 }
+
+/** Any earlier try was looked for before this one was sent. */
+export function withoutLastTry(pending: PendingWrite): PendingWrite {
+  return { ...pending, tries: Math.max(0, pending.tries - 1), lastCheck: 'notFound' };
+}

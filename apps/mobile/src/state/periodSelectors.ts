@@ -53,6 +53,10 @@ export function selectLoad(state: RootState, period: Period): Load {
   return loadOf(state.loads, period);
 }
 
+export function selectIsLoading(state: RootState, period: Period): boolean {
+  return selectLoad(state, period).ticket !== null;
+}
+
 /** When the total on screen was read, or null if it is current or there is none. */
 export function selectAsOf(state: RootState, period: Period): number | null {
   const { isCurrent, isSlow } = selectLoad(state, period);

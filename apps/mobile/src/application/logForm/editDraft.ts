@@ -1,3 +1,4 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import isEqual from 'lodash/isEqual';
 
 import { dayOf } from '../../domain/days';
@@ -18,16 +19,22 @@ export function selectDraftDay({ draft, clock }: RootState): DayKey {
   return dayOfDraft(draft, clock.today);
 }
 
-export function selectDraftSeconds({ draft }: RootState): number | null {
-  const parsed = parseDuration(draft.time);
-  return parsed.ok ? parsed.value : null;
-}
+export const selectDraftSeconds = createSelector(
+  [(state: RootState) => state.draft.time],
+  (time): number | null => {
+    const parsed = parseDuration(time);
+    return parsed.ok ? parsed.value : null;
+  }
+);
+
+// Every dispatch runs the form's selectors, and working with dates is slow.
+const cachedStart = lruMemoize(startOfDraft);
 
 export function selectDraftStart(state: RootState, seconds: number): number {
   const tied = selectTied(state, 'entry')?.write;
   if (tied?.kind === 'entry') return tied.work.started;
   const entries = selectKnownEntries(state, selectDraftDay(state));
-  return startOfDraft(state.draft, seconds, state.clock.minute, entries);
+  return cachedStart(state.draft, seconds, state.clock.minute, entries);
 }
 
 /** Tidying the key, or choosing what was chosen already, is no edit. */

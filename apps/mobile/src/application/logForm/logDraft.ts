@@ -2,7 +2,7 @@ import { draftChanged } from '../../state/draft';
 import { toastShown, type LoggedEntry } from '../../state/toast';
 import { selectPending } from '../../state/writeSelectors';
 import type { LogIntent } from '../../validation/workForms';
-import type { UseCase } from '../useCase';
+import { batched, type UseCase } from '../useCase';
 import { submitForm, submitWrite } from '../writes/submitWrite';
 import { fillDraft, selectDraftStart, selectHasTypedEntry } from './editDraft';
 
@@ -15,7 +15,7 @@ export function logDraft({ issueKey, seconds, comment }: LogIntent): UseCase<Pro
       comment,
     };
     const sent = { comment: draft.comment, startTime: draft.startTime, loggedOn: null };
-    dispatch(draftChanged({ ...draft, sent, touchedAt: clock.minute }));
+    dispatch(batched(draftChanged({ ...draft, sent, touchedAt: clock.minute })));
     return dispatch(submitForm({ kind: 'entry', issueKey, work }));
   };
 }

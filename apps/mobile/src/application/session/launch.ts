@@ -46,6 +46,7 @@ export async function launch({ openJira, storage, keychain, now }: Device): Prom
         immutableCheck: false,
         serializableCheck: false,
       }),
+    enhancers: (defaults) => defaults({ autoBatch: { type: 'timer', timeout: 0 } }),
   });
   if (stored.connection && token) store.dispatch(resumeSignIn(stored.connection, token));
   keepStored(store);

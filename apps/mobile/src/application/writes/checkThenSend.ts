@@ -16,7 +16,7 @@ import { prepareSubtask } from './createSubtask';
 import { sendTracked } from './sendTracked';
 import { sendWrite } from './sendWrite';
 import { isFromForm } from './takeOutcome';
-import { closePending, updatePending } from './updatePending';
+import { closePending } from './updatePending';
 
 export function selectEntriesOfItsDay(
   state: RootState,
@@ -118,7 +118,11 @@ export async function checkThenSend(
   }
   // After a try, what is new may be that try's doing.
   const presentIds = pending.tries === 0 ? [...entries, ...subtasks].map((each) => each.id) : [];
-  dispatch(updatePending(id, ({ knownIds }) => ({ knownIds: union(knownIds, presentIds) })));
-  await sendTracked(context, pending, create || (() => sendWrite(context, pending)));
+  const knownIds = union(pending.knownIds, presentIds);
+  await sendTracked(
+    context,
+    { ...pending, knownIds },
+    create || (() => sendWrite(context, pending))
+  );
   return undefined;
 }

@@ -1,8 +1,6 @@
 import { hasProblem, ProblemError } from '../../domain/problems';
 import type { Issue, SubtaskDraft, SubtaskType } from '../../domain/types';
-import { placeholderTitle } from '../../domain/titles';
 import type { JiraClient, SubtaskTarget } from '../../jira/JiraClient';
-import { titlesSeen } from '../../state/titles';
 import { withJira, type JiraContext, type Outcome, type UseCase } from '../useCase';
 import type { Answer } from './takeOutcome';
 
@@ -29,7 +27,7 @@ async function nameRefusedFields(
 
 /** Reads the project's types, and gives the function that sends the sub-task. */
 export async function prepareSubtask(
-  { jira, dispatch }: JiraContext,
+  { jira }: JiraContext,
   parent: Issue,
   draft: SubtaskDraft
 ): Promise<() => Promise<Answer>> {
@@ -40,11 +38,8 @@ export async function prepareSubtask(
   if (!type) throw new ProblemError({ code: 'subtaskTypeMissing' });
 
   const target = { projectKey: parent.projectKey, typeId: type.id };
-  return async () => {
-    const { id, key } = await jira
+  return () =>
+    jira
       .createSubtask(target, { ...draft, parentKey: parent.key })
       .catch((error: unknown) => nameRefusedFields(jira, target, error));
-    dispatch(titlesSeen([placeholderTitle(id, key, draft.summary)]));
-    return { id, key };
-  };
 }

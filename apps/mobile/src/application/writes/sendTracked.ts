@@ -1,9 +1,20 @@
 import { dayOf } from '../../domain/days';
+import { withoutLastTry, type PendingWrite } from '../../domain/pendingWrites';
 import { ProblemError, provesUnsaved } from '../../domain/problems';
 import type { Write } from '../../domain/writes';
+import { pendingChanged } from '../../state/writes';
 import { loadIfStale, loadPeriod } from '../totals/loadPeriod';
-import { outcomeOf, persist, shared, type JiraContext, type UseCase } from '../useCase';
+import {
+  batched,
+  outcomeOf,
+  persist,
+  shared,
+  type JiraContext,
+  type Outcome,
+  type UseCase,
+} from '../useCase';
 import { checkPendingWrites, requestName } from './checkPending';
+import { cacheAnswer } from './sendWrite';
 import { takeProblem, takeSaved, type Answer } from './takeOutcome';
 import { updatePending } from './updatePending';
 
@@ -17,44 +28,45 @@ export function untilOverdue(request: Promise<void>): Promise<void> {
   });
 }
 
-/** A write's own answer is already in the cache, so no total waits for this. */
+/** Waits a turn, so that the screen shows the outcome first. */
 function readAfter(write: Write, isSaved: boolean): UseCase {
-  return (dispatch, getState) => {
-    const isLogged = isSaved && write.kind === 'entry';
-    void dispatch(isLogged ? loadPeriod(dayOf(write.work.started)) : checkPendingWrites());
-    if (isSaved && 'entry' in write) void dispatch(loadIfStale(dayOf(write.entry.started)));
-    if (isSaved) void dispatch(loadIfStale(getState().clock.today));
-  };
+  return (dispatch, getState) =>
+    void setTimeout(() => {
+      const isLogged = isSaved && write.kind === 'entry';
+      void dispatch(isLogged ? loadPeriod(dayOf(write.work.started)) : checkPendingWrites());
+      if (isSaved && 'entry' in write) void dispatch(loadIfStale(dayOf(write.entry.started)));
+      if (isSaved) void dispatch(loadIfStale(getState().clock.today));
+    });
 }
 
 /** Sends one try, once it is counted in storage. Its outcome goes into the record, however late. */
 export function sendTracked(
-  { dispatch, running }: JiraContext,
-  { id, write }: Readonly<{ id: string; write: Write }>,
+  context: JiraContext,
+  pending: PendingWrite,
   send: () => Promise<Answer>
 ): Promise<void> {
-  dispatch(
-    updatePending(id, ({ tries }) => ({ tries: tries + 1, lastCheck: 'none', problem: null }))
-  );
+  const { dispatch, running } = context;
+  const { id, write } = pending;
+  const tries = pending.tries + 1;
+  dispatch(batched(pendingChanged({ ...pending, tries, lastCheck: 'none', problem: null })));
 
   async function storeThenSend(): Promise<Answer> {
     if (!(await dispatch(persist()))) throw new ProblemError({ code: 'storageFailed' });
     return send();
   }
 
+  function take(outcome: Outcome<Answer>): void {
+    if (outcome.status === 'done') {
+      cacheAnswer(context, pending, outcome.value);
+      dispatch(takeSaved(id, outcome.value, true));
+    } else if (outcome.status === 'failed') {
+      dispatch(takeProblem(id, outcome.problem));
+      if (provesUnsaved(outcome.problem)) dispatch(updatePending(id, withoutLastTry));
+    }
+    dispatch(readAfter(write, outcome.status === 'done'));
+  }
+
   return untilOverdue(
-    shared(running, requestName(id), () => outcomeOf(storeThenSend())).then((outcome) => {
-      if (outcome.status === 'done') dispatch(takeSaved(id, outcome.value, true));
-      if (outcome.status === 'failed') dispatch(takeProblem(id, outcome.problem));
-      if (outcome.status === 'failed' && provesUnsaved(outcome.problem)) {
-        dispatch(
-          updatePending(id, ({ tries }) => ({
-            tries: Math.max(0, tries - 1),
-            lastCheck: 'notFound',
-          }))
-        );
-      }
-      dispatch(readAfter(write, outcome.status === 'done'));
-    })
+    shared(running, requestName(id), () => outcomeOf(storeThenSend())).then(take)
   );
 }

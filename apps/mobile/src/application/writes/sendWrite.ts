@@ -1,47 +1,56 @@
 import type { PendingWrite } from '../../domain/pendingWrites';
 import { placeholderTitle, titleOf } from '../../domain/titles';
-import type { Worklog } from '../../domain/types';
 import { selectWorklog } from '../../state/periodSelectors';
 import { titlesSeen } from '../../state/titles';
 import { worklogDeleted, worklogSaved } from '../../state/worklogs';
 import { fetchAndCacheIssue } from '../totals/readWorklogs';
 import { nextSequence } from '../totals/sequence';
-import { outcomeOf, type JiraContext } from '../useCase';
+import { batched, outcomeOf, type JiraContext } from '../useCase';
 import { issueKeyOf } from './checkPending';
 import type { Answer } from './takeOutcome';
 
-export async function deleteEntry(
-  context: JiraContext,
-  issueKey: string,
-  entry: Worklog
-): Promise<void> {
-  await context.jira.deleteWorklog(issueKey, entry.id);
-  context.dispatch(worklogDeleted({ worklog: entry, at: nextSequence() }));
-}
-
-/** Sends any write but a sub-task, once, and puts Jira's answer into the cache. */
-export async function sendWrite(context: JiraContext, pending: PendingWrite): Promise<Answer> {
-  const { jira, dispatch, getState } = context;
-  const { id, write, issueId } = pending;
+/** Sends any write but a sub-task, once. */
+export async function sendWrite(
+  { jira, getState }: JiraContext,
+  pending: PendingWrite
+): Promise<Answer> {
+  const { id, write } = pending;
   const issueKey = issueKeyOf(getState(), pending);
   if (write.kind === 'entry') {
     const worklog = await jira.addWorklog(issueKey, write.work);
-    dispatch(titlesSeen([placeholderTitle(worklog.issueId, issueKey)]));
-    dispatch(worklogSaved({ worklog, at: nextSequence() }));
     return { id: worklog.id, worklog };
   }
   if (write.kind === 'edit') {
     const { visibility } = selectWorklog(getState(), write.entry) ?? write.entry;
-    const worklog = await jira.changeWorklog(issueKey, write.entry.id, write.change, visibility);
-    dispatch(worklogSaved({ worklog, at: nextSequence() }));
+    return {
+      id,
+      worklog: await jira.changeWorklog(issueKey, write.entry.id, write.change, visibility),
+    };
   }
-  if (write.kind === 'delete') await deleteEntry(context, issueKey, write.entry);
-  if (write.kind === 'summary') {
-    await jira.setSummary(issueKey, write.summary);
-    // Jira's reply is empty. Until the read below gives its `updated`, this outranks older copies.
-    const title = titleOf(getState().titles, issueId ?? issueKey);
-    dispatch(titlesSeen([{ ...title, summary: write.summary, updated: title.updated + 1 }]));
-    void outcomeOf(fetchAndCacheIssue(context, issueKey));
-  }
+  if (write.kind === 'delete') await jira.deleteWorklog(issueKey, write.entry.id);
+  if (write.kind === 'summary') await jira.setSummary(issueKey, write.summary);
   return { id };
+}
+
+/** A write's own answer updates the cache, so no total or title waits for a read. */
+export function cacheAnswer(
+  context: JiraContext,
+  { write, issueId }: PendingWrite,
+  { id, key, worklog }: Answer
+): void {
+  const { dispatch, getState } = context;
+  if (worklog) {
+    dispatch(batched(titlesSeen([placeholderTitle(worklog.issueId, write.issueKey)])));
+    dispatch(batched(worklogSaved({ worklog, at: nextSequence() })));
+  }
+  if (write.kind === 'delete')
+    dispatch(worklogDeleted({ worklog: write.entry, at: nextSequence() }));
+  if (write.kind === 'subtask' && key)
+    dispatch(titlesSeen([placeholderTitle(id, key, write.draft.summary)]));
+  if (write.kind === 'summary' && issueId) {
+    // Jira's reply is empty. Until the read below gives its `updated`, this outranks older copies.
+    const title = titleOf(getState().titles, issueId);
+    dispatch(titlesSeen([{ ...title, summary: write.summary, updated: title.updated + 1 }]));
+    void outcomeOf(fetchAndCacheIssue(context, title.key));
+  }
 }

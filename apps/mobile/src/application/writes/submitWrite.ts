@@ -8,14 +8,15 @@ import type { Question } from '../../domain/questions';
 import { formOf, isAddition, type FormName, type Write } from '../../domain/writes';
 import { selectTitle } from '../../state/issueSelectors';
 import { toastClosed, toastShown } from '../../state/toast';
+import { worklogDeleted } from '../../state/worklogs';
 import { attemptChanged, formChanged, pendingChanged } from '../../state/writes';
 import { selectPending, selectRelated, selectTied } from '../../state/writeSelectors';
 import { loadPeriod } from '../totals/loadPeriod';
-import { outcomeOf, withJira, type JiraContext, type UseCase } from '../useCase';
+import { nextSequence } from '../totals/sequence';
+import { batched, outcomeOf, withJira, type JiraContext, type UseCase } from '../useCase';
 import { checkIssue } from './checkPending';
 import { checkThenSend, selectEntriesOfItsDay } from './checkThenSend';
 import { untilOverdue } from './sendTracked';
-import { deleteEntry } from './sendWrite';
 import { takeDeleted, takeProblem } from './takeOutcome';
 import { closePending, untieForm, updatePending } from './updatePending';
 
@@ -31,8 +32,10 @@ function attempt(id: string, isFirst: boolean, work: Work): UseCase<Promise<unkn
     const { dispatch, getState } = context;
     const pending = selectPending(getState(), id);
     if (!pending || id in getState().writes.attempts) return;
-    dispatch(attemptChanged({ id, attempt: { isFirst } }));
-    dispatch(toastClosed());
+    const started = attemptChanged({ id, attempt: { isFirst } });
+    // A card must see its Retry start, or it would not announce a failure that comes at once.
+    dispatch(isFirst ? batched(started) : started);
+    dispatch(batched(toastClosed()));
     const outcome = await outcomeOf(work(context, pending, isFirst));
     if (outcome.status === 'failed') dispatch(takeProblem(id, outcome.problem));
     const question = outcome.status === 'done' && outcome.value;
@@ -56,10 +59,9 @@ export function submitWrite(write: Write, form?: FormName): UseCase<Promise<stri
     const issueId =
       'entry' in write ? write.entry.issueId : selectTitle(getState(), write.issueKey)?.id;
     const knownIds = selectEntriesOfItsDay(getState(), write).map((entry) => entry.id);
-    dispatch(
-      pendingChanged({ ...UNSENT, id, write, issueId: issueId ?? null, knownIds, createdAt: now() })
-    );
-    if (form) dispatch(formChanged({ form, last: { id, isTied: true } }));
+    const record = { ...UNSENT, id, write, issueId: issueId ?? null, knownIds, createdAt: now() };
+    dispatch(batched(pendingChanged(record)));
+    if (form) dispatch(batched(formChanged({ form, last: { id, isTied: true } })));
     // The user's latest word on an entry or a title replaces the one before.
     const replaced = isAddition(write) ? [] : selectRelated(getState(), id).slice(0, -1);
     replaced.forEach((each) => dispatch(closePending(each.id)));
@@ -113,7 +115,8 @@ export function removeCopy(id: string): UseCase<Promise<unknown>> {
     const copies = saved.map((item) => issue.worklogs.find((each) => each.id === item.id));
     const entry = copies.every((each) => each && alreadyHas(each, write.work)) && copies.at(-1);
     if (!entry) throw new ProblemError({ code: 'changed' });
-    await untilOverdue(deleteEntry(context, issue.key, entry));
+    await untilOverdue(context.jira.deleteWorklog(issue.key, entry.id));
+    context.dispatch(worklogDeleted({ worklog: entry, at: nextSequence() }));
     context.dispatch(takeDeleted(entry.id));
     context.dispatch(toastShown({ code: 'entryDeleted' }));
   });

@@ -48,6 +48,7 @@ test('a launch shows the cached total with "as of" before Jira answers, and a da
   await show(phone);
   expect(at('summary-total')).toHaveTextContent('–');
   await log('PRJ-12', '45m');
+  await wait(10);
 
   await screen.unmount();
   await phone.relaunch();
@@ -468,12 +469,17 @@ test("a screen reader's user has a minute to reach Undo", async () => {
 });
 
 test('while an entry is on its way, its fields are locked and Enter sends no second one', async () => {
+  await phone.run(addFavoriteByKey('PRJ-7'));
   await show(phone);
   phone.jira.inject({ on: POST, as: 'timeout' });
   await log('PRJ-12', '30m');
-  for (const id of ['log-submit', 'log-key', 'log-time', 'log-comment', 'log-date', 'quick-15']) {
+  for (const id of ['log-submit', 'log-key', 'log-time', 'log-comment']) {
     expect(at(id)).toBeDisabled();
   }
+  await tap('quick-15', 'chip-PRJ-7', 'log-date');
+  expect(at('log-time')).toHaveDisplayValue('30m');
+  expect(at('log-key')).toHaveDisplayValue('PRJ-12');
+  expect(absent('pick-2026-03-18')).toBe(true);
   await act(() => at('log-time').props.onSubmitEditing());
   await wait();
   expect(phone.jira.sent(POST)).toHaveLength(1);

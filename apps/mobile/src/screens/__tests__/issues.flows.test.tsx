@@ -265,7 +265,7 @@ describe('Issue Detail', () => {
     await wait(15_000);
     expect(at('banner')).toHaveTextContent(/Not confirmed: the new summary of PRJ-7/);
     expect(at('issue-summary')).toHaveDisplayValue('Design review');
-    await wait(45_000);
+    await wait(46_000);
     expect([at('toast').children, absent('banner')]).toEqual([['Summary saved'], true]);
   });
 

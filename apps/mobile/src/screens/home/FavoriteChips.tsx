@@ -13,12 +13,10 @@ import { selectChipTitles } from '../../state/issueSelectors';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
 import { useIssueKey } from '../hooks/useIssueKey';
-import { useIsLogging } from './useLogForm';
 
 const FavoriteChip = memo(function FavoriteChip({ id }: Readonly<{ id: string }>): ReactElement {
   const palette = usePalette();
   const dispatch = useAppDispatch();
-  const isLocked = useIsLogging();
   const issueKey = useIssueKey(id);
   const title = useAppSelector((state) => selectChipTitles(state).get(id));
   const isInForm = useAppSelector((state) => state.draft.issueKey === issueKey);
@@ -28,7 +26,6 @@ const FavoriteChip = memo(function FavoriteChip({ id }: Readonly<{ id: string }>
   return (
     <Touchable
       testID={`chip-${issueKey}`}
-      disabled={isLocked}
       style={[styles.chip, colors]}
       onPress={() => {
         Keyboard.dismiss();

@@ -12,6 +12,7 @@ import type { HomeProps } from '../routes';
 import { usePeriodLoader } from '../totals/usePeriodLoader';
 import { Banners } from '../writes/Banners';
 import { FavoriteChips } from './FavoriteChips';
+import { FormLock } from './FormLock';
 import { IncomingEntrySheet } from './IncomingEntrySheet';
 import { LogButton } from './LogButton';
 import { LogFields } from './LogFields';
@@ -66,7 +67,9 @@ export function HomeScreen({ route, navigation }: HomeProps): ReactElement {
     >
       <SummaryPanel day={day} today={today} onRefresh={refresh} />
       <LogFields form={form} onSubmit={submit} />
-      <FavoriteChips />
+      <FormLock>
+        <FavoriteChips />
+      </FormLock>
       <IncomingEntrySheet route={route} navigation={navigation} />
     </Page>
   );

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { memo, useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '../../application/hooks';
@@ -14,7 +14,9 @@ import { useTypingPause } from '../hooks/useTypingPause';
 import { useIsShortScreen } from './useIsShortScreen';
 
 /** The title of the issue that a typed key names: at once if it is known, else after a pause. */
-export function KeyTitle({ typed }: Readonly<{ typed: string }>): ReactElement | null {
+export const KeyTitle = memo(function KeyTitle({
+  typed,
+}: Readonly<{ typed: string }>): ReactElement | null {
   const { t } = useI18n();
   const dispatch = useAppDispatch();
   const parsed = parseIssueKey(typed);
@@ -71,7 +73,7 @@ export function KeyTitle({ typed }: Readonly<{ typed: string }>): ReactElement |
       {' '}
     </RawText>
   );
-}
+});
 
 const styles = StyleSheet.create({
   title: {

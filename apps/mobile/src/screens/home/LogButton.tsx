@@ -5,7 +5,7 @@ import { selectDraftDay, selectDraftSeconds } from '../../application/logForm/ed
 import { ActionButton } from '../../components/ActionButton';
 import { useI18n } from '../../i18n/I18nProvider';
 import { parseIssueKey } from '../../validation/issueKey';
-import { useIsLogging } from './useLogForm';
+import { useIsSending } from './FormLock';
 
 type Props = Readonly<{ onPress: () => void }>;
 
@@ -16,7 +16,7 @@ export function LogButton({ onPress }: Props): ReactElement {
   const typedKey = useAppSelector((state) => state.draft.issueKey);
   const day = useAppSelector(selectDraftDay);
   const today = useAppSelector((state) => state.clock.today);
-  const isLogging = useIsLogging();
+  const isLogging = useIsSending();
   // The form is about to be given back.
   const isUndoing = useAppSelector(({ writes }) =>
     writes.pending.some(({ id, write }) => 'isUndo' in write && writes.attempts[id]?.isFirst)

@@ -9,16 +9,17 @@ import { SPACE } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
 import { FormField } from '../forms/FormField';
 import { TimeField } from '../forms/TimeField';
+import { FormLock, useIsSending } from './FormLock';
 import { LogKeyField } from './LogKeyField';
 import { QuickDurations } from './QuickDurations';
-import { useIsLogging, type LogFormState } from './useLogForm';
+import type { LogFormState } from './useLogForm';
 import { WhenFields } from './WhenFields';
 import { YesterdayOffer } from './YesterdayOffer';
 
-type FieldProps = Pick<LogFormState, 'form'> & Readonly<{ isLocked: boolean; onFocus: () => void }>;
+type FieldProps = Pick<LogFormState, 'form'> & Readonly<{ onFocus: () => void }>;
 type Props = Pick<LogFormState, 'form'> & Readonly<{ onSubmit: () => void }>;
 
-function LogTimeField({ form, isLocked, onFocus, onSubmit }: FieldProps & Props): ReactElement {
+function LogTimeField({ form, onFocus, onSubmit }: FieldProps & Props): ReactElement {
   const dispatch = useAppDispatch();
   return (
     <TimeField
@@ -27,14 +28,14 @@ function LogTimeField({ form, isLocked, onFocus, onSubmit }: FieldProps & Props)
       testID="log-time"
       time={useAppSelector((state) => state.draft.time)}
       onChangeText={(time) => dispatch(editDraft({ time }))}
-      editable={!isLocked}
+      editable={!useIsSending()}
       onFocus={onFocus}
       onSubmitEditing={onSubmit}
     />
   );
 }
 
-function CommentField({ form, isLocked, onFocus }: FieldProps): ReactElement {
+function CommentField({ form, onFocus }: FieldProps): ReactElement {
   const { t } = useI18n();
   const dispatch = useAppDispatch();
   return (
@@ -47,7 +48,7 @@ function CommentField({ form, isLocked, onFocus }: FieldProps): ReactElement {
       placeholder={t('field.comment')}
       value={useAppSelector((state) => state.draft.comment)}
       onChangeText={(comment) => dispatch(editDraft({ comment }))}
-      editable={!isLocked}
+      editable={!useIsSending()}
       onFocus={onFocus}
       returnKeyType="done"
     />
@@ -56,24 +57,22 @@ function CommentField({ form, isLocked, onFocus }: FieldProps): ReactElement {
 
 /** Each field reads its own part of the draft, so that a keystroke renders only that field. */
 export function LogFields({ form, onSubmit }: Props): ReactElement {
-  const isLocked = useIsLogging();
   const palette = usePalette();
   // Not closed on blur: the list would vanish between the press and the release of a tap below it.
   const [isSuggesting, setIsSuggesting] = useState(false);
-  const field = { form, isLocked, onFocus: () => setIsSuggesting(false) };
+  const field = { form, onFocus: () => setIsSuggesting(false) };
   return (
     <Panel style={styles.panel}>
-      <LogKeyField
-        form={form}
-        isLocked={isLocked}
-        isSuggesting={isSuggesting}
-        onSuggestingChange={setIsSuggesting}
-      />
+      <LogKeyField form={form} isSuggesting={isSuggesting} onSuggestingChange={setIsSuggesting} />
       <LogTimeField {...field} onSubmit={onSubmit} />
-      <QuickDurations isLocked={isLocked} onFill={field.onFocus} />
+      <FormLock>
+        <QuickDurations onFill={field.onFocus} />
+      </FormLock>
       <YesterdayOffer onSubmit={onSubmit} />
       <View>
-        <WhenFields isLocked={isLocked} />
+        <FormLock>
+          <WhenFields />
+        </FormLock>
         <View style={[styles.divided, { borderColor: palette.hairline }]}>
           <CommentField {...field} />
         </View>

@@ -11,26 +11,22 @@ import { useI18n } from '../../i18n/I18nProvider';
 import { selectSuggestible } from '../../state/suggestionSelectors';
 import { parseIssueKey } from '../../validation/issueKey';
 import { KeyField } from '../forms/KeyField';
+import { useIsSending } from './FormLock';
 import { KeyTitle } from './KeyTitle';
 import { Suggestions } from './Suggestions';
 import type { LogFormState } from './useLogForm';
 
 type Props = Pick<LogFormState, 'form'> &
   Readonly<{
-    isLocked: boolean;
     isSuggesting: boolean;
     onSuggestingChange: (isSuggesting: boolean) => void;
   }>;
 
 /** The issue key, with the issue's title in its box and suggestions under it. */
-export function LogKeyField({
-  form,
-  isLocked,
-  isSuggesting,
-  onSuggestingChange,
-}: Props): ReactElement {
+export function LogKeyField({ form, isSuggesting, onSuggestingChange }: Props): ReactElement {
   const { t } = useI18n();
   const { dispatch, getState } = useAppStore();
+  const isLocked = useIsSending();
   const scroller = useScroller();
   const ref = useRef<View>(null);
   const value = useAppSelector((state) => state.draft.issueKey);

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '../../application/hooks';
@@ -13,7 +13,7 @@ import { SPACE } from '../../theme/metrics';
 
 const QUICK_MINUTES = [15, 30, 60, 120];
 
-type Props = Readonly<{ isLocked: boolean; onFill: () => void }>;
+type Props = Readonly<{ onFill: () => void }>;
 
 /** What the form's day lacks of 8 hours. Zero unless its total is current and whole. */
 function selectRest(state: RootState): number {
@@ -23,41 +23,43 @@ function selectRest(state: RootState): number {
   return isCurrent ? secondsToFullDay(selectKnownEntries(state, day)) : 0;
 }
 
-/** They fill the time field without a keyboard, which may open in kana or Zhuyin. */
-export function QuickDurations({ isLocked, onFill }: Props): ReactElement {
+const QuickDuration = memo(function QuickDuration({
+  seconds,
+  isRest = false,
+  onFill,
+}: Props & Readonly<{ seconds: number; isRest?: boolean }>): ReactElement {
   const { t, format } = useI18n();
   const dispatch = useAppDispatch();
-  const typed = useAppSelector(selectDraftSeconds);
-  const rest = useAppSelector(selectRest);
-  const choices = [
-    ...QUICK_MINUTES.map((minutes) => ({ id: String(minutes), seconds: minutes * 60 })),
-    ...(rest > 0 ? [{ id: 'rest', seconds: rest }] : []),
-  ];
+  const isTyped = useAppSelector((state) => selectDraftSeconds(state) === seconds);
+  const duration = format.duration(seconds);
+  const short = seconds < 3600 ? t('home.quickMinutes', { minutes: seconds / 60 }) : duration;
+  // Two chips with one text would look like a mistake.
+  const isRepeat = isRest && QUICK_MINUTES.includes(seconds / 60);
+  return (
+    <ChoiceChip
+      testID={`quick-${isRest ? 'rest' : seconds / 60}`}
+      aria-label={isRest ? t('home.restOfDay', { duration }) : duration}
+      isChosen={isTyped && !isRepeat}
+      isOutlined={isRest}
+      onPress={() => {
+        Keyboard.dismiss();
+        dispatch(editDraft({ time: seconds }));
+        onFill();
+      }}
+      text={isRepeat ? t('home.fillDay') : short}
+    />
+  );
+});
 
+/** They fill the time field without a keyboard, which may open in kana or Zhuyin. */
+export function QuickDurations({ onFill }: Props): ReactElement {
+  const rest = useAppSelector(selectRest);
   return (
     <View style={[layout.wrappingRow, styles.row]}>
-      {choices.map(({ id, seconds }) => {
-        const duration = format.duration(seconds);
-        const short = seconds < 3600 ? t('home.quickMinutes', { minutes: seconds / 60 }) : duration;
-        // Two chips with one text would look like a mistake.
-        const isRepeat = id === 'rest' && QUICK_MINUTES.includes(seconds / 60);
-        return (
-          <ChoiceChip
-            key={id}
-            testID={`quick-${id}`}
-            aria-label={id === 'rest' ? t('home.restOfDay', { duration }) : duration}
-            isChosen={seconds === typed && !isRepeat}
-            isOutlined={id === 'rest'}
-            disabled={isLocked}
-            onPress={() => {
-              Keyboard.dismiss();
-              dispatch(editDraft({ time: seconds }));
-              onFill();
-            }}
-            text={isRepeat ? t('home.fillDay') : short}
-          />
-        );
-      })}
+      {QUICK_MINUTES.map((minutes) => (
+        <QuickDuration key={minutes} seconds={minutes * 60} onFill={onFill} />
+      ))}
+      {rest > 0 && <QuickDuration isRest seconds={rest} onFill={onFill} />}
     </View>
   );
 }

@@ -14,7 +14,7 @@ import { SPACE } from '../../theme/metrics';
 import { AsOfNote } from '../feedback/AsOfNote';
 import { UNKNOWN } from '../totals/useDayLooks';
 import { useWithheldKeys } from '../totals/useWithheldKeys';
-import { useIsLogging } from './useLogForm';
+import { useIsSending } from './FormLock';
 
 /** Under another day's total: today's in small, and the way back to it. */
 export function TodayLine({ today }: Readonly<{ today: DayKey }>): ReactElement {
@@ -40,7 +40,7 @@ export function TodayLine({ today }: Readonly<{ today: DayKey }>): ReactElement 
         look="onOtherDay"
         icon="arrow-u-left-top"
         label={t('home.useToday')}
-        isDisabled={useIsLogging()}
+        isDisabled={useIsSending()}
         onPress={() => dispatch(chooseDate(today))}
       />
     </View>

@@ -19,7 +19,7 @@ import { DateSheet } from './DateSheet';
 import { StartSheet } from './StartSheet';
 
 /** The draft's date and start, with what the user should know about them. */
-export function WhenFields({ isLocked }: Readonly<{ isLocked: boolean }>): ReactElement {
+export function WhenFields(): ReactElement {
   const { t, format } = useI18n();
   const today = useAppSelector((state) => state.clock.today);
   const day = useAppSelector(selectDraftDay);
@@ -42,7 +42,6 @@ export function WhenFields({ isLocked }: Readonly<{ isLocked: boolean }>): React
           value={day === today ? t('picker.today') : format.day(day, today)}
           icon="calendar-blank-outline"
           isMarked={day !== today}
-          isDisabled={isLocked}
           onPress={dateSheet.open}
         />
         <PickerRow
@@ -52,7 +51,6 @@ export function WhenFields({ isLocked }: Readonly<{ isLocked: boolean }>): React
             isStartChosen || seconds !== null ? format.clock(startTime) : t('picker.automatic')
           }
           icon={isStartChosen ? 'clock-edit-outline' : 'clock-outline'}
-          isDisabled={isLocked}
           onPress={startSheet.open}
         />
       </View>

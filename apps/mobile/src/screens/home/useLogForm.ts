@@ -1,12 +1,13 @@
+import noop from 'lodash/noop';
 import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
 
-import { useAppSelector, useAppStore } from '../../application/hooks';
+import { useAppStore } from '../../application/hooks';
 import { selectDraftDay } from '../../application/logForm/editDraft';
 import { logDraft } from '../../application/logForm/logDraft';
 import { tickClock } from '../../application/session/clock';
 import type { RootState } from '../../state/root';
-import { selectIsSending } from '../../state/writeSelectors';
+import type { FormResult } from '../../validation/parseResult';
 import { parseLogForm, type LogForm, type LogIntent } from '../../validation/workForms';
 import { useValidatedForm, type ValidatedForm } from '../forms/useValidatedForm';
 
@@ -21,17 +22,12 @@ function fieldsOf(state: RootState): LogForm {
   return { issueKey, time, comment, date: selectDraftDay(state) };
 }
 
-/** Each control asks for itself, so that a submit does not render all of Home. */
-export function useIsLogging(): boolean {
-  return useAppSelector((state) => selectIsSending(state, 'entry'));
-}
-
 export function useLogForm(): LogFormState {
   const store = useAppStore();
   const { dispatch, getState } = store;
-  const form = useValidatedForm(fieldsOf(getState()), () =>
-    parseLogForm(fieldsOf(getState()), getState().clock.today)
-  );
+  const parse = (): FormResult<LogForm, LogIntent> =>
+    parseLogForm(fieldsOf(getState()), getState().clock.today);
+  const form = useValidatedForm(fieldsOf(getState()), parse);
 
   // An error goes when its field changes, whoever changes it: a chip, Undo or another screen.
   useEffect(() => {
@@ -47,10 +43,11 @@ export function useLogForm(): LogFormState {
 
   function submit(): void {
     dispatch(tickClock());
-    void form.handleSubmit((intent) => {
-      Keyboard.dismiss();
-      void dispatch(logDraft(intent));
-    })();
+    const intent = parse();
+    // `handleSubmit` renders every field, so it is used only to show what is wrong.
+    if (!intent.ok) return void form.handleSubmit(noop)();
+    void dispatch(logDraft(intent.value));
+    Keyboard.dismiss();
   }
 
   return { form, submit };

@@ -35,6 +35,9 @@ type Props = Readonly<{
   children: ReactNode;
 }>;
 
+// Kept free whether or not a toast shows, since measuring it would render the page again.
+const TOAST_ROOM = 2 * HEIGHT.field;
+
 export function Page({
   title,
   isDense = false,
@@ -97,7 +100,7 @@ export function Page({
       ) : (
         <ScrollArea
           scrollRef={scrollRef}
-          bottomOffset={footerHeight + HEIGHT.field}
+          bottomOffset={footerHeight + TOAST_ROOM}
           contentContainerStyle={[layout.page, isDense && styles.dense]}
         >
           <WhileFocused>{banner}</WhileFocused>
@@ -105,14 +108,18 @@ export function Page({
         </ScrollArea>
       )}
       <KeyboardStickyView offset={{ opened: tabBarHeight ?? insets.bottom }}>
-        <View
-          style={ground}
-          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-        >
+        <View style={ground}>
           <WhileFocused>
             <Toast />
           </WhileFocused>
-          {footer && <View style={layout.footer}>{footer}</View>}
+          {footer && (
+            <View
+              style={layout.footer}
+              onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+            >
+              {footer}
+            </View>
+          )}
         </View>
       </KeyboardStickyView>
     </View>

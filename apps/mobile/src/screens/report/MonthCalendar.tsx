@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CalendarGrid, type DayLook } from '../../components/CalendarGrid';
@@ -18,6 +18,7 @@ export function MonthCalendar({ month, today }: Props): ReactElement {
   const { t } = useI18n();
   const palette = usePalette();
   const stack = useStack();
+  const openDay = useCallback((day: DayKey) => stack.navigate('day', { day }), [stack]);
   const lookOf = useDayLooks(month, 'canvas');
   const notLoaded: DayLook = {
     ground: 'canvas',
@@ -34,7 +35,7 @@ export function MonthCalendar({ month, today }: Props): ReactElement {
         today={today}
         hasTallCells
         lookOf={(day) => lookOf(day) ?? notLoaded}
-        onPress={(day) => stack.navigate('day', { day })}
+        onPress={openDay}
       />
       <View style={[layout.wrappingRow, styles.legend]}>
         {(Object.keys(SHADES) as DayShade[]).map((shade) => (

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppSelector } from '../../application/hooks';
@@ -11,8 +11,9 @@ import { Touchable } from '../../components/Touchable';
 import type { Period } from '../../domain/periods';
 import { totalSeconds } from '../../domain/totals';
 import { useI18n } from '../../i18n/I18nProvider';
-import { selectAsOf, selectEntries, selectLoad } from '../../state/periodSelectors';
+import { selectAsOf, selectEntries, selectIsLoading } from '../../state/periodSelectors';
 import { HEIGHT, MAX_SCALE, SPACE } from '../../theme/metrics';
+import type { Tone } from '../../theme/palette';
 import { AsOfNote } from '../feedback/AsOfNote';
 import { TotalFigure } from './TotalFigure';
 import { useWithheldKeys } from './useWithheldKeys';
@@ -33,6 +34,29 @@ type Props = Readonly<{
   id: string;
 }>;
 
+/** Apart from the panel, so that the start and end of a read render only the spinner. */
+const RefreshButton = memo(function RefreshButton({
+  id,
+  period,
+  tone,
+  onRefresh,
+}: Pick<Props, 'id' | 'period' | 'onRefresh'> & Readonly<{ tone: Tone }>): ReactElement {
+  const { t } = useI18n();
+  const isLoading = useAppSelector((state) => selectIsLoading(state, period));
+  return (
+    <View style={styles.refresh}>
+      <IconButton
+        testID={`${id}-refresh`}
+        icon="refresh"
+        tone={tone}
+        label={t('action.refresh')}
+        showsSpinner={isLoading}
+        onPress={onRefresh}
+      />
+    </View>
+  );
+});
+
 /** A period's total: current, "as of", "at least", or a dash where it was never read. */
 export function TotalPanel({
   caption,
@@ -47,7 +71,7 @@ export function TotalPanel({
   const { t } = useI18n();
   const entries = useAppSelector((state) => selectEntries(state, period));
   const asOf = useAppSelector((state) => selectAsOf(state, period));
-  const isLoading = useAppSelector((state) => selectLoad(state, period).ticket !== null);
+  const isLoading = useAppSelector((state) => !entries && selectIsLoading(state, period));
   const withheldKeys = useWithheldKeys(period);
   const [ground, tone] = otherDay
     ? (['otherDay', 'onOtherDay'] as const)
@@ -98,16 +122,7 @@ export function TotalPanel({
         )}
       </Frame>
       {otherDay}
-      <View style={styles.refresh}>
-        <IconButton
-          testID={`${id}-refresh`}
-          icon="refresh"
-          tone={tone}
-          label={t('action.refresh')}
-          showsSpinner={isLoading}
-          onPress={onRefresh}
-        />
-      </View>
+      <RefreshButton id={id} period={period} tone={tone} onRefresh={onRefresh} />
     </Panel>
   );
 }

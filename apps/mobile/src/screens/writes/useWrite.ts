@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useAppSelector, useAppStore } from '../../application/hooks';
@@ -28,18 +28,19 @@ export function useWrite(
 ): WriteState {
   const { dispatch, getState, subscribe } = useAppStore();
   const clear = useEffectEvent(onCleared);
+  const tiedId = useRef<string>(undefined);
   useEffect(() => {
     if (!isOpen) return undefined;
     dispatch(formChanged({ form, last: null }));
-    let tiedId: string | undefined;
     // Not an effect of the render: a 401 clears the form and unmounts it in one go.
     const unsubscribe = subscribe(() => {
-      const cleared = !getState().writes.forms[form] && selectPending(getState(), tiedId);
-      tiedId = selectTied(getState(), form)?.id;
+      const cleared = !getState().writes.forms[form] && selectPending(getState(), tiedId.current);
+      tiedId.current = selectTied(getState(), form)?.id;
       if (cleared) clear(cleared);
     });
     return () => {
       unsubscribe();
+      tiedId.current = undefined;
       dispatch(formChanged({ form }));
     };
   }, [dispatch, getState, subscribe, form, isOpen]);
@@ -50,6 +51,8 @@ export function useWrite(
     submit(write) {
       Keyboard.dismiss();
       void dispatch(submitForm(write));
+      // Subscribers hear of a submit a turn later, when the tie may have ended.
+      tiedId.current = selectTied(getState(), form)?.id;
     },
     onEdit: () => dispatch(editForm(form)),
   };
