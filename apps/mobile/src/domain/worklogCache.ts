@@ -1,9 +1,8 @@
 import isEqual from 'lodash/isEqual';
 import mapValues from 'lodash/mapValues';
-import sortBy from 'lodash/sortBy';
 import union from 'lodash/union';
 
-import { startsWithin, type Span } from './days';
+import { monthOf, startsWithin, type Span } from './days';
 import { isMonth, type Period } from './periods';
 import type { WorkedIssue, Worklog } from './types';
 
@@ -25,6 +24,8 @@ export type CachedList = Readonly<{
 export type Sequence = number;
 
 export type PeriodRead = Readonly<{
+  readBegan: Sequence;
+  /** The time that "as of" shows. */
   readAt: number;
   /** Issues that may hold hours which Jira would not give. */
   withheldIds: readonly string[];
@@ -176,13 +177,13 @@ export function withBusyIssues(cache: WorklogCache, met: readonly WorkedIssue[])
   };
 }
 
-/** Every month is kept, but only the days that were read last. */
+/** Every month is kept, but only the days that were read last, and later than their month. */
 export function withPeriod(cache: WorklogCache, period: Period, read: PeriodRead): WorklogCache {
-  const others = Object.entries(cache.periods).filter(([other]) => other !== period);
+  const others = Object.entries(cache.periods).filter(
+    ([other, { readBegan }]) =>
+      other !== period && (monthOf(other) !== period || readBegan > read.readBegan)
+  );
   const months = others.filter(([other]) => isMonth(other));
-  const days = sortBy(
-    others.filter(([other]) => !isMonth(other)),
-    ([, { readAt }]) => readAt
-  ).slice(-REMEMBERED_DAYS);
+  const days = others.filter(([other]) => !isMonth(other)).slice(-REMEMBERED_DAYS);
   return { ...cache, periods: Object.fromEntries([...months, ...days, [period, read]]) };
 }

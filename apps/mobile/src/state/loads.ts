@@ -1,8 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import mapValues from 'lodash/mapValues';
 
 import { monthOf } from '../domain/days';
 import type { Period } from '../domain/periods';
 import { isWorthRetrying, type Problem } from '../domain/problems';
+import type { Sequence } from '../domain/worklogCache';
 import { cameToForeground } from './clock';
 import { jiraAnswered } from './contact';
 import { tokenRejected } from './session';
@@ -10,24 +12,21 @@ import { periodRead } from './worklogs';
 
 /** How the reading of one period stands since launch. */
 export type Load = Readonly<{
-  /** Names the read in flight. A later read takes over from an earlier one. */
-  ticket: string | null;
+  /** When the read in flight began. A later read takes over from an earlier one. */
+  readBegan: Sequence | null;
   progress: number;
   problem: Problem | null;
   isCurrent: boolean;
   /** The read in flight has taken long enough for the total to be dated. */
   isSlow: boolean;
-  /** Jira may have changed since the read in flight began. */
-  isOvertaken: boolean;
 }>;
 
 const NO_LOAD: Load = {
-  ticket: null,
+  readBegan: null,
   progress: 0,
   problem: null,
   isCurrent: false,
   isSlow: false,
-  isOvertaken: false,
 };
 
 const CURRENT: Load = { ...NO_LOAD, isCurrent: true };
@@ -49,10 +48,10 @@ export const loads = createSlice({
   reducers: {
     loadStarted: (
       state,
-      { payload: { period, ticket } }: ForPeriod<{ ticket: string }>
+      { payload: { period, readBegan } }: ForPeriod<{ readBegan: Sequence }>
     ): Loads => ({
       ...state,
-      [period]: { ...loadOf(state, period), ticket, progress: 0, isOvertaken: false },
+      [period]: { ...loadOf(state, period), readBegan, progress: 0 },
     }),
     loadProgressed(state, { payload }: ForPeriod<{ progress: number }>): void {
       const load = state[payload.period];
@@ -68,21 +67,17 @@ export const loads = createSlice({
   },
   extraReducers: (builder) =>
     builder
-      .addCase(periodRead, (state, { payload: { period } }) => ({
-        ...state,
-        [period]: { ...NO_LOAD, isCurrent: !state[period]?.isOvertaken },
-      }))
+      .addCase(periodRead, (state, { payload: { period } }) => ({ ...state, [period]: CURRENT }))
       .addCase(tokenRejected, () => initialState)
       .addCase(jiraAnswered, (state) => {
         for (const load of Object.values(state)) {
           if (load.problem && isWorthRetrying(load.problem)) load.problem = null;
         }
       })
-      .addCase(cameToForeground, (state) => {
-        Object.values(state).forEach((load) =>
-          Object.assign(load, { isCurrent: false, isOvertaken: true })
-        );
-      }),
+      // Jira may have changed, also since a read in flight began, so such a read is given up.
+      .addCase(cameToForeground, (state) =>
+        mapValues(state, ({ problem }) => ({ ...NO_LOAD, problem }))
+      ),
 });
 
 export const { loadStarted, loadProgressed, loadSlowed, loadFailed } = loads.actions;

@@ -16,7 +16,7 @@ export function selectRead(
   { worklogs: { periods } }: RootState,
   period: Period
 ): PeriodRead | undefined {
-  return maxBy([periods[period], periods[monthOf(period)]], (read) => read?.readAt);
+  return maxBy([periods[period], periods[monthOf(period)]], (read) => read?.readBegan);
 }
 
 /** In order of start. They may be only a part of the period's entries. */
@@ -54,7 +54,7 @@ export function selectLoad(state: RootState, period: Period): Load {
 }
 
 export function selectIsLoading(state: RootState, period: Period): boolean {
-  return selectLoad(state, period).ticket !== null;
+  return selectLoad(state, period).readBegan !== null;
 }
 
 /** When the total on screen was read, or null if it is current or there is none. */

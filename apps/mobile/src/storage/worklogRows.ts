@@ -7,13 +7,14 @@ import union from 'lodash/union';
 import uniqBy from 'lodash/uniqBy';
 
 import { monthOf } from '../domain/days';
-import { monthsInAnyZone } from '../domain/periods';
+import { monthsInAnyZone, type Period } from '../domain/periods';
 import type { IssueTitle, MonthKey, Titles, Worklog } from '../domain/types';
 import { titleOf } from '../domain/titles';
 import {
   EMPTY_CACHE,
   EMPTY_LIST,
   type ListVersion,
+  type PeriodRead,
   type WorklogCache,
 } from '../domain/worklogCache';
 
@@ -21,7 +22,10 @@ type WithIssues = Readonly<{ titles: readonly IssueTitle[]; busyIds: readonly st
 
 /** A period is stored with its worklogs, so losing a row loses a total and never shrinks one. */
 export type MonthRow = WithIssues &
-  Readonly<{ periods: WorklogCache['periods']; worklogs: readonly Worklog[] }>;
+  Readonly<{
+    periods: Readonly<Record<Period, Omit<PeriodRead, 'readBegan'>>>;
+    worklogs: readonly Worklog[];
+  }>;
 
 /** A long list spans many months. Its version holds only if the checksum shows them all. */
 export type ListsRow = WithIssues &
@@ -56,7 +60,10 @@ export function toMonthRows(cache: WorklogCache, titles: Titles): [MonthKey, Mon
   }
 
   const rows = [...byMonth].map(([month, worklogs]): [MonthKey, MonthRow] => {
-    const periods = pickBy(cache.periods, (_, period) => monthOf(period) === month);
+    const periods = mapValues(
+      pickBy(cache.periods, (_, period) => monthOf(period) === month),
+      ({ readAt, withheldIds }) => ({ readAt, withheldIds })
+    );
     const ids = union(
       worklogs.map(({ issueId }) => issueId),
       Object.values(periods).flatMap(({ withheldIds }) => withheldIds)
@@ -91,7 +98,12 @@ export function fromWorklogRows(
   return {
     ...EMPTY_CACHE,
     lists,
-    periods: Object.fromEntries(months.flatMap((row) => Object.entries(row.periods))),
+    periods: Object.fromEntries(
+      sortBy(
+        months.flatMap((row) => Object.entries(row.periods)),
+        ([, { readAt }]) => readAt
+      ).map(([period, read]) => [period, { ...read, readBegan: 0 }])
+    ),
     busyIds: union(longLists?.busyIds, ...months.map((row) => row.busyIds)),
   };
 }

@@ -312,6 +312,31 @@ describe('where Jira withholds hours, the total is "at least" and names the issu
     }
   );
 
+  test.each([
+    [MONTH, TODAY],
+    [TODAY, MONTH],
+  ])('also when the clock is set back between reading %s and %s', async (first, second) => {
+    await phone.refresh(first);
+    jest.setSystemTime(Date.now() - 3_600_000);
+    crowd('PRJ-12');
+    phone.jira.seed('PRJ-12', 60);
+    phone.jira.inject({ on: LIST, as: refusal(403, 'No') });
+    await phone.refresh(second);
+    expect(phone.total()).toEqual(current(15, 1, 'PRJ-12'));
+    await phone.relaunch();
+    expect(phone.total()).toEqual(asOf(15, 1, 'PRJ-12'));
+  });
+
+  test('also when an earlier read of the month ends later', async () => {
+    const release = phone.jira.inject({ on: SEARCH, as: 'held' });
+    await phone.start(loadPeriod(MONTH));
+    phone.jira.site.projects.PRJ!.hidesWorklogs = true;
+    phone.jira.seed('PRJ-12', 60);
+    await phone.start(loadPeriod(TODAY));
+    await phone.start(release);
+    expect(phone.total()).toEqual(current(15, 1, 'PRJ-12'));
+  });
+
   test('but not an issue that was deleted between the search and its list', async () => {
     crowd('PRJ-12');
     phone.jira.seed('PRJ-12', 60);
@@ -385,6 +410,7 @@ test("a read's banner goes when a later request succeeds, but its total stays da
 });
 
 test('a read that began before the app was left is not current', async () => {
+  await phone.refresh(MONTH);
   const release = phone.jira.inject({ on: SEARCH, as: 'held' });
   await phone.start(loadPeriod(MONTH));
   phone.returnAt('2026-03-19T15:00+08:00');

@@ -23,7 +23,7 @@ export function keepStored(store: Store<RootState> & { dispatch: AppDispatch }):
     );
     before = after;
     if (changed.length === 0) return;
-    const isLoading = Object.values(state.loads).some(({ ticket }) => ticket !== null);
+    const isLoading = Object.values(state.loads).some(({ readBegan }) => readBegan !== null);
     if (isLoading && changed.every((part) => READ_INTO.includes(part))) saveLater();
     else setTimeout(save);
   });

@@ -35,7 +35,7 @@ export function loadRecentDays(): UseCase {
     const { today } = getState().clock;
     for (const month of new Set([today, shiftDay(today, -RECENT_DAYS)].map(monthOf))) {
       const readAt = selectRead(getState(), month)?.readAt ?? 0;
-      if (now() - readAt > FRESH_MS) void dispatch(loadIfStale(month));
+      if (Math.abs(now() - readAt) > FRESH_MS) void dispatch(loadIfStale(month));
     }
   };
 }

@@ -1,5 +1,3 @@
-import uniqueId from 'lodash/uniqueId';
-
 import type { Period } from '../../domain/periods';
 import { loadFailed, loadProgressed, loadSlowed, loadStarted } from '../../state/loads';
 import { selectLoad } from '../../state/periodSelectors';
@@ -7,14 +5,15 @@ import { periodRead } from '../../state/worklogs';
 import { withJira, type UseCase } from '../useCase';
 import { checkPendingWrites } from '../writes/checkPending';
 import { readPeriod } from './readPeriod';
+import { nextSequence } from './sequence';
 
 const SLOW_MS = 2000;
 
 /** The one loader behind every total. It also checks the pending writes. */
 export function loadPeriod(period: Period, { force = false } = {}): UseCase<Promise<void>> {
   return async (dispatch, getState) => {
-    const ticket = uniqueId();
-    const isWanted = (): boolean => selectLoad(getState(), period).ticket === ticket;
+    const readBegan = nextSequence();
+    const isWanted = (): boolean => selectLoad(getState(), period).readBegan === readBegan;
     const onProgress = (progress: number): void => {
       if (isWanted()) dispatch(loadProgressed({ period, progress }));
     };
@@ -23,9 +22,9 @@ export function loadPeriod(period: Period, { force = false } = {}): UseCase<Prom
     const outcome = await dispatch(
       withJira(async (context) => {
         const readAt = context.now();
-        context.dispatch(loadStarted({ period, ticket }));
+        context.dispatch(loadStarted({ period, readBegan }));
         const withheldIds = await readPeriod(context, { period, force, isWanted, onProgress });
-        if (isWanted()) context.dispatch(periodRead({ period, readAt, withheldIds }));
+        if (isWanted()) context.dispatch(periodRead({ period, readBegan, readAt, withheldIds }));
       })
     );
     clearTimeout(slowTimer);
@@ -39,8 +38,8 @@ export function loadPeriod(period: Period, { force = false } = {}): UseCase<Prom
 /** Reads the period unless it is current or being read. */
 export function loadIfStale(period: Period): UseCase<Promise<void>> {
   return async (dispatch, getState) => {
-    const { isCurrent, ticket } = selectLoad(getState(), period);
-    if (!isCurrent && ticket === null) await dispatch(loadPeriod(period));
+    const { isCurrent, readBegan } = selectLoad(getState(), period);
+    if (!isCurrent && readBegan === null) await dispatch(loadPeriod(period));
   };
 }
 

@@ -16,8 +16,8 @@ import { usePeriodLoader } from '../totals/usePeriodLoader';
 import { MonthCalendar } from './MonthCalendar';
 
 function MonthProgress({ month }: Readonly<{ month: MonthKey }>): ReactElement {
-  const { ticket, progress } = useAppSelector((state) => selectLoad(state, month));
-  return <ProgressLine fraction={ticket === null ? null : progress} />;
+  const { readBegan, progress } = useAppSelector((state) => selectLoad(state, month));
+  return <ProgressLine fraction={readBegan === null ? null : progress} />;
 }
 
 export function ReportScreen(): ReactElement {
