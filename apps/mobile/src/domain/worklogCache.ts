@@ -4,7 +4,7 @@ import union from 'lodash/union';
 
 import { monthOf, startsWithin, type Span } from './days';
 import { isMonth, type Period } from './periods';
-import type { WorkedIssue, Worklog } from './types';
+import type { Worklog } from './types';
 
 /** What a search said of an issue just before its long list was read. */
 export type ListVersion = Readonly<{ updated: number; total: number; isWhole: boolean }>;
@@ -14,6 +14,8 @@ export type CachedList = Readonly<{
   worklogs: readonly Worklog[];
   /** Null where no search can vouch for the worklogs, as after a write. */
   version: ListVersion | null;
+  /** Null for a whole list. Otherwise Jira listed nothing past this id, and the rest is older news. */
+  cutAfterId: number | null;
   /** When the read that gave them began, as a `Sequence`. */
   readBegan: Sequence;
   /** Writes by worklog id, kept for reads that began before them. Null is a deletion. */
@@ -44,14 +46,7 @@ export type WorklogCache = Readonly<{
   deletedIds: readonly string[];
 }>;
 
-export type ReadList = Readonly<{
-  issueId: string;
-  worklogs: readonly Worklog[];
-  /** Null for a whole list. Otherwise Jira listed nothing past this worklog id. */
-  cutAfterId: number | null;
-  version: ListVersion | null;
-  readBegan: Sequence;
-}>;
+export type ReadList = Omit<CachedList, 'writes'> & Readonly<{ issueId: string }>;
 
 export const EMPTY_CACHE: WorklogCache = {
   lists: {},
@@ -60,9 +55,14 @@ export const EMPTY_CACHE: WorklogCache = {
   unfetchedIds: [],
   deletedIds: [],
 };
-export const EMPTY_LIST: CachedList = { worklogs: [], version: null, readBegan: 0, writes: {} };
+export const EMPTY_LIST: CachedList = {
+  worklogs: [],
+  cutAfterId: null,
+  version: null,
+  readBegan: 0,
+  writes: {},
+};
 
-const INDEXED_WORKLOGS = 100;
 const REMEMBERED_DELETIONS = 200;
 const REMEMBERED_DAYS = 40;
 
@@ -70,6 +70,11 @@ export function worklogsWithin(lists: WorklogCache['lists'], span: Span): Worklo
   return Object.values(lists).flatMap(({ worklogs }) =>
     worklogs.filter((worklog) => startsWithin(worklog, span))
   );
+}
+
+/** Whether Jira left the worklog out of its issue's last list, so that it may have changed or gone. */
+export function isUnlisted(lists: WorklogCache['lists'], { id, issueId }: Worklog): boolean {
+  return Number(id) > (lists[issueId]?.cutAfterId ?? Infinity);
 }
 
 function withDeleted(deletedIds: readonly string[], ids: readonly string[]): readonly string[] {
@@ -124,6 +129,7 @@ function merged(cached: CachedList, read: ReadList): CachedList {
   );
   return {
     worklogs: isEqual(worklogs, cached.worklogs) ? cached.worklogs : worklogs,
+    cutAfterId,
     version: laterWrites.length > 0 ? null : read.version,
     readBegan,
     writes: Object.fromEntries(laterWrites),
@@ -160,21 +166,7 @@ export function withoutIssue(
   issueId: string,
   readBegan: Sequence
 ): WorklogCache {
-  const nothing = { issueId, worklogs: [], cutAfterId: null, version: null, readBegan };
-  return { ...withLists(cache, [nothing]), busyIds: cache.busyIds.filter((id) => id !== issueId) };
-}
-
-export function withBusyIssues(cache: WorklogCache, met: readonly WorkedIssue[]): WorklogCache {
-  const newIds = met
-    .filter(({ worklogTotal }) => (worklogTotal ?? 0) > INDEXED_WORKLOGS)
-    .map(({ id }) => id)
-    .filter((id) => !cache.busyIds.includes(id));
-  if (newIds.length === 0) return cache;
-  return {
-    ...cache,
-    busyIds: [...cache.busyIds, ...newIds],
-    unfetchedIds: [...cache.unfetchedIds, ...newIds],
-  };
+  return withLists(cache, [{ ...EMPTY_LIST, issueId, readBegan }]);
 }
 
 /** Every month is kept, but only the days that were read last, and later than their month. */

@@ -17,6 +17,12 @@ function isBehind(
   );
 }
 
+/** A search gives `updated` in whole seconds, and a read of the issue in milliseconds. */
+function isSameUpdate(one: number, other: number): boolean {
+  const [earlier, later] = [Math.min(one, other), Math.max(one, other)];
+  return earlier === later || earlier === later - (later % 1000);
+}
+
 /** Where the user's worklogs on an issue come from. Only `list` costs a request. */
 export function chooseSource(
   issue: WorkedIssue,
@@ -27,6 +33,7 @@ export function chooseSource(
   if (issue.ownWorklogs) {
     return isBehind(issue.ownWorklogs, worklogs, cache.deletedIds) ? 'list' : 'embedded';
   }
-  const isUnchanged = version?.updated === issue.updated && version.total === issue.worklogTotal;
+  const isUnchanged =
+    version?.total === issue.worklogTotal && isSameUpdate(version.updated, issue.updated);
   return isUnchanged && !force ? 'cached' : 'list';
 }

@@ -1,3 +1,4 @@
+import type { EstimateChange } from '../domain/estimates';
 import type {
   Account,
   DayKey,
@@ -29,10 +30,14 @@ export interface JiraClient {
   whoAmI(): Promise<Account>;
   serverInfo(): Promise<ServerInfo>;
 
-  /** The issues with the user's worklogs on these days, and as many of `alsoIds` as Jira gives. */
+  /** The issues with the user's worklogs on these days, and `alsoIds`, which should all exist. */
   findWorkedIssues(days: [DayKey, DayKey], alsoIds: readonly string[]): Promise<WorkedIssue[]>;
+  /** Those of the issues that exist. */
+  findIssuesById(ids: readonly string[]): Promise<WorkedIssue[]>;
   /** Of the user's issues and `alsoIds`, the few with the most time logged. */
   findMostWorkedIssues(alsoIds: readonly string[]): Promise<WorkedIssue[]>;
+  /** Of the issues that the user last viewed in Jira, the few with the most time logged. */
+  findViewedIssues(): Promise<WorkedIssue[]>;
   listWorklogs(issueKey: string, options?: ReadOptions): Promise<WorklogList>;
   addWorklog(issueKey: string, work: Work): Promise<Worklog>;
   changeWorklog(
@@ -41,7 +46,7 @@ export interface JiraClient {
     change: Partial<Work>,
     visibility: Visibility | null
   ): Promise<Worklog>;
-  deleteWorklog(issueKey: string, id: string): Promise<void>;
+  deleteWorklog(issueKey: string, id: string, estimate: EstimateChange): Promise<void>;
 
   /** Does not use the search index, so it never lags. */
   getIssue(issueKey: string, options?: ReadOptions): Promise<FullIssue>;

@@ -2,6 +2,7 @@ import { issueCalls } from './issueCalls';
 import type { OpenJira } from './JiraClient';
 import { serverInfoReply } from './replies';
 import { createTransport, WHO_AM_I, type Network } from './transport';
+import { workSearches } from './workSearches';
 import { worklogCalls } from './worklogCalls';
 import { worklogReplies } from './worklogReplies';
 
@@ -12,6 +13,7 @@ export function jiraOver(network: Network): OpenJira {
     return {
       whoAmI: () => transport.send(WHO_AM_I),
       serverInfo: () => transport.send({ path: '/serverInfo', reply: serverInfoReply }),
+      ...workSearches(transport, replies),
       ...worklogCalls(transport, replies),
       ...issueCalls(transport, replies),
       close: transport.close,

@@ -49,11 +49,13 @@ export function problemInReply(reply: AxiosResponse, token: string): Problem {
 
   const clean = (text: string): string =>
     text.replaceAll(token, '…').replaceAll(encodeURIComponent(token), '…').slice(0, LONGEST_REASON);
-  const reason = body.value.errorMessages[0] ?? body.value.message;
   const fields = Object.entries(body.value.errors ?? {}).map(([id, message]) => ({
     id: clean(id),
     message: clean(message),
   }));
+  // Jira ends its refusal of a worklog's field with "Worklog must not be null.", in any language.
+  const hasFiller = fields.length > 0 && /\/worklog\b/.test(reply.config.url ?? '');
+  const [reason = body.value.message] = body.value.errorMessages.slice(0, hasFiller ? -1 : 1);
   return {
     code: codeFor(reply),
     ...(reason ? { reason: clean(reason) } : {}),

@@ -5,6 +5,10 @@ import { isUnspacedRun, searchWords } from '../domain/searchWords';
 export const IDS_A_SEARCH = 200;
 
 const OWN_WORK = 'worklogAuthor = currentUser()';
+// An issue with no time logged would sort first.
+const MOST_WORKED_FIRST = 'AND timespent > 0 ORDER BY timespent DESC';
+// What follows the last space, if Lucene would read none of it as syntax.
+const LAST_PIECE = /^(.*\s)?((?!-)[^\s+&|!(){}[\]^"~*?:\\/]+)$/s;
 
 function quoted(value: string): string {
   return `"${value.replace(/["\\]/g, '\\$&').replace(/[\u0000-\u001f]/g, ' ')}"`;
@@ -31,8 +35,11 @@ function titleClause(keyword: string): string {
     .join(' ');
   const texts = [words, ...[keyword, straight, keyword.replace(/'/g, '’')].map(asPhrases)];
   // The last word may be unfinished, unless a symbol is part of it, as in `C++` or `R&D`.
-  const lastPiece = straight.normalize('NFKC').toLowerCase().trim().split(/\s+/).at(-1);
-  if (lastPiece === words.split(' ').at(-1) && !words.endsWith('"')) texts.push(`${words}*`);
+  const lastWord = straight.normalize('NFKC').toLowerCase().trim().split(/\s+/).at(-1);
+  if (lastWord === words.split(' ').at(-1) && !words.endsWith('"')) texts.push(`${words}*`);
+  // Some sites index `3月分` or `CVE-2031-4455` as one word, whose start only a wildcard finds.
+  const [, before = '', last] = LAST_PIECE.exec(keyword.trim().toLowerCase()) ?? [];
+  if (last && searchWords(last).length > 0) texts.push(`${asPhrases(before)} ${last}*`.trim());
   return `(${[...new Set(texts)].map((text) => `summary ~ ${quoted(text)}`).join(' OR ')})`;
 }
 
@@ -53,9 +60,10 @@ export function workedIssuesJql(
 }
 
 export function mostWorkedIssuesJql(alsoIds: readonly string[]): string {
-  // An issue with no time logged would sort first.
-  return `(${orIssues(OWN_WORK, alsoIds)}) AND timespent > 0 ORDER BY timespent DESC`;
+  return `(${orIssues(OWN_WORK, alsoIds)}) ${MOST_WORKED_FIRST}`;
 }
+
+export const VIEWED_ISSUES_JQL = `issue in issueHistory() ${MOST_WORKED_FIRST}`;
 
 export function issueSearchJql(query: IssueQuery, typeIds: readonly string[] | null): string {
   const manager = quoted(query.manager);

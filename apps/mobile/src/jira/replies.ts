@@ -1,8 +1,9 @@
 import * as v from '@badrap/valita';
 
-import type { Account, Issue, IssueTitle } from '../domain/types';
+import type { SeenIssue } from '../domain/estimates';
+import type { Account, Issue, IssueFacts, IssueTitle } from '../domain/types';
 import type { ServerInfo } from './JiraClient';
-import { instant, maybeText, orElse, type Reply } from './replyShapes';
+import { both, instant, maybeText, orElse, type Reply } from './replyShapes';
 
 export type IssueType = Readonly<{
   id: string;
@@ -14,7 +15,7 @@ export type IssueType = Readonly<{
 }>;
 export type SearchPage<Hit> = { total: number; issues: Hit[]; warningMessages: string[] };
 
-export const TITLE_FIELDS = 'summary,updated';
+export const TITLE_FIELDS = 'summary,updated,timeestimate,timespent';
 export const ISSUE_FIELDS = `${TITLE_FIELDS},issuetype,status,assignee,reporter,parent,project`;
 
 // No flag marks a Story, and type names arrive in the language of the user's Jira profile.
@@ -58,20 +59,31 @@ export const createFieldsReply = v.object({
 });
 
 const titleFields = v.object({ summary: v.string(), updated: orElse(instant, 0) });
+const seconds = orElse(v.number(), 0);
 
-export const titleReply: Reply<IssueTitle> = createdIssueReply
+const linkReply: Reply<IssueTitle> = createdIssueReply
   .extend({ fields: titleFields })
   .map(({ id, key, fields }) => ({ id, key, ...fields }));
 
+export const titleReply: Reply<SeenIssue> = createdIssueReply
+  .extend({ fields: titleFields.extend({ timeestimate: seconds, timespent: seconds }) })
+  .map(({ id, key, fields: { timeestimate, timespent, ...title } }) => ({
+    id,
+    key,
+    ...title,
+    timeTracking: { remaining: timeestimate, spent: timespent },
+  }));
+
 export const subtasksReply: Reply<Readonly<{ subtasks: IssueTitle[] }>> = v
-  .object({ fields: v.object({ subtasks: orElse(v.array(titleReply), []) }) })
+  .object({ fields: v.object({ subtasks: orElse(v.array(linkReply), []) }) })
   .map(({ fields }) => fields);
 
 const person = orElse(v.object({ name: maybeText, displayName: maybeText }), null);
 
-export const issueReply: Reply<Issue> = createdIssueReply
-  .extend({
-    fields: titleFields.extend({
+const factsReply: Reply<IssueFacts> = v
+  .object({
+    id: v.string(),
+    fields: v.object({
       issuetype: issueType,
       status: v.object({ name: v.string() }),
       assignee: person,
@@ -80,11 +92,8 @@ export const issueReply: Reply<Issue> = createdIssueReply
       project: v.object({ key: v.string() }),
     }),
   })
-  .map(({ id, key, fields }) => ({
+  .map(({ id, fields }) => ({
     id,
-    key,
-    summary: fields.summary,
-    updated: fields.updated,
     issueType: fields.issuetype.name,
     isSubtask: fields.issuetype.isSubtask,
     isStory: fields.issuetype.isStory,
@@ -96,6 +105,8 @@ export const issueReply: Reply<Issue> = createdIssueReply
     parentKey: fields.parent?.key ?? null,
     projectKey: fields.project.key,
   }));
+
+export const issueReply: Reply<Issue> = both(titleReply, factsReply);
 
 export function searchReply<Hit>(hit: Reply<Hit>): Reply<SearchPage<Hit>> {
   return v.object({

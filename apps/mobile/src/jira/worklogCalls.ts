@@ -1,35 +1,20 @@
 import { alreadyHas } from '../domain/entryEdit';
-import { LIMITS } from '../domain/limits';
-import { hasProblem, ProblemError } from '../domain/problems';
-import type { DayKey, Work, WorkedIssue, Worklog } from '../domain/types';
+import type { EstimateChange } from '../domain/estimates';
+import type { Work, Worklog } from '../domain/types';
 import type { JiraClient } from './JiraClient';
-import { mostWorkedIssuesJql, workedIssuesJql } from './jql';
 import { readAllPages } from './paging';
 import { path } from './paths';
-import { noContent, searchReply } from './replies';
+import { noContent } from './replies';
 import type { Transport } from './transport';
-import {
-  ownOnly,
-  toJiraStamp,
-  WORKED_ISSUE_FIELDS,
-  worklogReply,
-  type WorklogReplies,
-} from './worklogReplies';
+import { ownOnly, toJiraStamp, worklogReply, type WorklogReplies } from './worklogReplies';
 
 type WorklogCalls = Pick<
   JiraClient,
-  | 'findWorkedIssues'
-  | 'findMostWorkedIssues'
-  | 'listWorklogs'
-  | 'addWorklog'
-  | 'changeWorklog'
-  | 'deleteWorklog'
+  'listWorklogs' | 'addWorklog' | 'changeWorklog' | 'deleteWorklog'
 >;
 
-const ISSUES_A_PAGE = 1000;
 // Most servers send the whole list whatever is asked. Some page it, 20 at a time by default.
 const WORKLOGS_A_PAGE = 10_000;
-const MOST_WORKED_ISSUES = 20;
 
 // Where anonymous users may log work, a dead token saves an entry that is nobody's.
 const SAVED_WORKLOG = {
@@ -41,50 +26,13 @@ function toBody({ started, ...rest }: Partial<Work>): object {
   return started !== undefined ? { ...rest, started: toJiraStamp(started) } : rest;
 }
 
+function toEstimateParams(change: EstimateChange): Record<string, string> {
+  if (typeof change === 'number') return { adjustEstimate: 'new', newEstimate: `${change}m` };
+  return change === 'auto' ? {} : { adjustEstimate: change };
+}
+
 export function worklogCalls({ send }: Transport, replies: WorklogReplies): WorklogCalls {
-  async function searchDays(
-    days: [DayKey, DayKey],
-    alsoIds: readonly string[]
-  ): Promise<WorkedIssue[]> {
-    const jql = workedIssuesJql(days, alsoIds);
-    const { total, items } = await readAllPages(async (startAt) => {
-      const page = await send({
-        path: '/search',
-        params: { jql, fields: WORKED_ISSUE_FIELDS, startAt, maxResults: ISSUES_A_PAGE },
-        reply: searchReply(replies.workedIssue),
-        mayBeAnonymous: ({ issues }) => issues.every(({ id }) => alsoIds.includes(id)),
-        isPatient: true,
-      });
-      if (page.total > LIMITS.issuesInPeriod) throw new ProblemError({ code: 'tooMuchData' });
-      return { total: page.total, items: page.issues };
-    });
-    if (items.length < total) throw new ProblemError({ code: 'badReply' });
-    return [...items];
-  }
-
   return {
-    // Jira refuses the whole query if one of the ids is gone. Turning validation off would
-    // cure that, but would also turn a refused worklog clause into a total of zero.
-    findWorkedIssues: (days, alsoIds) =>
-      searchDays(days, alsoIds).catch((error: unknown) => {
-        if (alsoIds.length > 0 && hasProblem(error, 'refused')) return searchDays(days, []);
-        throw error;
-      }),
-
-    async findMostWorkedIssues(alsoIds) {
-      const { issues } = await send({
-        path: '/search',
-        params: {
-          jql: mostWorkedIssuesJql(alsoIds),
-          fields: WORKED_ISSUE_FIELDS,
-          maxResults: MOST_WORKED_ISSUES,
-          validateQuery: false,
-        },
-        reply: searchReply(replies.workedIssue),
-      });
-      return issues;
-    },
-
     async listWorklogs(issueKey, options) {
       const { total, items } = await readAllPages(async (startAt) => {
         const page = await send({
@@ -120,10 +68,11 @@ export function worklogCalls({ send }: Transport, replies: WorklogReplies): Work
         data: { ...toBody(change), ...(visibility ? { visibility } : {}) },
       }),
 
-    async deleteWorklog(issueKey, id) {
+    async deleteWorklog(issueKey, id, estimate) {
       await send({
         method: 'DELETE',
         path: path`/issue/${issueKey}/worklog/${id}`,
+        params: toEstimateParams(estimate),
         status: 204,
         reply: noContent,
       });

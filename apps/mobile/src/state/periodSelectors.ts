@@ -6,7 +6,7 @@ import uniqBy from 'lodash/uniqBy';
 import { localSpan, monthOf } from '../domain/days';
 import { firstAndLastDay, type Period } from '../domain/periods';
 import type { Worklog } from '../domain/types';
-import { worklogsWithin, type PeriodRead } from '../domain/worklogCache';
+import { isUnlisted, worklogsWithin, type PeriodRead } from '../domain/worklogCache';
 import { loadOf, type Load } from './loads';
 import type { RootState } from './root';
 import { selectHasUnknownHours } from './writeSelectors';
@@ -57,9 +57,17 @@ export function selectIsLoading(state: RootState, period: Period): boolean {
   return selectLoad(state, period).readBegan !== null;
 }
 
+/** The entries that a total counts although Jira would not list them. */
+export function selectUnlisted(state: RootState, period: Period): Worklog[] {
+  return selectKnownEntries(state, period).filter((each) => isUnlisted(state.worklogs.lists, each));
+}
+
 /** When the total on screen was read, or null if it is current or there is none. */
 export function selectAsOf(state: RootState, period: Period): number | null {
   const { isCurrent, isSlow } = selectLoad(state, period);
-  const mayBeShort = state.worklogs.unfetchedIds.length > 0 || selectHasUnknownHours(state);
-  return isCurrent && !isSlow && !mayBeShort ? null : (selectRead(state, period)?.readAt ?? null);
+  const mayBeWrong =
+    state.worklogs.unfetchedIds.length > 0 ||
+    selectHasUnknownHours(state) ||
+    selectUnlisted(state, period).length > 0;
+  return isCurrent && !isSlow && !mayBeWrong ? null : (selectRead(state, period)?.readAt ?? null);
 }

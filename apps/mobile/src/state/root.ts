@@ -9,6 +9,7 @@ import {
 import { clock, readClock } from './clock';
 import { contact } from './contact';
 import { draftReducer } from './draft';
+import { estimatesReducer } from './estimates';
 import { favorites } from './favorites';
 import { issues } from './issues';
 import { keptForms } from './keptForms';
@@ -24,6 +25,7 @@ const slices = combineReducers({
   clock: clock.reducer,
   contact: contact.reducer,
   draft: draftReducer,
+  estimates: estimatesReducer,
   favorites: favorites.reducer,
   issues: issues.reducer,
   keptForms: keptForms.reducer,

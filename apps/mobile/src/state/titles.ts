@@ -1,9 +1,10 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 
-import type { IssueTitle, Titles } from '../domain/types';
+import type { SeenIssue } from '../domain/estimates';
+import type { Titles } from '../domain/types';
 import { withTitles } from '../domain/titles';
 
-export const titlesSeen = createAction<readonly IssueTitle[]>('titles/seen');
+export const titlesSeen = createAction<readonly SeenIssue[]>('titles/seen');
 
 /** The one home of every issue's key and title, by issue id. */
 export function titlesReducer(titles: Titles = {}, action: UnknownAction): Titles {

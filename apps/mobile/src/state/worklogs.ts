@@ -1,10 +1,10 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 
+import { withBusyIssues } from '../domain/busyIssues';
 import type { Period } from '../domain/periods';
 import type { WorkedIssue, Worklog } from '../domain/types';
 import {
   EMPTY_CACHE,
-  withBusyIssues,
   withLists,
   withoutIssue,
   withPeriod,

@@ -93,7 +93,8 @@ export function fromWorklogRows(
   }));
   for (const [id, { checksum: stored, ...version }] of Object.entries(longLists?.versions ?? {})) {
     const list = lists[id] ?? EMPTY_LIST;
-    if (checksum(list.worklogs) === stored) lists[id] = { ...list, version };
+    if (checksum(list.worklogs) === stored)
+      lists[id] = { ...list, version, cutAfterId: version.isWhole ? null : 0 };
   }
   return {
     ...EMPTY_CACHE,

@@ -65,6 +65,20 @@ describe('search', () => {
     expect(await found({ keyword })).toEqual(['PRJ-20']);
   });
 
+  describe.each([false, true])('with an index that keeps unspaced text whole (%s)', (isWhole) => {
+    test.each([
+      ['3月', '3月分の請求'],
+      ['A社', 'A社向け見積'],
+      ['サーバー', 'サーバーリプレース計画'],
+      ['CVE-2031', 'CVE-2031-4455 patch'],
+      ['plan A社', 'Plan A社向け見積'],
+    ])('%s finds a title that begins so', async (keyword, summary) => {
+      phone.jira.site.indexesWholeRuns = isWhole;
+      add('PRJ-20', summary);
+      expect(await found({ keyword })).toEqual(['PRJ-20']);
+    });
+  });
+
   test('no keyword or account breaks the JQL', async () => {
     const text = fc.string({
       unit: fc.constantFrom(...'"\'\\()[]{}*?~^:-+!&|/ \n\ta1請ー', ' AND ', ' OR '),

@@ -207,7 +207,7 @@ describe('signed in', () => {
     const seen: string[] = [];
     phone.store.subscribe(() => seen.push(JSON.stringify([phone.state(), [...phone.device.rows]])));
     const echo = json(400, {
-      errorMessages: [`Bad header: Bearer ${DEMO_TOKEN}`],
+      errorMessages: [`Bad header: Bearer ${DEMO_TOKEN}`, 'Worklog must not be null.'],
       errors: { comment: DEMO_TOKEN },
     });
     phone.jira.inject({ on: POST, as: echo });

@@ -1,6 +1,7 @@
 import type { Period } from '../../domain/periods';
 import { loadFailed, loadProgressed, loadSlowed, loadStarted } from '../../state/loads';
-import { selectLoad } from '../../state/periodSelectors';
+import { selectLoad, selectRead, selectUnlisted } from '../../state/periodSelectors';
+import type { RootState } from '../../state/root';
 import { periodRead } from '../../state/worklogs';
 import { withJira, type UseCase } from '../useCase';
 import { checkPendingWrites } from '../writes/checkPending';
@@ -8,6 +9,13 @@ import { readPeriod } from './readPeriod';
 import { nextSequence } from './sequence';
 
 const SLOW_MS = 2000;
+
+/** A total that counts entries which Jira would not list is no newer than the last read of them. */
+function selectUnlistedAsOf(state: RootState, period: Period): number | null {
+  const changedAt = selectUnlisted(state, period).map(({ updated }) => updated);
+  if (changedAt.length === 0) return null;
+  return selectRead(state, period)?.readAt ?? Math.max(...changedAt);
+}
 
 /** The one loader behind every total. It also checks the pending writes. */
 export function loadPeriod(period: Period, { force = false } = {}): UseCase<Promise<void>> {
@@ -21,9 +29,10 @@ export function loadPeriod(period: Period, { force = false } = {}): UseCase<Prom
     const slowTimer = setTimeout(() => isWanted() && dispatch(loadSlowed(period)), SLOW_MS);
     const outcome = await dispatch(
       withJira(async (context) => {
-        const readAt = context.now();
+        const startedAt = context.now();
         context.dispatch(loadStarted({ period, readBegan }));
         const withheldIds = await readPeriod(context, { period, force, isWanted, onProgress });
+        const readAt = selectUnlistedAsOf(getState(), period) ?? startedAt;
         if (isWanted()) context.dispatch(periodRead({ period, readBegan, readAt, withheldIds }));
       })
     );

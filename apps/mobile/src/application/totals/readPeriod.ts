@@ -1,8 +1,11 @@
+import difference from 'lodash/difference';
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import union from 'lodash/union';
+import uniqBy from 'lodash/uniqBy';
 import pLimit from 'p-limit';
 
+import { mayBeGone } from '../../domain/busyIssues';
 import { searchDays, spanInAnyZone, type Period } from '../../domain/periods';
 import { AbandonedError } from '../../domain/problems';
 import type { WorkedIssue } from '../../domain/types';
@@ -62,14 +65,20 @@ export async function readPeriod(context: JiraContext, request: Request): Promis
   }
 
   const searchBegan = nextSequence();
-  const found = await jira.findWorkedIssues(searchDays(period), getState().worklogs.busyIds);
+  const before = getState().worklogs;
+  const [goneIds, liveIds] = partition(before.busyIds, (id) => mayBeGone(id, before));
+  const searches = [
+    jira.findWorkedIssues(searchDays(period), liveIds),
+    jira.findIssuesById(goneIds),
+  ];
+  const found = uniqBy((await Promise.all(searches)).flat(), ({ id }) => id);
   cacheIssues(context, found);
 
   // The index lags, so the search may lack an issue that the cache knows better.
   const { lists, busyIds } = getState().worklogs;
   const knownIds = worklogsWithin(lists, spanInAnyZone(period)).map(({ issueId }) => issueId);
   const foundIds = new Set(found.map(({ id }) => id));
-  let reads = union(knownIds, busyIds)
+  let reads = union(knownIds, difference(busyIds, goneIds))
     .filter((id) => !foundIds.has(id))
     .map((id) => enqueue(() => readLeftOut(id)));
 

@@ -5,6 +5,7 @@ import { isClosed, isUnsettled, statusOf, type PendingWrite } from '../../domain
 import { ProblemError } from '../../domain/problems';
 import { askAboutCard, askAboutGained, type Question } from '../../domain/questions';
 import { hasChanged, isAboutWorklogs, isAddition, targetOf, type Write } from '../../domain/writes';
+import { isEstimateKnown } from '../../state/estimates';
 import { selectKnownEntries, selectLoad } from '../../state/periodSelectors';
 import type { RootState } from '../../state/root';
 import { attemptChanged } from '../../state/writes';
@@ -56,7 +57,10 @@ async function readFirst(
     (each) => !each.issueId && each.write.issueKey !== write.issueKey
   );
   const needsTwin = mayHaveUnknownTwin(getState(), write);
-  const needsIssue = needsTwin || write.kind === 'subtask' || (rivals.length > 0 && !issueId);
+  const needsEstimate =
+    'isUndo' in write && !isEstimateKnown(getState().estimates, write.entry.issueId);
+  const needsIssue =
+    needsTwin || needsEstimate || write.kind === 'subtask' || (rivals.length > 0 && !issueId);
 
   const [issue] = await Promise.all([
     needsIssue || mustCheck() || !getState().contact.isAnswering

@@ -1,5 +1,8 @@
+import { changeToUndo } from '../../domain/estimates';
 import type { PendingWrite } from '../../domain/pendingWrites';
 import { placeholderTitle, titleOf } from '../../domain/titles';
+import type { Worklog } from '../../domain/types';
+import { estimateMoved } from '../../state/estimates';
 import { selectWorklog } from '../../state/periodSelectors';
 import { titlesSeen } from '../../state/titles';
 import { worklogDeleted, worklogSaved } from '../../state/worklogs';
@@ -27,9 +30,18 @@ export async function sendWrite(
       worklog: await jira.changeWorklog(issueKey, write.entry.id, write.change, visibility),
     };
   }
-  if (write.kind === 'delete') await jira.deleteWorklog(issueKey, write.entry.id);
+  if (write.kind === 'delete') {
+    const estimate = getState().estimates[write.entry.issueId];
+    const change = write.isUndo ? changeToUndo(estimate, write.entry) : 'auto';
+    await jira.deleteWorklog(issueKey, write.entry.id, change);
+  }
   if (write.kind === 'summary') await jira.setSummary(issueKey, write.summary);
   return { id };
+}
+
+export function cacheDeletion({ dispatch, getState }: JiraContext, entry: Worklog): void {
+  if (selectWorklog(getState(), entry)) dispatch(estimateMoved({ entry, sign: -1 }));
+  dispatch(worklogDeleted({ worklog: entry, at: nextSequence() }));
 }
 
 /** A write's own answer updates the cache, so no total or title waits for a read. */
@@ -41,10 +53,12 @@ export function cacheAnswer(
   const { dispatch, getState } = context;
   if (worklog) {
     dispatch(batched(titlesSeen([placeholderTitle(worklog.issueId, write.issueKey)])));
+    // A read that has the entry already had its effect on the estimate too.
+    if (write.kind === 'entry' && !selectWorklog(getState(), worklog))
+      dispatch(batched(estimateMoved({ entry: worklog, sign: 1 })));
     dispatch(batched(worklogSaved({ worklog, at: nextSequence() })));
   }
-  if (write.kind === 'delete')
-    dispatch(worklogDeleted({ worklog: write.entry, at: nextSequence() }));
+  if (write.kind === 'delete') cacheDeletion(context, write.entry);
   if (write.kind === 'subtask' && key)
     dispatch(titlesSeen([placeholderTitle(id, key, write.draft.summary)]));
   if (write.kind === 'summary' && issueId) {

@@ -2,21 +2,21 @@ import { nanoid } from '@reduxjs/toolkit';
 
 import { dayOf } from '../../domain/days';
 import { alreadyHas } from '../../domain/entryEdit';
+import { changeToUndo } from '../../domain/estimates';
 import { canRetry, statusOf, UNSENT, type PendingWrite } from '../../domain/pendingWrites';
 import { ProblemError } from '../../domain/problems';
 import type { Question } from '../../domain/questions';
 import { formOf, isAddition, type FormName, type Write } from '../../domain/writes';
 import { selectTitle } from '../../state/issueSelectors';
 import { toastClosed, toastShown } from '../../state/toast';
-import { worklogDeleted } from '../../state/worklogs';
 import { attemptChanged, formChanged, pendingChanged } from '../../state/writes';
 import { selectPending, selectRelated, selectTied } from '../../state/writeSelectors';
 import { loadPeriod } from '../totals/loadPeriod';
-import { nextSequence } from '../totals/sequence';
 import { batched, outcomeOf, withJira, type JiraContext, type UseCase } from '../useCase';
 import { checkIssue } from './checkPending';
 import { checkThenSend, selectEntriesOfItsDay } from './checkThenSend';
 import { untilOverdue } from './sendTracked';
+import { cacheDeletion } from './sendWrite';
 import { takeDeleted, takeProblem } from './takeOutcome';
 import { closePending, untieForm, updatePending } from './updatePending';
 
@@ -115,8 +115,9 @@ export function removeCopy(id: string): UseCase<Promise<unknown>> {
     const copies = saved.map((item) => issue.worklogs.find((each) => each.id === item.id));
     const entry = copies.every((each) => each && alreadyHas(each, write.work)) && copies.at(-1);
     if (!entry) throw new ProblemError({ code: 'changed' });
-    await untilOverdue(context.jira.deleteWorklog(issue.key, entry.id));
-    context.dispatch(worklogDeleted({ worklog: entry, at: nextSequence() }));
+    const estimate = changeToUndo(context.getState().estimates[issue.id], entry);
+    await untilOverdue(context.jira.deleteWorklog(issue.key, entry.id, estimate));
+    cacheDeletion(context, entry);
     context.dispatch(takeDeleted(entry.id));
     context.dispatch(toastShown({ code: 'entryDeleted' }));
   });

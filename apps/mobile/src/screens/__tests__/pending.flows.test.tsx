@@ -1,7 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { refusal } from '../../stand-in/http';
+import { json, refusal } from '../../stand-in/http';
 import { JIRA_URL, POST, startPhone, type Phone } from '../../test-utils/phone';
 import { absent, at, fill, heard, log, press, show, tap, wait } from '../../test-utils/screens';
 
@@ -25,6 +25,17 @@ test('an entry that is not confirmed offers Retry alone, and a second Log makes 
   await tap('log-submit');
   expect(at('banner')).toContainElement(at('pending-PRJ-12'));
   expect(heard()).toEqual([expect.stringMatching(/^Connect to company VPN\nNot confirmed/)]);
+});
+
+test.each([
+  [['Time tracking is off.', 'Worklog must not be null.'], {}, /Time tracking is off/],
+  [['Worklog must not be null.'], { comment: 'Too long.' }, /Comment: Too long/],
+  [['Closed.', 'Worklog must not be null.'], { comment: 'Too long.' }, /Closed.*Too long/s],
+])('a refusal shows its reason without the filler in %j', async (errorMessages, errors, reason) => {
+  phone.jira.inject({ on: POST, as: json(400, { errorMessages, errors }) });
+  await log('PRJ-12', '2h');
+  expect(at('pending-PRJ-12')).toHaveTextContent(reason);
+  expect(at('pending-PRJ-12')).not.toHaveTextContent(/null/);
 });
 
 test('a refusal does not hide that the total could not be read', async () => {

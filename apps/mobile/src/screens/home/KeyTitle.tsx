@@ -7,6 +7,7 @@ import { selectDraftDay } from '../../application/logForm/editDraft';
 import { Announcement } from '../../components/Announcement';
 import { Label, RawText } from '../../components/Label';
 import { useI18n } from '../../i18n/I18nProvider';
+import { isEstimateKnown } from '../../state/estimates';
 import { selectTitle } from '../../state/issueSelectors';
 import { SPACE } from '../../theme/metrics';
 import { parseIssueKey } from '../../validation/issueKey';
@@ -31,7 +32,11 @@ export const KeyTitle = memo(function KeyTitle({
   // Another day's total takes a line more.
   const isOtherDay = useAppSelector((state) => selectDraftDay(state) !== state.clock.today);
 
-  const isDue = key !== '' && hasPaused && !summary && id === undefined;
+  // Undo can put the estimate back only if it was read before the entry.
+  const isKnown = useAppSelector((state) =>
+    isEstimateKnown(state.estimates, selectTitle(state, key)?.id)
+  );
+  const isDue = key !== '' && hasPaused && !(summary && isKnown) && id === undefined;
   useEffect(() => {
     if (!isDue) return undefined;
     let isWanted = true;
