@@ -70,6 +70,11 @@ describe("Android's network client", () => {
   test('caches no reply', () => {
     expect(client()).toContain('OkHttpClientProvider.createClientBuilder()');
   });
+
+  test('a failed call empties the pool of connections', () => {
+    expect(client()).toMatch(/connectionPool\(pool\)\s+.eventListener\(EvictOnFailure\(pool\)\)/);
+    expect(client()).toMatch(/override fun callFailed.* pool.evictAll\(\)/);
+  });
 });
 
 test("React Native's source still has what that code calls", () => {
