@@ -26,9 +26,12 @@ async function start(): Promise<AppStore> {
   return store;
 }
 
+// Once a process: Android mounts the root again when the font or display size changes.
+const starting = start();
+
 export function App(): ReactElement | null {
   const [store, setStore] = useState<AppStore | null>(null);
-  useEffect(() => void start().then(setStore), []);
+  useEffect(() => void starting.then(setStore), []);
   useEffect(() => {
     if (store) SplashScreen.hide();
   }, [store]);

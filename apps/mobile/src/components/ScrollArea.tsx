@@ -8,6 +8,8 @@ type Scroller = Readonly<{
   /** Scrolls just far enough. Of several views asked for at once, the highest wins. */
   reveal: (view: View) => void;
   moveToTop: (view: View) => void;
+  /** Keeps the focused field in view while a sheet shrinks above the keyboard. Null ends that. */
+  follow: (field: View | null) => void;
 }>;
 
 type Box = Readonly<{ top: number; bottom: number }>;
@@ -36,14 +38,14 @@ function measure(view: View): Promise<Box> {
 
 /** A scroll view whose children can ask to be brought into view. */
 export function ScrollArea({ scrollRef, ...rest }: Props): ReactElement {
-  const Scroll = (
-    rest.bottomOffset === undefined ? ScrollView : KeyboardAwareScrollView
-  ) as typeof ScrollView;
+  const isKeyboardAware = rest.bottomOffset !== undefined;
+  const Scroll = (isKeyboardAware ? KeyboardAwareScrollView : ScrollView) as typeof ScrollView;
   const frameRef = useRef<View>(null);
   const ownRef = useRef<ScrollView>(null);
   const ref = scrollRef ?? ownRef;
   const offsetRef = useRef(0);
   const waitingRef = useRef<View[]>([]);
+  const followedRef = useRef<View>(null);
 
   const scroller = useMemo((): Scroller => {
     async function scroll(
@@ -60,26 +62,33 @@ export function ScrollArea({ scrollRef, ...rest }: Props): ReactElement {
       const by = distance(highest, frame);
       if (by !== 0) ref.current?.scrollTo({ y: offsetRef.current + by });
     }
+    function reveal(view: View): void {
+      if (waitingRef.current.push(view) > 1) return;
+      requestAnimationFrame(() => {
+        void scroll(waitingRef.current.splice(0), (box, frame) =>
+          Math.min(box.top - frame.top, Math.max(0, box.bottom - frame.bottom))
+        );
+      });
+    }
     return {
-      reveal(view) {
-        if (waitingRef.current.push(view) > 1) return;
-        requestAnimationFrame(() => {
-          void scroll(waitingRef.current.splice(0), (box, frame) =>
-            Math.min(box.top - frame.top, Math.max(0, box.bottom - frame.bottom))
-          );
-        });
-      },
+      reveal,
       moveToTop: (view) => void scroll([view], (box, frame) => box.top - frame.top),
+      follow(field) {
+        followedRef.current = isKeyboardAware ? null : field;
+        if (followedRef.current) reveal(followedRef.current);
+      },
     };
-  }, [ref]);
+  }, [ref, isKeyboardAware]);
+  const onResize = (): void => scroller.follow(followedRef.current);
 
   return (
-    <View ref={frameRef} collapsable={false} style={styles.frame}>
+    <View ref={frameRef} collapsable={false} onLayout={onResize} style={styles.frame}>
       <ScrollerContext value={scroller}>
         <Scroll
           {...rest}
           ref={ref}
           keyboardShouldPersistTaps="handled"
+          onContentSizeChange={onResize}
           scrollEventThrottle={16}
           onScroll={({ nativeEvent }) => (offsetRef.current = nativeEvent.contentOffset.y)}
         />

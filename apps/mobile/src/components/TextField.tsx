@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import {
   StyleSheet,
   TextInput,
@@ -14,6 +14,7 @@ import { usePalette } from '../theme/palette';
 import { AppIcon, type IconName } from './AppIcon';
 import { Label, scaleLimit } from './Label';
 import { layout } from './layout';
+import { useScroller } from './ScrollArea';
 
 export type TextFieldProps = Omit<
   TextInputProps,
@@ -62,6 +63,8 @@ export function TextField(props: TextFieldProps): ReactElement {
   const { label, value, onChangeText, onFocus, onBlur, isInvalid = false, style, ...more } = props;
   const { type = 'plain', icon, trailing, subtitle, ...rest } = more;
   const palette = usePalette();
+  const scroller = useScroller();
+  const frameRef = useRef<View>(null);
   // iOS goes back to `defaultValue` when the colour or size of the text changes.
   const look = `${palette.ink} ${useWindowDimensions().fontScale}`;
   const [input, setInput] = useState({
@@ -81,7 +84,11 @@ export function TextField(props: TextFieldProps): ReactElement {
   };
 
   return (
-    <View style={[styles.field, rest.editable === false && styles.locked, style]}>
+    <View
+      ref={frameRef}
+      collapsable={false}
+      style={[styles.field, rest.editable === false && styles.locked, style]}
+    >
       {!icon && (
         <Label aria-hidden type="caption" tone="inkMuted">
           {label}
@@ -120,10 +127,12 @@ export function TextField(props: TextFieldProps): ReactElement {
               }}
               onFocus={() => {
                 setInput((now) => ({ ...now, isFocused: true }));
+                scroller?.follow(frameRef.current);
                 onFocus?.();
               }}
               onBlur={() => {
                 setInput((now) => ({ ...now, isFocused: false }));
+                scroller?.follow(null);
                 onBlur?.();
               }}
               placeholderTextColor="transparent"

@@ -4,13 +4,12 @@ const FIRST_PROBE = Date.UTC(2033, 0);
 const PROBE_GAP_MS = 30 * DAY_MS;
 const PROBES = 60;
 
-let probeCount = 0;
-
 /**
- * Makes `Date` follow the phone into a new time zone. Hermes caches the zone's offsets, and
- * notices a change only when asked about an instant that its cache lacks (facebook/hermes#1751).
+ * Makes `Date` follow the phone into a new time zone. Hermes caches the zone's offsets and is
+ * never told of a change (facebook/hermes#1751), so distant dates are read to push them all out.
  */
 export function refreshTimeZone(): void {
-  probeCount += 1;
-  new Date(FIRST_PROBE + (probeCount % PROBES) * PROBE_GAP_MS).getTimezoneOffset();
+  for (let probe = 0; probe < PROBES; probe += 1) {
+    new Date(FIRST_PROBE + probe * PROBE_GAP_MS).getTimezoneOffset();
+  }
 }

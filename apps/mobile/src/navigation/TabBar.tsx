@@ -3,7 +3,7 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { use, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppIcon, type IconName } from '../components/AppIcon';
 import { Label } from '../components/Label';
@@ -20,6 +20,9 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
   report: 'calendar-month-outline',
   settings: 'cog-outline',
 };
+
+// iOS has no trait for a tab, so VoiceOver would not say that it can be tapped.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** Our own bar: its labels have each language's letterforms, and a long one takes more room. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
@@ -45,7 +48,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           <Touchable
             key={name}
             testID={`tab-${name}`}
-            role="tab"
+            role={TAB_ROLE}
+            aria-label={t(`tab.${name}`)}
             aria-selected={isCurrent}
             onPress={() => {
               // A screen that is already in front scrolls to its top on this event.

@@ -103,6 +103,10 @@ function player(phone: Phone) {
     else if ('release' in next) releases.splice(next.release % releases.length, 1)[0]?.();
     else await events[next.event]!();
     await phone.pause();
+    await answerAll();
+  }
+
+  async function answerAll() {
     for (const id of Object.keys(phone.state().writes.attempts))
       await phone.start(answerQuestion(id, 'both'));
   }
@@ -128,7 +132,10 @@ function player(phone: Phone) {
       await phone.start(release);
       check();
     }
-    await jest.runAllTimersAsync();
+    do {
+      await answerAll();
+      await jest.runAllTimersAsync();
+    } while (Object.keys(phone.state().writes.attempts).length > 0);
     for (const period of PERIODS) await phone.refresh(period);
     expect(check()).toBe(PERIODS.length);
   }

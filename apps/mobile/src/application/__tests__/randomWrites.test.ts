@@ -171,7 +171,7 @@ function player(phone: Phone, seen: Set<string>) {
     },
     async relaunch() {
       // A tap in the instant before the app is killed has not reached storage, or Jira.
-      await jest.advanceTimersByTimeAsync(4 * phone.device.writeMs);
+      await jest.advanceTimersByTimeAsync(5 + 4 * phone.device.writeMs);
       await phone.relaunch();
       phone.store.subscribe(look);
       look();

@@ -1,5 +1,6 @@
 // What a phone does and a browser does not: Back, screen readers, travel and system settings.
 import { act, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { setDeviceSettings } from '../../test-utils/deviceSettings';
 import { cacheZoneLikeHermes } from '../../test-utils/hermesDates';
@@ -48,6 +49,22 @@ describe('after a flight to Los Angeles, where it is still the day before', () =
       '2026-03-18T22:05:00.000-0700'
     );
   });
+});
+
+test('a move from Sydney to Brisbane, which differ only by summer time, is followed', async () => {
+  flyTo('Australia/Sydney');
+  const hermes = cacheZoneLikeHermes(flyTo);
+  await show(phone);
+  hermes.flyTo('Australia/Brisbane', true);
+  await log('PRJ-12', '1h');
+  hermes.restore();
+  expect(JSON.parse(phone.jira.sent(POST)[0]!.body!).started).toBe('2026-03-19T15:05:00.000+1000');
+});
+
+test('a tab is a button to VoiceOver, which has no trait for tabs', async () => {
+  await show(phone);
+  const role = Platform.OS === 'ios' ? 'button' : 'tab';
+  expect(screen.getByRole(role, { name: 'Home', selected: true })).toBe(at('tab-home'));
 });
 
 test('a change to the 24-hour clock shows on return', async () => {
