@@ -147,13 +147,13 @@ export function withLists(cache: WorklogCache, reads: readonly ReadList[]): Work
     return cached.worklogs.map(({ id }) => id).filter((id) => !keptIds.has(id));
   });
   const readIds = new Set(reads.map(({ issueId }) => issueId));
-  const wholeIds = new Set(reads.flatMap((read) => (read.cutAfterId === null ? read.issueId : [])));
+  const isWhole = (id: string): boolean => readIds.has(id) && lists[id]?.cutAfterId === null;
   return {
     ...cache,
     lists,
     periods: mapValues(cache.periods, (period) => ({
       ...period,
-      withheldIds: period.withheldIds.filter((id) => !wholeIds.has(id)),
+      withheldIds: period.withheldIds.filter((id) => !isWhole(id)),
     })),
     unfetchedIds: cache.unfetchedIds.filter((id) => !readIds.has(id)),
     deletedIds: withDeleted(cache.deletedIds, goneIds),

@@ -420,6 +420,17 @@ describe('where Jira withholds hours, the total is "at least" and names the issu
     expect(phone.total()).toEqual(asOf(15, 1, 'PRJ-12'));
   });
 
+  test('also when an earlier read of the list ends later', async () => {
+    crowd('PRJ-12');
+    phone.jira.seed('PRJ-12', 60);
+    const release = phone.jira.inject({ on: LIST, as: 'held' });
+    await phone.start(loadPeriod(MONTH, { force: true }));
+    phone.jira.inject({ on: LIST, as: refusal(403, 'No') });
+    await phone.start(loadPeriod(TODAY));
+    await phone.start(release);
+    expect([phone.total(), phone.total(MONTH)]).toEqual(times(2, () => current(15, 1, 'PRJ-12')));
+  });
+
   test('also when an earlier read of the month ends later', async () => {
     const release = phone.jira.inject({ on: SEARCH, as: 'held' });
     await phone.start(loadPeriod(MONTH));

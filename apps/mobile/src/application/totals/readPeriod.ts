@@ -36,7 +36,7 @@ export async function readPeriod(context: JiraContext, request: Request): Promis
   const { jira, dispatch, getState } = context;
   const { period, force } = request;
   const options = { force, isPatient: true };
-  const withheldIds: string[] = [];
+  const listedIds: string[] = [];
 
   const limit = pLimit(READS_AT_ONCE);
   const steps = { queued: 0, done: 0, hasFailed: false };
@@ -54,7 +54,8 @@ export async function readPeriod(context: JiraContext, request: Request): Promis
   }
 
   async function readLong(issue: WorkedIssue): Promise<void> {
-    if (!(await readList(context, issue, options)).isWhole) withheldIds.push(issue.id);
+    listedIds.push(issue.id);
+    await readList(context, issue, options);
   }
 
   async function readLeftOut(id: string): Promise<void> {
@@ -98,5 +99,6 @@ export async function readPeriod(context: JiraContext, request: Request): Promis
   }
   // Last, so that a failure above leaves the last good total as it was.
   dispatch(listsRead(embeddedLists(embedded, searchBegan)));
-  return withheldIds;
+  // By the cache, since another read of a list may have overtaken this one.
+  return listedIds.filter((id) => getState().worklogs.lists[id]?.cutAfterId !== null);
 }
