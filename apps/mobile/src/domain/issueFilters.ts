@@ -12,3 +12,7 @@ export function isOfKind(
 export function belongsTo({ people }: Issue, manager: string): boolean {
   return manager === '' || people.includes(manager.toLowerCase());
 }
+
+export function isAssignedTo({ assignee, people }: Issue, login: string): boolean {
+  return assignee !== null && people[0] === login.toLowerCase();
+}

@@ -6,10 +6,14 @@ const LETTERS = '[a-z\\d\\u00c0-\\u1fff\\u3005\\u3040-\\u30fa\\u30fc-\\ufaff]+';
 // Jira's index keeps a dot, apostrophe or underscore inside a word (v1.2, don't).
 const WORD = new RegExp(`${LETTERS}(?:[._']${LETTERS})*`, 'g');
 
+/** Puts spaces around Chinese and Japanese, so that `請求書PDF` is two words. */
+export function spaceRuns(text: string): string {
+  return text.normalize('NFKC').replace(UNSPACED_RUN, ' $& ');
+}
+
 /** A keyword as lower-case words that hold no search syntax. */
 export function searchWords(text: string): string[] {
-  const spaced = text.normalize('NFKC').toLowerCase().replace(UNSPACED_RUN, ' $& ');
-  return spaced.match(WORD) ?? [];
+  return spaceRuns(text).toLowerCase().match(WORD) ?? [];
 }
 
 /** Chinese and Japanese, which Jira's index cuts into characters and not words. */

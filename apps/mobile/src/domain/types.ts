@@ -28,7 +28,7 @@ export type IssueFacts = Readonly<{
   isStory: boolean;
   status: string;
   assignee: string | null;
-  /** The logins and names of the assignee and the reporter, in lower case. */
+  /** The login and name of the assignee, then of the reporter, in lower case. */
   people: readonly string[];
   parentKey: string | null;
   projectKey: string;

@@ -16,7 +16,6 @@ const Screens = createNativeStackNavigator<StackRoutes>();
 export function ScreenStack(): ReactElement {
   const { canvas } = usePalette();
   const isSignedIn = useAppSelector((state) => state.session.status === 'signedIn');
-  const hasRejectedToken = useAppSelector((state) => state.session.status === 'tokenRejected');
   const theme = useMemo(
     (): Theme => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: canvas } }),
     [canvas]
@@ -33,12 +32,7 @@ export function ScreenStack(): ReactElement {
             <Screens.Screen name="day" component={DayScreen} />
           </>
         ) : (
-          // A sign-out from Setup itself starts its form afresh.
-          <Screens.Screen
-            name="setup"
-            navigationKey={String(hasRejectedToken)}
-            component={SetupScreen}
-          />
+          <Screens.Screen name="setup" component={SetupScreen} />
         )}
       </Screens.Navigator>
     </NavigationContainer>

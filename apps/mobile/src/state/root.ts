@@ -60,7 +60,7 @@ export function stateAtLaunch(
   return {
     ...rest,
     clock: { ...readClock(now), foregroundCount: 0 },
-    session: { connection, status: 'signedOut', unreadableRows },
+    session: { connection, status: 'signedOut', unreadableRows, cacheClearings: 0 },
     writes: { ...NO_WRITES, pending },
   };
 }

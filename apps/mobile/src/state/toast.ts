@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Favorite, LogDraft, Worklog } from '../domain/types';
 import type { EntryWrite } from '../domain/writes';
+import { tokenRejected } from './session';
 
 /** What Undo needs: the entry to delete, and the form to give back. */
 export type LoggedEntry = Readonly<{ worklog: Worklog; draft: LogDraft }>;
@@ -9,6 +10,7 @@ export type LoggedEntry = Readonly<{ worklog: Worklog; draft: LogDraft }>;
 export type Notice =
   | Readonly<{ code: 'logged'; write: EntryWrite; undo: LoggedEntry }>
   | Readonly<{ code: 'needsAttention'; pendingId: string }>
+  | Readonly<{ code: 'entryMoved'; started: number }>
   | Readonly<{ code: 'entryDeleted'; offer?: LogDraft }>
   | Readonly<{ code: 'favoriteRemoved'; issueKey: string; undo: Favorite }>
   | Readonly<{ code: 'subtaskCreated' | 'favoriteAdded'; issueKey: string }>
@@ -32,6 +34,7 @@ export const toast = createSlice({
     toastShown: (_, { payload }: PayloadAction<Notice>): Notice => payload,
     toastClosed: (): null => null,
   },
+  extraReducers: (builder) => builder.addCase(tokenRejected, () => null),
 });
 
 export const { toastShown, toastClosed } = toast.actions;

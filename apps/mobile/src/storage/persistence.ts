@@ -28,6 +28,7 @@ export type Persistence = Readonly<{
 }>;
 
 const STORED_MONTHS = 60;
+const STORED_ISSUES = 1000;
 
 function withTitle<Record extends Readonly<{ id: string }>>(
   records: readonly Record[],
@@ -46,7 +47,9 @@ function withoutTitle<Record extends IssueTitle>({
 }
 
 // Most saves leave these large rows as they were.
-const titledIssues = lruMemoize(withTitle);
+const titledIssues = lruMemoize((issues: DataToStore['issues'], titles: Titles) =>
+  withTitle(issues.slice(0, STORED_ISSUES), titles)
+);
 const worklogRows = lruMemoize((cache: WorklogCache, titles: Titles) => ({
   lists: toListsRow(cache, titles),
   months: toMonthRows(cache, titles).map(([month, data]) => ({ name: `worklogs/${month}`, data })),

@@ -69,6 +69,11 @@ export async function log(key: string, time: string) {
   await tap('log-submit');
 }
 
+export async function search(keyword: string, manager = '') {
+  await fill({ 'search-keyword': keyword, 'search-manager': manager });
+  await tap('search-submit');
+}
+
 export async function returnToApp() {
   await act(() => [...appStateListeners].forEach((listener) => listener('active')));
   await wait();

@@ -49,7 +49,8 @@ test.each([
   [{ comment: '' }, { comment: '' }],
 ])('%j sends only that, with the visibility', async (change, body) => {
   await edit(change);
-  expect([bodies(), phone.toast()]).toEqual([[{ ...body, visibility: VISIBILITY }], 'entrySaved']);
+  expect(bodies()).toEqual([{ ...body, visibility: VISIBILITY }]);
+  expect(phone.toast()).toBe('date' in change ? 'entryMoved' : 'entrySaved');
 });
 
 test('the day and the month follow an edit', async () => {

@@ -29,7 +29,7 @@ async function found(query: object, startAt = 0) {
   const outcome: any = await phone.run(
     searchIssues({ keyword: '', manager: '', only: null, ...query }, startAt)
   );
-  return outcome.problem ?? outcome.value.issues.map(({ key }: any) => key);
+  return outcome.problem ?? outcome.value.ids.map((id: string) => phone.state().titles[id]!.key);
 }
 
 describe('search', () => {

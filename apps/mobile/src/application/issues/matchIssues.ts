@@ -1,9 +1,8 @@
 import union from 'lodash/union';
 
-import { belongsTo, isOfKind } from '../../domain/issueFilters';
 import { LIMITS } from '../../domain/limits';
-import type { Issue, IssueQuery, IssueRef } from '../../domain/types';
-import { foldText } from '../../domain/searchWords';
+import type { IssueRef } from '../../domain/types';
+import { foldText, spaceRuns } from '../../domain/searchWords';
 import { parseIssueKey } from '../../validation/issueKey';
 
 // Folding every title again at each keystroke would make typing slower as the cache grows.
@@ -27,22 +26,12 @@ export function matchIssues<Match extends IssueRef>(
 ): Match[] {
   if (typed.length > LIMITS.pastedLink) return [];
   const key = parseIssueKey(typed);
-  if (!key.ok) return issues.filter(holdsAll(foldText(typed).split(/\s+/)));
+  if (!key.ok) return issues.filter(holdsAll(foldText(spaceRuns(typed)).split(/\s+/)));
   const foldedKey = foldText(key.value);
   return union(
     issues.filter((issue) => issue.key === key.value),
     issues.filter(holdsAll([foldedKey])),
     // `Sprint 12` reads as a key, but may be words of a title.
     issues.filter(holdsAll(foldedKey.split('-'), 'title'))
-  );
-}
-
-/** What a search finds among the issues on the phone. */
-export function matchQuery<Match extends Issue>(
-  issues: readonly Match[],
-  query: IssueQuery
-): Match[] {
-  return matchIssues(issues, query.keyword).filter(
-    (issue) => isOfKind(issue, query.only) && belongsTo(issue, query.manager)
   );
 }

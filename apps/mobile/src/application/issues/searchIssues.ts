@@ -1,14 +1,30 @@
-import uniqBy from 'lodash/uniqBy';
+import min from 'lodash/min';
+import uniq from 'lodash/uniq';
 
 import { belongsTo, isOfKind } from '../../domain/issueFilters';
 import type { Issue, IssueQuery } from '../../domain/types';
-import type { IssuePage } from '../../jira/JiraClient';
+import { selectIssue } from '../../state/issueSelectors';
+import { selectRead } from '../../state/periodSelectors';
+import { managerSearched } from '../../state/preferences';
+import type { RootState } from '../../state/root';
+import { selectSuggestible } from '../../state/suggestionSelectors';
 import { parseIssueKey } from '../../validation/issueKey';
 import { withJira, type JiraContext, type Outcome, type UseCase } from '../useCase';
 import { fetchIssueTitle, syncIssues } from './loadIssue';
+import { matchIssues } from './matchIssues';
 import { nullIfIssueGone } from './nullIfIssueGone';
 
-export type FoundIssues = IssuePage & Readonly<{ nextAt: number | null; foundAt: number }>;
+export type FoundIssues = Readonly<{
+  ids: readonly string[];
+  total: number;
+  /** Where the next page starts, if there is one. */
+  nextAt: number | null;
+  foundAt: number;
+}>;
+
+function passesFilters(issue: Issue, { only, manager }: IssueQuery): boolean {
+  return isOfKind(issue, only) && belongsTo(issue, manager);
+}
 
 /** Jira's text search does not find an issue by its key. */
 async function findByKey(context: JiraContext, keyword: string): Promise<Issue[]> {
@@ -29,12 +45,31 @@ export function searchIssues(
     ]);
     // An issue that the filters leave out is synced too, so that the screen can say why.
     syncIssues(context, [...byKey, ...page.issues]);
-    const wanted = byKey.filter(
-      (issue) => isOfKind(issue, query.only) && belongsTo(issue, query.manager)
-    );
-    const issues = uniqBy([...wanted, ...page.issues], (issue) => issue.id);
+    if (query.manager) context.dispatch(managerSearched(query.manager));
+    const wanted = byKey.filter((issue) => passesFilters(issue, query));
+    const ids = uniq([...wanted, ...page.issues].map(({ id }) => id));
     const end = startAt + page.issues.length;
     const nextAt = page.issues.length > 0 && end < page.total ? end : null;
-    return { issues, total: page.total, nextAt, foundAt };
+    return { ids, total: page.total, nextAt, foundAt };
   });
+}
+
+/** What a search finds on the phone. Only a synced issue can be known to pass a filter. */
+export function searchPhone(state: RootState, query: IssueQuery): FoundIssues {
+  const found = matchIssues(selectSuggestible(state), query.keyword)
+    .map(({ id }) => ({ id, synced: selectIssue(state, id) }))
+    .filter(({ synced }) =>
+      synced ? passesFilters(synced, query) : !query.only && !query.manager
+    );
+  // The other titles come with today's total.
+  const readAt =
+    selectRead(state, state.clock.today)?.readAt ??
+    Date.parse(state.session.connection?.verifiedAt ?? '');
+  const foundAt = min(found.map(({ synced }) => (synced ? Date.parse(synced.fetchedAt) : readAt)));
+  return {
+    ids: found.map(({ id }) => id),
+    total: found.length,
+    nextAt: null,
+    foundAt: foundAt ?? 0,
+  };
 }

@@ -4,6 +4,7 @@ import type { Connection } from '../../domain/types';
 import { jiraAnswered, jiraFailed } from '../../state/contact';
 import { userDataWiped } from '../../state/root';
 import { signedIn, tokenRejected, wipeFailed } from '../../state/session';
+import { toastShown } from '../../state/toast';
 import type { SignInForm } from '../../validation/signInForm';
 import { outcomeOf, persist, shared, type Outcome, type Services, type UseCase } from '../useCase';
 import { clearForms } from '../writes/updatePending';
@@ -19,10 +20,11 @@ function closeClient({ session }: Services): void {
 
 /** Removes all but the language. Resolves to whether storage let it go. */
 function wipe(): UseCase<Promise<boolean>> {
-  return async (dispatch, _, { persistence }) => {
+  return async (dispatch, getState, { persistence }) => {
     dispatch(userDataWiped());
     const isRemoved = await persistence.remove(() => true);
-    await dispatch(persist());
+    const isLanguageLost = !(await dispatch(persist())) && !!getState().preferences.language;
+    if (isRemoved && isLanguageLost) dispatch(toastShown({ code: 'languageNotSaved' }));
     return isRemoved;
   };
 }

@@ -1,8 +1,10 @@
-import { hasProblem } from '../../domain/problems';
+import { hasProblem, meansIssueIsGone } from '../../domain/problems';
 import type { WorkedIssue, Worklog } from '../../domain/types';
 import { EMPTY_LIST, type ReadList, type Sequence } from '../../domain/worklogCache';
 import { chooseSource } from '../../domain/worklogSource';
 import type { FullIssue, JiraClient, ReadOptions, WorklogList } from '../../jira/JiraClient';
+import { issueUnsynced } from '../../state/issues';
+import { selectTitle } from '../../state/issueSelectors';
 import { titlesSeen } from '../../state/titles';
 import { issueGone, issuesSeen, listsRead } from '../../state/worklogs';
 import { outcomeOf, shared, type JiraContext } from '../useCase';
@@ -37,7 +39,11 @@ export async function fetchAndCacheIssue(
   options?: ReadOptions
 ): Promise<FullIssue> {
   const readBegan = nextSequence();
-  const issue = await context.jira.getIssue(issueKey, options);
+  const issue = await context.jira.getIssue(issueKey, options).catch((error: unknown) => {
+    const known = selectTitle(context.getState(), issueKey);
+    if (known && meansIssueIsGone(error)) context.dispatch(issueUnsynced(known.id));
+    throw error;
+  });
   cacheIssues(context, [issue]);
   context.dispatch(titlesSeen(issue.subtasks));
   if (issue.ownWorklogs) context.dispatch(listsRead(embeddedLists([issue], readBegan)));
@@ -81,6 +87,7 @@ async function fetchList(
   } catch (error) {
     if (hasProblem(error, 'notFound')) {
       dispatch(issueGone({ id, readBegan }));
+      dispatch(issueUnsynced(id));
       return { worklogs: [], isWhole: true };
     }
     if (!(await isWithheld(context, id, error))) throw error;

@@ -1,3 +1,4 @@
+import { dayOf } from '../../domain/days';
 import { dayOfDraft, draftOf } from '../../domain/draft';
 import { isClosed, withSaved, type PendingWrite } from '../../domain/pendingWrites';
 import type { Problem } from '../../domain/problems';
@@ -41,7 +42,10 @@ function noticeOf(state: RootState, pending: PendingWrite, answer: Answer | null
   if (!isAddition(write)) {
     // The user has since replaced it or given it up.
     if (isClosed(pending)) return null;
-    return { code: write.kind === 'edit' ? 'entrySaved' : 'summarySaved' };
+    if (write.kind === 'summary') return { code: 'summarySaved' };
+    const { started } = { ...write.entry, ...write.change };
+    const isMoved = dayOf(started) !== dayOf(write.entry.started);
+    return isMoved ? { code: 'entryMoved', started } : { code: 'entrySaved' };
   }
   const isTied = selectTied(state, write.kind)?.id === id;
   if (answer?.key && !isTied) return { code: 'subtaskCreated', issueKey: answer.key };

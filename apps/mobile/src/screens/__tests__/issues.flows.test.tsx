@@ -3,7 +3,7 @@ import times from 'lodash/times';
 
 import { addFavoriteByKey } from '../../application/issues/favorites';
 import { addIssue, touch, TYPE_IDS } from '../../stand-in/site';
-import { SEARCH, startPhone, type Phone } from '../../test-utils/phone';
+import { startPhone, type Phone } from '../../test-utils/phone';
 import {
   absent,
   at,
@@ -13,16 +13,13 @@ import {
   press,
   relaunch,
   returnToApp,
+  search,
   show,
   tap,
   wait,
 } from '../../test-utils/screens';
 
 let phone: Phone;
-async function search(keyword: string, manager = '') {
-  await fill({ 'search-keyword': keyword, 'search-manager': manager });
-  await tap('search-submit');
-}
 
 async function onFavorite(key: string, actionName: string) {
   await fireEvent(at(`favorite-${key}`), 'accessibilityAction', { nativeEvent: { actionName } });
@@ -145,93 +142,6 @@ describe('a double tap on a quick Jira', () => {
     await tap('tab-report');
     await doubleTap('month-prev');
     expect(at('month-title')).toHaveTextContent('January 2026');
-  });
-});
-
-describe('Search', () => {
-  beforeEach(() => tap('tab-search'));
-
-  test('shows each fact of a result, and stars and unstars it', async () => {
-    await tap('search-stories-only');
-    await search('checkout', 'manager');
-    expect(at('result-PRJ-3')).toHaveTextContent(
-      'PRJ-3Checkout <b>{{x}}</b>Story · Open · Demo Manager'
-    );
-    await press('Add PRJ-3 to favorites');
-    expect(phone.state().favorites).toHaveLength(2);
-    await press('Remove PRJ-3 from favorites');
-    expect(phone.state().favorites).toHaveLength(1);
-  });
-
-  test.each([
-    ['', '', 'Enter a keyword or a manager account'],
-    ['nothing', '', 'No matching tasks'],
-    ['', 'nobody', 'Jira has no account named nobody'],
-  ])('"%s" by "%s" says: %s', async (keyword, manager, message) => {
-    await search(keyword, manager);
-    expect(screen.getByText(message)).toBeOnTheScreen();
-  });
-
-  test('offline it shows the matching synced issues, "as of", and Retry runs the form as it is now', async () => {
-    await search('', 'manager');
-    phone.jira.isReachable = false;
-    await search('check', 'Manager');
-    expect([keysOf('result'), at('search-as-of')]).toMatchObject([['PRJ-3'], {}]);
-    await search('review', 'manager');
-    expect(screen.getByText(/No matching tasks among the synced/)).toBeOnTheScreen();
-    await fill({ 'search-keyword': 'payment', 'search-manager': '' });
-    phone.jira.isReachable = true;
-    await press('Retry');
-    expect([keysOf('result'), absent('search-as-of')]).toEqual([['PRJ-12'], true]);
-  });
-
-  test('offline, words that read as a key still find their title', async () => {
-    phone.jira.issue('PRJ-3').summary = 'Checkout on iOS 17';
-    await search('', 'manager');
-    phone.jira.isReachable = false;
-    await search('ios 17', '');
-    expect(keysOf('result')).toEqual(['PRJ-3']);
-  });
-
-  test('ticking "Stories only" takes the Tasks away, and a repeated search shows that it is working', async () => {
-    phone.jira.issue('PRJ-12').reporter = 'manager';
-    await search('', 'manager');
-    await tap('search-stories-only');
-    expect(keysOf('result')).toEqual(['PRJ-3']);
-    phone.jira.inject({ on: SEARCH, as: 'timeout' });
-    await tap('search-submit');
-    expect(at('search-submit')).toBeBusy();
-  });
-
-  test('the manager is remembered at the next launch', async () => {
-    await search('', '@manager');
-    await relaunch(phone);
-    await tap('tab-search');
-    expect(at('search-manager')).toHaveDisplayValue('manager');
-  });
-
-  test('a slow earlier search never replaces a later one', async () => {
-    const release = phone.jira.inject({ on: SEARCH, as: 'held' });
-    await search('checkout');
-    await search('payment');
-    release();
-    await wait();
-    expect(keysOf('result')).toEqual(['PRJ-12']);
-  });
-
-  test('loads more on demand, and keeps its results with "as of" when offline', async () => {
-    phone.jira.site.searchPageLimit = 2;
-    times(3, (index) => addIssue(phone.jira.site, `BIG-${index + 1}`, { summary: 'Big' }));
-    await search('big');
-    phone.jira.isReachable = false;
-    await press('Show more');
-    expect(at('search-as-of')).toHaveTextContent('as of 2:05 PM');
-    phone.jira.isReachable = true;
-    await press('Retry');
-    expect([keysOf('result'), screen.queryByTestId('search-more')]).toEqual([
-      ['BIG-3', 'BIG-2', 'BIG-1'],
-      null,
-    ]);
   });
 });
 

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 
 import { refusal } from '../../stand-in/http';
 import { touch } from '../../stand-in/site';
@@ -35,6 +36,17 @@ test('the month shows its total, and each day its hours', () => {
   expect(at('day-2026-03-01')).toHaveTextContent('1');
   expect(at('day-2026-03-20')).toHaveTextContent('20');
   expect(at('day-2026-03-05')).toHaveAccessibleName('5: 8:00, Thursday, March 5, 2026, 8 hours');
+});
+
+test('a day has one shade for no hours, one for under 8, and one for 8 or more', async () => {
+  phone.jira.seed('PRJ-7', 479, '2026-03-04T09:00+08:00');
+  phone.jira.seed('PRJ-7', 600, '2026-03-06T09:00+08:00');
+  await tap('month-refresh');
+  const shades = ['02', '19', '04', '05', '06'].map((day) => {
+    const [cell] = at(`day-2026-03-${day}`).children as any[];
+    return StyleSheet.flatten(cell.props.style).backgroundColor;
+  });
+  expect(shades).toEqual(['#E4DFD6', '#9FD4B7', '#9FD4B7', '#0A6E4A', '#0A6E4A']);
 });
 
 test("paging quickly never shows one month's hours under another's title", async () => {
@@ -81,6 +93,7 @@ test('the sheet can move an entry to another day, but not to a future one', asyn
   await tap('pick-2026-03-17', 'edit-save');
   expect(phone.jira.own()[0]!.started).toBe(Date.parse('2026-03-17T09:00+08:00'));
   expect(at('day-total')).toHaveTextContent('0h 0m');
+  expect(at('toast')).toHaveTextContent('Entry saved and moved to Tue, Mar 17');
 });
 
 describe('an entry that is opened while its day is still refreshing', () => {

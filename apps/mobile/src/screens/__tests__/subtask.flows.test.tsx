@@ -153,3 +153,22 @@ test('Create, Back, and then a 401: the sub-task waits on a card', async () => {
   await tap('setup-submit');
   expect(at('pending-PRJ-3')).toHaveTextContent(/Not created.*Write notes/);
 });
+
+test.each([
+  [null, /did not assign it to demo.user.*Assignee: Unassigned/],
+  ['manager', /did not assign it to demo.user.*Assignee: Demo Manager/],
+  ['demo.user', null],
+])(
+  'a sub-task that Jira gave to %s says so if that is not who was asked for',
+  async (assignee, note) => {
+    await open('PRJ-3', 'Write the notes');
+    const release = phone.jira.inject({ on: CREATE, as: 'held' });
+    await tap('subtask-submit');
+    children()[0]!.assignee = assignee;
+    release();
+    await wait();
+    expect(absent('subtask-created')).toBe(false);
+    if (note) expect(at('subtask-not-assigned')).toHaveTextContent(note);
+    else expect(absent('subtask-not-assigned')).toBe(true);
+  }
+);

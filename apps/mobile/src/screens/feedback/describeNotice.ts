@@ -25,6 +25,8 @@ export function describeNotice(i18n: I18n, state: RootState): string | null {
       ? t('notice.logged', values)
       : t('notice.loggedOn', { ...values, day: format.day(day, clock.today) });
   }
+  if (notice.code === 'entryMoved')
+    return t('notice.entryMoved', { day: format.day(dayOf(notice.started), clock.today) });
   if ('issueKey' in notice) return t(`notice.${notice.code}`, { issueKey: notice.issueKey });
   return t(`notice.${notice.code}`, { limit: LIMITS.favorites });
 }

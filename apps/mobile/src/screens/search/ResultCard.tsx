@@ -9,42 +9,43 @@ import { Label, RawText } from '../../components/Label';
 import { layout } from '../../components/layout';
 import { Panel } from '../../components/Panel';
 import { Touchable } from '../../components/Touchable';
-import type { Issue } from '../../domain/types';
 import { useI18n } from '../../i18n/I18nProvider';
-import { selectIsFavorite } from '../../state/issueSelectors';
+import { selectIsFavorite, selectIssue } from '../../state/issueSelectors';
 import { SPACE } from '../../theme/metrics';
 import { IssueHeading } from '../layout/IssueHeading';
 import { useIssueKey } from '../hooks/useIssueKey';
 import { useLogOn } from '../hooks/useLogOn';
 import { useStack } from '../routes';
 
-export const ResultCard = memo(function ResultCard({
-  issue,
-}: Readonly<{ issue: Issue }>): ReactElement {
+/** An issue that is not synced, as in an offline search, shows only its key and title. */
+export const ResultCard = memo(function ResultCard({ id }: Readonly<{ id: string }>): ReactElement {
   const { t } = useI18n();
   const dispatch = useAppDispatch();
   const stack = useStack();
   const logOn = useLogOn();
-  const isFavorite = useAppSelector((state) => selectIsFavorite(state, issue.id));
-  const issueKey = useIssueKey(issue.id);
+  const issue = useAppSelector((state) => selectIssue(state, id));
+  const isFavorite = useAppSelector((state) => selectIsFavorite(state, id));
+  const issueKey = useIssueKey(id);
 
   return (
     <Panel style={styles.card}>
       <View style={styles.top}>
         <Touchable
           testID={`result-${issueKey}`}
-          onPress={() => stack.navigate('issue', { issueId: issue.id })}
+          onPress={() => stack.navigate('issue', { issueId: id })}
           style={[layout.fill, layout.tightStack]}
         >
-          <IssueHeading idOrKey={issue.id} />
-          <RawText type="note" tone="inkMuted">
-            {[issue.issueType, issue.status, issue.assignee ?? ''].join(' · ')}
-            {issue.assignee === null && (
-              <Label type="note" tone="inkMuted">
-                {t('issue.unassigned')}
-              </Label>
-            )}
-          </RawText>
+          <IssueHeading idOrKey={id} />
+          {issue && (
+            <RawText type="note" tone="inkMuted">
+              {[issue.issueType, issue.status, issue.assignee ?? ''].join(' · ')}
+              {issue.assignee === null && (
+                <Label type="note" tone="inkMuted">
+                  {t('issue.unassigned')}
+                </Label>
+              )}
+            </RawText>
+          )}
         </Touchable>
         <IconButton
           testID={`result-star-${issueKey}`}
@@ -52,7 +53,9 @@ export const ResultCard = memo(function ResultCard({
           tone={isFavorite ? 'brand' : 'inkMuted'}
           label={t(isFavorite ? 'search.unstar' : 'search.star', { issueKey })}
           onPress={() =>
-            isFavorite ? dispatch(removeFavorite(issue.id)) : dispatch(starIssue(issue))
+            isFavorite
+              ? dispatch(removeFavorite(id))
+              : dispatch(starIssue({ id, issueType: issue?.issueType ?? '' }))
           }
         />
       </View>
@@ -64,7 +67,7 @@ export const ResultCard = memo(function ResultCard({
           label={t('search.log')}
           onPress={() => logOn(issueKey)}
         />
-        {issue.isStory && (
+        {issue?.isStory && (
           <ActionButton
             testID={`result-subtask-${issueKey}`}
             look="plain"

@@ -13,8 +13,8 @@ type Props = Readonly<{ results: SearchResults }>;
 
 export function ResultCount({ results }: Props): ReactElement | null {
   const { t } = useI18n();
-  if (results.issues.length === 0) return null;
-  const count = t('search.count', { count: Math.max(results.total, results.issues.length) });
+  if (results.ids.length === 0) return null;
+  const count = t('search.count', { count: Math.max(results.total, results.ids.length) });
   return (
     <Announcement message={count} cause={results} style={layout.wrappingRow}>
       <Label testID="search-count" role="heading" type="section">

@@ -8,9 +8,7 @@ import { Announcement } from '../../components/Announcement';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { layout } from '../../components/layout';
-import type { Issue } from '../../domain/types';
 import { useI18n } from '../../i18n/I18nProvider';
-import { managerSearched } from '../../state/preferences';
 import { parseSearchForm } from '../../validation/issueForms';
 import { useValidatedForm } from '../forms/useValidatedForm';
 import { Page } from '../layout/Page';
@@ -21,25 +19,24 @@ import { ResultCard } from './ResultCard';
 import { MoreResults, ResultCount } from './ResultEdges';
 import { SearchFields } from './SearchFields';
 
-function renderResult({ item }: Readonly<{ item: Issue }>): ReactElement {
-  return <ResultCard issue={item} />;
+function renderResult({ item }: Readonly<{ item: string }>): ReactElement {
+  return <ResultCard id={item} />;
 }
 
 export function SearchScreen(): ReactElement {
   const { t } = useI18n();
   const stack = useStack();
-  const { dispatch, getState } = useAppStore();
+  const { getState } = useAppStore();
   const blank = { keyword: '', manager: getState().preferences.manager, storiesOnly: false };
   const form = useValidatedForm(blank, parseSearchForm, 'search');
   const { results, isLoading, problem, search, forgetRefusal } = useIssueSearch();
-  const list = useRef<FlatList<Issue>>(null);
+  const list = useRef<FlatList<string>>(null);
   useScrollToTop(list);
 
   /** `resumes` keeps the pages already shown, if the form still asks the same. */
   function submit(resumes = false): void {
     void form.handleSubmit((query) => {
       Keyboard.dismiss();
-      dispatch(managerSearched(query.manager));
       const hasMore = resumes && results?.nextAt && isEqual(results.query, query);
       return search(query, hasMore ? results : undefined);
     })();
@@ -63,8 +60,8 @@ export function SearchScreen(): ReactElement {
     >
       <FlatList
         ref={list}
-        data={results?.issues}
-        keyExtractor={(issue) => issue.id}
+        data={results?.ids}
+        keyExtractor={(id) => id}
         renderItem={renderResult}
         initialNumToRender={6}
         windowSize={7}

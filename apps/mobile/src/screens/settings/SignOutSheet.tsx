@@ -8,9 +8,9 @@ import { isClosed, statusOf } from '../../domain/pendingWrites';
 import { useI18n } from '../../i18n/I18nProvider';
 import { PendingLine } from '../writes/PendingLine';
 
-type Props = Readonly<{ isOpen: boolean; onClose: () => void }>;
+type Props = Readonly<{ isOpen: boolean; onClose: () => void; onSignOut?: () => void }>;
 
-export function SignOutSheet({ isOpen, onClose }: Props): ReactElement {
+export function SignOutSheet({ isOpen, onClose, onSignOut }: Props): ReactElement {
   const { t } = useI18n();
   const dispatch = useAppDispatch();
   const unfinished = useAppSelector((state) => state.writes.pending).filter(
@@ -25,6 +25,7 @@ export function SignOutSheet({ isOpen, onClose }: Props): ReactElement {
       onCancel={onClose}
       onConfirm={() => {
         onClose();
+        onSignOut?.();
         void dispatch(signOut());
       }}
     >

@@ -40,9 +40,9 @@ export function SetupScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const demo = use(DemoContext);
   const { connection, status } = useAppSelector((state) => state.session);
-  const form = useValidatedForm(
-    { url: connection?.baseUrl ?? demo?.url ?? '', token: demo?.token ?? '' },
-    (values) => parseSignInForm(values, connection?.baseUrl)
+  const blank = demo ?? { url: '', token: '' };
+  const form = useValidatedForm({ ...blank, url: connection?.baseUrl ?? blank.url }, (values) =>
+    parseSignInForm(values, connection?.baseUrl)
   );
   const { submitCount, errors } = useFormState({ control: form.control });
   const request = useRequest();
@@ -140,7 +140,14 @@ export function SetupScreen(): ReactElement {
         />
       )}
       <TokenHelp onOpenJira={openTokenPage} />
-      <SignOutSheet isOpen={isAsking} onClose={() => setIsAsking(false)} />
+      <SignOutSheet
+        isOpen={isAsking}
+        onClose={() => setIsAsking(false)}
+        onSignOut={() => {
+          form.reset(blank);
+          request.forget();
+        }}
+      />
     </Page>
   );
 }

@@ -7,24 +7,27 @@ import { loadIssueDetails } from '../../application/issues/loadIssue';
 import { ActionButton } from '../../components/ActionButton';
 import { Announcement } from '../../components/Announcement';
 import { AppIcon } from '../../components/AppIcon';
+import { Callout } from '../../components/Callout';
 import { Label, RawText } from '../../components/Label';
 import { layout } from '../../components/layout';
 import { Panel } from '../../components/Panel';
-import type { IssueRef } from '../../domain/types';
+import { isAssignedTo } from '../../domain/issueFilters';
+import type { IssueRef, SubtaskDraft } from '../../domain/types';
 import { useI18n } from '../../i18n/I18nProvider';
 import { selectIsFavorite, selectIssue } from '../../state/issueSelectors';
 import { useLogOn } from '../hooks/useLogOn';
 
-type Props = Readonly<{ created: IssueRef }>;
+/** `assignee` is the account that was asked for, if any. */
+export type Created = IssueRef & Pick<SubtaskDraft, 'assignee'>;
+
+type Props = Readonly<{ created: Created }>;
 
 export function CreatedSubtask({ created }: Props): ReactElement {
   const { t } = useI18n();
   const dispatch = useAppDispatch();
   const logOn = useLogOn();
-  const issue = useAppSelector((state) => selectIssue(state, created.id)) ?? {
-    ...created,
-    issueType: '',
-  };
+  const synced = useAppSelector((state) => selectIssue(state, created.id));
+  const issue = synced ?? { ...created, issueType: '' };
   const isFavorite = useAppSelector((state) => selectIsFavorite(state, created.id));
   // Jira's reply has only the key. The rest arrives with this read, which may fail harmlessly.
   useEffect(() => void dispatch(loadIssueDetails(created.key)), [dispatch, created.key]);
@@ -43,6 +46,21 @@ export function CreatedSubtask({ created }: Props): ReactElement {
           <RawText style={layout.centredText}>{issue.summary}</RawText>
         </Panel>
       </Announcement>
+      {synced && created.assignee !== '' && !isAssignedTo(synced, created.assignee) && (
+        <Callout
+          testID="subtask-not-assigned"
+          tone="caution"
+          icon="alert-circle-outline"
+          message={t('subtask.notAssigned', { account: created.assignee })}
+          notes={[
+            t('common.labelled', {
+              label: t('field.assignee'),
+              value: synced.assignee ?? t('issue.unassigned'),
+            }),
+          ]}
+          cause={synced.id}
+        />
+      )}
       <ActionButton
         testID="subtask-log"
         label={t('subtask.logNow')}

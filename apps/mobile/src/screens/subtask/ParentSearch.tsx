@@ -1,4 +1,4 @@
-import uniqBy from 'lodash/uniqBy';
+import union from 'lodash/union';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -32,7 +32,7 @@ export function ParentSearch({
   const { t } = useI18n();
   const [typed, setTyped] = useState('');
   const synced = useAppSelector(selectSyncedIssues);
-  const { results, problem, search } = useIssueSearch();
+  const { results, isLoading, problem, search } = useIssueSearch();
 
   const parsed = parseKeyword(typed);
   const keyword = parsed.ok ? parsed.value : '';
@@ -47,9 +47,8 @@ export function ParentSearch({
 
   const known = parsed.ok ? matchIssues(synced, keyword) : [];
   const answer = results?.query.keyword === keyword ? results : null;
-  const all = uniqBy([...known, ...(answer?.issues ?? [])], ({ id }) => id).filter(
-    (issue) => !issue.isSubtask
-  );
+  const found = (answer?.ids ?? []).flatMap((id) => synced.find((issue) => issue.id === id) ?? []);
+  const all = union(known, found).filter((issue) => !issue.isSubtask);
   const parents = all.slice(0, keyword === '' ? SHOWN.untyped : SHOWN.typed);
   const namesSubtask = known.some(
     (issue) => issue.isSubtask && issue.key === tidyIssueKey(keyword)
@@ -75,7 +74,7 @@ export function ParentSearch({
         />
       )}
       {isSearching && parents.length === 0 && (
-        <EmptyState icon="magnify" isLoading={!answer} message={t('search.empty')} />
+        <EmptyState icon="magnify" isLoading={!answer || isLoading} message={t('search.empty')} />
       )}
       {parents.length > 0 && (
         <View>

@@ -6,7 +6,7 @@ import { ActionButton } from '../../components/ActionButton';
 import { FieldNote } from '../../components/FieldNote';
 import { Panel } from '../../components/Panel';
 import { VERBATIM } from '../../components/TextField';
-import type { IssueRef, SubtaskDraft } from '../../domain/types';
+import type { SubtaskDraft } from '../../domain/types';
 import { useI18n } from '../../i18n/I18nProvider';
 import { parseSubtaskForm } from '../../validation/issueForms';
 import { DiscardGuard } from '../forms/DiscardGuard';
@@ -16,7 +16,7 @@ import { Page } from '../layout/Page';
 import type { StackProps } from '../routes';
 import { Banners } from '../writes/Banners';
 import { useWrite } from '../writes/useWrite';
-import { CreatedSubtask } from './CreatedSubtask';
+import { CreatedSubtask, type Created } from './CreatedSubtask';
 import { ParentField } from './ParentField';
 import { TypeChoice } from './TypeChoice';
 
@@ -33,12 +33,12 @@ export function SubtaskScreen({ route, navigation }: StackProps<'subtask'>): Rea
   const form = useValidatedForm(blank, parseSubtaskForm, `subtask ${blank.parentKey}`);
   const values = { ...blank, ...useWatch({ control: form.control }) };
   const { errors } = useFormState({ control: form.control, name: 'parentKey' });
-  const [created, setCreated] = useState<IssueRef | null>(null);
+  const [created, setCreated] = useState<Created | null>(null);
 
   const write = useWrite('subtask', ({ write: sent, saved: [item] }) => {
     form.reset(blank);
     if (item?.key && sent.kind === 'subtask')
-      setCreated({ id: item.id, key: item.key, summary: sent.draft.summary });
+      setCreated({ ...sent.draft, id: item.id, key: item.key });
   });
   const create = (): void =>
     void form.handleSubmit((draft) =>
