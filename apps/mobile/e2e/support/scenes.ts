@@ -240,6 +240,13 @@ export const SCENES: Record<string, Scene> = {
     typed({ 'subtask-summary': 'Code review' }),
     'subtask-submit'
   ),
+  'subtask-not-assigned': scene(
+    'subtask-not-assigned',
+    ...subtask,
+    typed({ 'subtask-summary': 'Write the release notes' }),
+    inJira(({ jira }) => (jira.site.projects.PRJ!.dropsAssignee = true)),
+    'subtask-submit'
+  ),
   'discard-question': scene('confirm-yes', ...subtask, typed({ 'subtask-summary': 'x' }), 'back'),
   issue: scene('issue-summary', favorites, issue),
   'issue-refused': failing(
