@@ -124,9 +124,9 @@ export const messages = {
   'home.noSuchIssue': "Jira has no such issue, or you can't view it",
   'home.fillDay': 'To 8h',
   'home.quickMinutes': '{{minutes}}m',
-  'home.longerThanToday': 'That is longer than today has lasted',
-  'home.logYesterday': 'Log it on yesterday',
-  'home.noMatch': 'No issue on this phone matches. Look in Search.',
+  'home.longerThanToday': 'That is more time than has passed today',
+  'home.logYesterday': 'Log it for yesterday',
+  'home.noMatch': 'No match on this device. Try Search.',
 
   'favorites.empty': 'Star issues from search or add by key',
   'favorites.add': 'Add',
@@ -151,7 +151,7 @@ export const messages = {
   'search.addSubtask': 'Add sub-task',
   'search.star': 'Add {{issueKey}} to favorites',
   'search.unstar': 'Remove {{issueKey}} from favorites',
-  'search.emptyOffline': 'No matching tasks on this phone',
+  'search.emptyOffline': 'No matching tasks on this device',
 
   'issue.title': 'Issue details',
   'issue.unassigned': 'Unassigned',
@@ -313,5 +313,5 @@ export const messages = {
   'problem.wipeFailed': "Couldn't remove the saved data from this device. Try again.",
   'problem.tooSlow': "Jira's answer took too long to arrive. Try again on a faster connection.",
   'problem.subtaskTypeMissing': 'Choose the type of sub-task',
-  'problem.changed': 'This has changed in Jira since, so nothing was sent',
+  'problem.changed': 'This has since changed in Jira, so nothing was sent',
 } as const;

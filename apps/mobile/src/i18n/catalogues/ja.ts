@@ -126,9 +126,9 @@ export const messages: Messages = {
   'home.quickMinutes': '{{minutes}}分',
   'home.longerThanToday': '今日の経過時間より長くなっています',
   'home.logYesterday': '昨日の分として記録',
-  'home.noMatch': 'この端末に該当する課題がありません。「検索」で探してください。',
+  'home.noMatch': '該当する課題はこの端末にありません。「検索」で探してください。',
 
-  'favorites.empty': '検索結果の☆をタップするか、課題キーを入力して追加できます',
+  'favorites.empty': 'お気に入りは検索結果の☆か課題キーで追加できます',
   'favorites.add': '追加',
   'favorites.hint': 'タップで記録、長押しで詳細、左スワイプで削除',
   'favorites.moveUp': '上へ移動',
@@ -150,7 +150,7 @@ export const messages: Messages = {
   'search.addSubtask': 'サブタスクを追加',
   'search.star': '{{issueKey}}をお気に入りに追加',
   'search.unstar': '{{issueKey}}をお気に入りから削除',
-  'search.emptyOffline': 'この端末に該当する課題はありません',
+  'search.emptyOffline': '該当する課題はこの端末にありません',
 
   'issue.title': '課題の詳細',
   'issue.unassigned': '未割り当て',
@@ -227,7 +227,7 @@ export const messages: Messages = {
   'pending.logBoth': '両方とも記録',
   'pending.createBothQuestion': 'こちらも作成しますか？',
   'pending.createBoth': '両方とも作成',
-  'pending.replace': '前の内容と置き換える',
+  'pending.replace': '前の内容を置き換える',
 
   'storage.unreadable': '保存データの一部を読み込めませんでした。アプリを開き直してください。',
   'storage.newer':

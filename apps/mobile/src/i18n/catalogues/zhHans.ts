@@ -126,8 +126,8 @@ export const messages: Messages = {
   'home.fillDay': '补满',
   'home.quickMinutes': '{{minutes}} 分',
   'home.longerThanToday': '这比今天已过去的时间还长',
-  'home.logYesterday': '记到昨天',
-  'home.noMatch': '本机没有匹配的问题。请到“搜索”中查找。',
+  'home.logYesterday': '补记到昨天',
+  'home.noMatch': '本机没有匹配项。请到“搜索”中查找。',
 
   'favorites.empty': '点按搜索结果中的星标，或输入问题编号，即可收藏',
   'favorites.add': '添加',
@@ -299,7 +299,8 @@ export const messages: Messages = {
   'problem.entryGone': '找不到这条记录，可能已被移动、隐藏或删除',
   'problem.tooMuchData': '该时间段的数据过多，无法汇总。请在 Jira 中查看合计。',
   'problem.unknownAccount': 'Jira 中没有名为 {{account}} 的账号',
-  'problem.noStoryType': '当前 Jira 中没有故事（Story）类型。请取消勾选该选项后再搜索。',
+  'problem.noStoryType':
+    '当前 Jira 中没有故事（Story）类型。请取消勾选“仅限故事（Story）”后再搜索。',
   'problem.subtasksDisabled': '此项目未启用子任务',
   'problem.parentIsSubtask': '子任务不能作为父问题。请选择其他问题。',
   'problem.favoriteExists': '该问题已在收藏中',

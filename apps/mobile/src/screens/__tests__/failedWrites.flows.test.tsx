@@ -333,7 +333,7 @@ describe('Undo gets a 502', () => {
     touch(Object.assign(phone.jira.own()[0]!, { timeSpentSeconds: 1800 }));
     await press('Retry');
     expect([minutesInJira(), absent('pending-retry-PRJ-12')]).toEqual([[30], true]);
-    expect(at('pending-PRJ-12')).toHaveTextContent(/changed in Jira since, so nothing was sent/);
+    expect(at('pending-PRJ-12')).toHaveTextContent(/since changed in Jira, so nothing was sent/);
   });
 });
 
@@ -364,7 +364,7 @@ describe('an entry is saved twice', () => {
     await fill(texts);
     await tap('edit-save', 'back', 'pending-remove-copy-PRJ-12');
     expect(phone.jira.sent(/^DELETE/)).toEqual([]);
-    expect(at('pending-PRJ-12')).toHaveTextContent(/changed in Jira since/);
+    expect(at('pending-PRJ-12')).toHaveTextContent(/since changed in Jira/);
   });
 
   test.each([true, false])(

@@ -276,7 +276,7 @@ describe('suggestions', () => {
     await focus('log-key');
     await fill({ 'log-key': 'nothing' });
     await wait(600);
-    await press(/No issue on this phone matches/);
+    await press(/No match on this device/);
     expect(at('tab-search')).toBeSelected();
   });
 
@@ -419,7 +419,7 @@ test('4h at 00:40 offers yesterday, and one tap logs it there, ending now', asyn
   await fill({ 'log-key': 'PRJ-12', 'log-time': '40' });
   expect(absent('log-yesterday')).toBe(true);
   await fill({ 'log-time': '4' });
-  await press('Log it on yesterday');
+  await press('Log it for yesterday');
   expect(phone.jira.own()).toMatchObject([
     { started: Date.parse('2026-03-19T20:40+08:00'), timeSpentSeconds: 4 * 3600 },
   ]);

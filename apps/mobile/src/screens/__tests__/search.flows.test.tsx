@@ -57,7 +57,7 @@ test('offline it shows the matching synced issues, "as of", and Retry runs the f
   await search('check', 'Manager');
   expect([keysOf('result'), at('search-as-of')]).toMatchObject([['PRJ-3'], {}]);
   await search('review', 'manager');
-  expect(screen.getByText(/No matching tasks on this phone/)).toBeOnTheScreen();
+  expect(screen.getByText(/No matching tasks on this device/)).toBeOnTheScreen();
   await fill({ 'search-keyword': 'payment', 'search-manager': '' });
   phone.jira.isReachable = true;
   await press('Retry');
