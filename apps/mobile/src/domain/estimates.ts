@@ -28,9 +28,8 @@ export function afterRead(known = UNKNOWN, { timeTracking, updated }: SeenIssue)
   return { left: expected > 0 ? -Infinity : expected, spent, updated };
 }
 
-/** After the user's own entry is logged, or with `sign` -1, deleted. */
-export function afterWrite(known = UNKNOWN, entry: Worklog, sign: 1 | -1): Estimate {
-  const seconds = sign * entry.timeSpentSeconds;
+/** After a write of the user's has added `seconds` to the issue, or taken them off. */
+export function afterWrite(known = UNKNOWN, entry: Worklog, seconds: number): Estimate {
   return {
     left: known.left === null ? null : known.left - seconds,
     spent: known.spent + seconds,

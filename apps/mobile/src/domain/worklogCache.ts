@@ -139,11 +139,13 @@ function merged(cached: CachedList, read: ReadList): CachedList {
 /** Replaces issues' worklogs with what was read. A later read or write is never undone. */
 export function withLists(cache: WorklogCache, reads: readonly ReadList[]): WorklogCache {
   const lists = { ...cache.lists };
+  const listedIds = new Set<string>();
   const goneIds = reads.flatMap((read) => {
     const cached = lists[read.issueId] ?? EMPTY_LIST;
     const list = merged(cached, read);
     lists[read.issueId] = list;
     const keptIds = new Set(list.worklogs.map(({ id }) => id));
+    keptIds.forEach((id) => listedIds.add(id));
     return cached.worklogs.map(({ id }) => id).filter((id) => !keptIds.has(id));
   });
   const readIds = new Set(reads.map(({ issueId }) => issueId));
@@ -156,7 +158,10 @@ export function withLists(cache: WorklogCache, reads: readonly ReadList[]): Work
       withheldIds: period.withheldIds.filter((id) => !isWhole(id)),
     })),
     unfetchedIds: cache.unfetchedIds.filter((id) => !readIds.has(id)),
-    deletedIds: withDeleted(cache.deletedIds, goneIds),
+    deletedIds: withDeleted(
+      cache.deletedIds.filter((id) => !listedIds.has(id)),
+      goneIds
+    ),
   };
 }
 

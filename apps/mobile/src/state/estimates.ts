@@ -7,7 +7,7 @@ import { titlesSeen } from './titles';
 
 type Estimates = Readonly<Record<string, Estimate>>;
 
-export const estimateMoved = createAction<{ entry: Worklog; sign: 1 | -1 }>('estimates/moved');
+export const timeAdded = createAction<{ entry: Worklog; seconds: number }>('estimates/timeAdded');
 
 /** By issue id. Kept only while the app is in use, since anybody can change one in Jira. */
 export function estimatesReducer(all: Estimates = {}, action: UnknownAction): Estimates {
@@ -17,9 +17,9 @@ export function estimatesReducer(all: Estimates = {}, action: UnknownAction): Es
     );
     return { ...all, ...Object.fromEntries(read) };
   }
-  if (estimateMoved.match(action)) {
-    const { entry, sign } = action.payload;
-    return { ...all, [entry.issueId]: afterWrite(all[entry.issueId], entry, sign) };
+  if (timeAdded.match(action)) {
+    const { entry, seconds } = action.payload;
+    return { ...all, [entry.issueId]: afterWrite(all[entry.issueId], entry, seconds) };
   }
   return cameToForeground.match(action) ? {} : all;
 }

@@ -4,8 +4,8 @@ import type { Favorite, LogDraft, Worklog } from '../domain/types';
 import type { EntryWrite } from '../domain/writes';
 import { tokenRejected } from './session';
 
-/** What Undo needs: the entry to delete, and the form to give back. */
-export type LoggedEntry = Readonly<{ worklog: Worklog; draft: LogDraft }>;
+/** What Undo needs: the entry to delete, the form to give back, and the key in the form then. */
+export type LoggedEntry = Readonly<{ worklog: Worklog; draft: LogDraft; formKey: string }>;
 
 export type Notice =
   | Readonly<{ code: 'logged'; write: EntryWrite; undo: LoggedEntry }>

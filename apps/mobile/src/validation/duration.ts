@@ -40,7 +40,7 @@ const FORMS: readonly Form[] = [
   [whole(`${NUMBER}h?`), (hours) => [hours, '0']],
   [whole(`${NUMBER}m`), (minutes) => ['0', minutes]],
   [whole(String.raw`${NUMBER}h${JOINER}?(\d+(?:\.\d+)?)m`), (hours, minutes) => [hours, minutes]],
-  [whole(String.raw`(\d+)h(\d\d?)`), (hours, minutes) => [hours, minutes]],
+  [whole(String.raw`(\d+)h(?:and(?=\d\d))?(\d\d?)`), (hours, minutes) => [hours, minutes]],
   [whole(String.raw`(\d*):([0-5]\d)h?`), (hours, minutes) => [hours, minutes]],
   [whole(String.raw`(\d+)h半`), (hours) => [hours, '30']],
   [whole(String.raw`(\d*)半h`), (hours) => [hours, '30']],

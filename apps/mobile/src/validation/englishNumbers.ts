@@ -33,6 +33,8 @@ export function withEnglishDigits(text: string): string {
     .replace(/([a-z])-(?=[a-z])/g, '$1 ')
     .replace(/\s+/g, ' ')
     .replace(NUMBER, (words) => `#${valueOf(words)}#`)
+    // "Four half hours" may be four and a half, or two.
+    .replace(/(?:[04-9]|\d\d)#? (?:half|third|quarter)/, '~')
     .replace(/#? ?\bpoint((?: #?\d+#?)+)/, (_, digits: string) => `.${digits.replace(/\D/g, '')}#`)
     .replace(
       /(?:#?\b([1-3])#? |\ba )?\b(half|third|quarter)s?\b/g,

@@ -15,7 +15,8 @@ export function withoutFractions(text: string): string {
     .replace(/^(?=[¼-¾⅓⅔])/, '0')
     .replace(/[¼-¾⅓⅔]/, (sign) => ` ${sign.normalize('NFKC').replace('\u2044', '/')}`)
     .replace(/\s+/g, ' ')
-    .trim();
+    .trim()
+    .replace(/^(?=h,? and )/, 'an ');
   const match = FRACTION_FORMS.map((form) => form.exec(spaced)).find(Boolean);
   const [, whole = '0', top, bottom] = match ?? [];
   const minutes = (60 * Number(top)) / Number(bottom);

@@ -235,7 +235,11 @@ describe('a busy issue, whose February entry the index has dropped,', () => {
   });
 
   test('is still checked after one 404, also after a relaunch', async () => {
-    phone.jira.inject({ on: LIST, as: refusal(404, 'Issue Does Not Exist') });
+    phone.jira.inject({
+      on: /^GET \/issue\/(\d|OPS-1\/)/,
+      as: refusal(404, 'Issue Does Not Exist'),
+      times: 2,
+    });
     await phone.run(loadIssueTitle('OPS-1'));
     await phone.relaunch();
     await phone.refresh(FEBRUARY);
@@ -334,7 +338,7 @@ describe('where Jira withholds hours, the total is "at least" and names the issu
     expect(phone.total()).toEqual(asOf(75, 2, 'PRJ-12'));
   });
 
-  test.each([403, 400])('a list that answers %i, until it answers again', async (status) => {
+  test.each([403, 400, 404])('a list that answers %i, until it answers again', async (status) => {
     crowd('PRJ-12');
     phone.jira.seed('PRJ-12', 60);
     await phone.refresh(MONTH);

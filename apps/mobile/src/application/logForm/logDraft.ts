@@ -21,7 +21,7 @@ export function logDraft({ issueKey, seconds, comment }: LogIntent): UseCase<Pro
 }
 
 /** Deletes the entry and, once Jira has confirmed that, gives its form back. */
-export function undoLog({ worklog, draft }: LoggedEntry): UseCase<Promise<void>> {
+export function undoLog({ worklog, draft, formKey }: LoggedEntry): UseCase<Promise<void>> {
   return async (dispatch, getState) => {
     const deleting = dispatch(
       submitWrite({ kind: 'delete', issueKey: draft.issueKey, entry: worklog, isUndo: true })
@@ -31,8 +31,9 @@ export function undoLog({ worklog, draft }: LoggedEntry): UseCase<Promise<void>>
     const isDeleted = !!selectPending(getState(), id)?.saved.length;
     // The next entry is not overwritten. The toast offers the deleted one instead.
     if (!isDeleted || getState().draft.time !== '' || selectHasTypedEntry(getState())) return;
-    // The key stays after a log, so another one there is the user's correction.
-    dispatch(fillDraft({ ...draft, issueKey: getState().draft.issueKey || draft.issueKey }));
+    // A key that was entered since the log is the user's correction.
+    const { issueKey } = getState().draft;
+    dispatch(fillDraft(['', formKey].includes(issueKey) ? draft : { ...draft, issueKey }));
     dispatch(toastShown({ code: 'entryDeleted' }));
   };
 }

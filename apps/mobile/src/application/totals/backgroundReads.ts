@@ -5,7 +5,8 @@ import { selectRead } from '../../state/periodSelectors';
 import { titlesSeen } from '../../state/titles';
 import { withJira, type JiraContext, type UseCase } from '../useCase';
 import { loadIfStale, loadNewBusyIssues } from './loadPeriod';
-import { cacheIssues, readList } from './readWorklogs';
+import { readList } from './readList';
+import { cacheIssues } from './readWorklogs';
 
 const RECENT_DAYS = 7;
 const FRESH_MS = 12 * 3_600_000;

@@ -14,7 +14,8 @@ import { chooseSource } from '../../domain/worklogSource';
 import { issueGone, listsRead } from '../../state/worklogs';
 import { nullIfIssueGone } from '../issues/nullIfIssueGone';
 import type { JiraContext } from '../useCase';
-import { embeddedLists, fetchAndCacheIssue, cacheIssues, readList } from './readWorklogs';
+import { readList } from './readList';
+import { cacheIssues, embeddedLists, fetchAndCacheIssue } from './readWorklogs';
 import { nextSequence } from './sequence';
 
 type Request = Readonly<{

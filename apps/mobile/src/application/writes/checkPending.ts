@@ -9,7 +9,8 @@ import type { FullIssue } from '../../jira/JiraClient';
 import type { RootState } from '../../state/root';
 import { watchesExpired } from '../../state/writes';
 import { selectPending } from '../../state/writeSelectors';
-import { fetchAndCacheIssue, readList } from '../totals/readWorklogs';
+import { readList } from '../totals/readList';
+import { fetchAndCacheIssue } from '../totals/readWorklogs';
 import { withJira, type JiraContext, type Running, type UseCase } from '../useCase';
 import { takeDeleted, takeProblem, takeSaved } from './takeOutcome';
 import { updatePending } from './updatePending';
@@ -17,7 +18,7 @@ import { updatePending } from './updatePending';
 /** Asked once the issue's id is known. `cached` takes a list that Jira says is unchanged. */
 export type ListNeed = () => 'none' | 'cached' | 'fresh';
 
-export type CheckedIssue = FullIssue & IssueSnapshot;
+export type CheckedIssue = FullIssue & IssueSnapshot & Readonly<{ hasListFailed: boolean }>;
 
 export function requestName(id: string): string {
   return `request ${id}`;
@@ -113,7 +114,7 @@ export async function checkIssue(
       if (!isThere) dispatch(takeDeleted(item.id));
     }
   }
-  return snapshot;
+  return { ...snapshot, hasListFailed: !!list?.hasFailed };
 }
 
 /** Checks every record that may be in Jira. Nothing is sent, and a failure changes no status. */

@@ -2,7 +2,7 @@ import { changeToUndo } from '../../domain/estimates';
 import type { PendingWrite } from '../../domain/pendingWrites';
 import { placeholderTitle, titleOf } from '../../domain/titles';
 import type { Worklog } from '../../domain/types';
-import { estimateMoved } from '../../state/estimates';
+import { timeAdded } from '../../state/estimates';
 import { selectWorklog } from '../../state/periodSelectors';
 import { titlesSeen } from '../../state/titles';
 import { worklogDeleted, worklogSaved } from '../../state/worklogs';
@@ -40,7 +40,8 @@ export async function sendWrite(
 }
 
 export function cacheDeletion({ dispatch, getState }: JiraContext, entry: Worklog): void {
-  if (selectWorklog(getState(), entry)) dispatch(estimateMoved({ entry, sign: -1 }));
+  const cached = selectWorklog(getState(), entry)?.timeSpentSeconds ?? 0;
+  dispatch(timeAdded({ entry, seconds: -cached }));
   dispatch(worklogDeleted({ worklog: entry, at: nextSequence() }));
 }
 
@@ -53,9 +54,9 @@ export function cacheAnswer(
   const { dispatch, getState } = context;
   if (worklog) {
     dispatch(batched(titlesSeen([placeholderTitle(worklog.issueId, write.issueKey)])));
-    // A read that has the entry already had its effect on the estimate too.
-    if (write.kind === 'entry' && !selectWorklog(getState(), worklog))
-      dispatch(batched(estimateMoved({ entry: worklog, sign: 1 })));
+    // Against the cache, since a read that already has the write has its estimate too.
+    const cached = selectWorklog(getState(), worklog)?.timeSpentSeconds ?? 0;
+    dispatch(batched(timeAdded({ entry: worklog, seconds: worklog.timeSpentSeconds - cached })));
     dispatch(batched(worklogSaved({ worklog, at: nextSequence() })));
   }
   if (write.kind === 'delete') cacheDeletion(context, write.entry);

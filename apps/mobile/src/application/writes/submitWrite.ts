@@ -4,9 +4,9 @@ import { dayOf } from '../../domain/days';
 import { alreadyHas } from '../../domain/entryEdit';
 import { changeToUndo } from '../../domain/estimates';
 import { canRetry, statusOf, UNSENT, type PendingWrite } from '../../domain/pendingWrites';
-import { ProblemError } from '../../domain/problems';
 import type { Question } from '../../domain/questions';
 import { formOf, isAddition, type FormName, type Write } from '../../domain/writes';
+import { draftChanged } from '../../state/draft';
 import { selectTitle } from '../../state/issueSelectors';
 import { toastClosed, toastShown } from '../../state/toast';
 import { attemptChanged, formChanged, pendingChanged } from '../../state/writes';
@@ -14,7 +14,7 @@ import { selectPending, selectRelated, selectTied } from '../../state/writeSelec
 import { loadPeriod } from '../totals/loadPeriod';
 import { batched, outcomeOf, withJira, type JiraContext, type UseCase } from '../useCase';
 import { checkIssue } from './checkPending';
-import { checkThenSend, selectEntriesOfItsDay } from './checkThenSend';
+import { checkThenSend, mismatchError, selectEntriesOfItsDay } from './checkThenSend';
 import { untilOverdue } from './sendTracked';
 import { cacheDeletion } from './sendWrite';
 import { takeDeleted, takeProblem } from './takeOutcome';
@@ -96,6 +96,7 @@ export function answerQuestion(
       // A submit that is taken back at once leaves its text in the form, and no card.
       if (!isFirst || selectTied(getState(), form)?.id !== id) return;
       dispatch(untieForm(form));
+      if (form === 'entry') dispatch(draftChanged({ ...getState().draft, sent: null }));
       return dispatch(closePending(id));
     }
     const askedIds = [question.id, ...(other?.saved.map((item) => item.id) ?? [])];
@@ -114,11 +115,18 @@ export function removeCopy(id: string): UseCase<Promise<unknown>> {
     if (write.kind !== 'entry' || saved.length < 2) return;
     const copies = saved.map((item) => issue.worklogs.find((each) => each.id === item.id));
     const entry = copies.every((each) => each && alreadyHas(each, write.work)) && copies.at(-1);
-    if (!entry) throw new ProblemError({ code: 'changed' });
-    const estimate = changeToUndo(context.getState().estimates[issue.id], entry);
-    await untilOverdue(context.jira.deleteWorklog(issue.key, entry.id, estimate));
-    cacheDeletion(context, entry);
-    context.dispatch(takeDeleted(entry.id));
-    context.dispatch(toastShown({ code: 'entryDeleted' }));
+    if (!entry) throw mismatchError(write, issue);
+    const { jira, dispatch, getState } = context;
+    const estimate = changeToUndo(getState().estimates[issue.id], entry);
+    const request = jira.deleteWorklog(issue.key, entry.id, estimate).then(() => {
+      cacheDeletion(context, entry);
+      dispatch(takeDeleted(entry.id));
+      dispatch(toastShown({ code: 'entryDeleted' }));
+    });
+    await untilOverdue(request).catch((error: unknown) => {
+      // Jira may have deleted it. This read finds out, or else dates the total.
+      void dispatch(loadPeriod(dayOf(entry.started), { force: true }));
+      throw error;
+    });
   });
 }

@@ -50,9 +50,9 @@ function noticeOf(state: RootState, pending: PendingWrite, answer: Answer | null
   const isTied = selectTied(state, write.kind)?.id === id;
   if (answer?.key && !isTied) return { code: 'subtaskCreated', issueKey: answer.key };
   if (write.kind !== 'entry' || !answer?.worklog) return null;
-  const { time, startTime } = state.draft;
+  const { time, startTime, issueKey: formKey } = state.draft;
   const draft = { ...draftOf(write.issueKey, write.work), ...(isTied && { time, startTime }) };
-  return { code: 'logged', write, undo: { worklog: answer.worklog, draft } };
+  return { code: 'logged', write, undo: { worklog: answer.worklog, draft, formKey } };
 }
 
 /** Jira has the write: it has answered, or a check has found `item`. */

@@ -46,6 +46,17 @@ describe.each([false, true])('with an index that lags (%s), Undo', (lags) => {
     expect(hoursLeft()).toBe(hours ?? 0);
   });
 
+  test('after an edit gives back only what the edit had left', async () => {
+    await showWithEstimate(4);
+    if (lags) phone.jira.lagIndex();
+    await tap('summary-open', `entry-${phone.jira.own()[0]!.id}`);
+    await fill({ 'edit-time': '5h' });
+    await tap('edit-save', 'back');
+    await logAndSettle('2h');
+    await undo();
+    expect(hoursLeft()).toBe(0);
+  });
+
   test('of a second entry gives back only what the first had left', async () => {
     await showWithEstimate(6);
     if (lags) phone.jira.lagIndex();

@@ -233,3 +233,13 @@ test('a late answer does not close the sheet over what was typed since', async (
   await wait(10_000);
   expect(at('edit-comment')).toHaveDisplayValue('Typed since');
 });
+
+test("while an edit is on its way, the sheet's fields are locked", async () => {
+  await tap('day-2026-03-19', entry);
+  await fill({ 'edit-time': '45m' });
+  phone.jira.inject({ on: /^PUT/, as: 'timeout' });
+  await tap('edit-save');
+  for (const id of ['edit-time', 'edit-date', 'edit-start', 'edit-comment', 'edit-delete']) {
+    expect(at(id)).toBeDisabled();
+  }
+});

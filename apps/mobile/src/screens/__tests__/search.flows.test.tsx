@@ -193,3 +193,12 @@ test('the parent search stops offering an issue that Jira has said is gone', asy
   await tap('result-PRJ-3', 'back', 'search-new-subtask');
   expect(keysOf('parent')).toEqual(['PRJ-7']);
 });
+
+test('Show more waits for its page', async () => {
+  phone.jira.site.searchPageLimit = 1;
+  times(3, (index) => addIssue(phone.jira.site, `BIG-${index + 1}`, { summary: 'Big' }));
+  await search('big');
+  phone.jira.inject({ on: SEARCH, as: 'timeout' });
+  await tap('search-more');
+  expect(at('search-more')).toBeDisabled();
+});

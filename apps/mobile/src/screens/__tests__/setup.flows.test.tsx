@@ -139,3 +139,11 @@ test('Settings shows the account, and sign out asks first', async () => {
   await tap('clear-cache', 'sign-out', 'confirm-no', 'sign-out', 'confirm-yes');
   expect(at('setup-url')).toHaveDisplayValue('');
 });
+
+test('its fields are locked while it connects', async () => {
+  const phone = await startPhone({ signedIn: false });
+  phone.jira.inject({ on: /myself/, as: 'timeout' });
+  await show(phone, { url: JIRA_URL, token: DEMO_TOKEN });
+  await press('Connect');
+  for (const id of ['setup-url', 'setup-token', 'setup-submit']) expect(at(id)).toBeDisabled();
+});

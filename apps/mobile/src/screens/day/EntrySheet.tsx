@@ -38,7 +38,8 @@ const UNTOUCHED: EntryForm = { time: null, date: null, startTime: null, comment:
 /** The pickers and questions take the sheet over, since a second sheet cannot open above it. */
 export function EntrySheet({ opened, isOpen, onClose }: Props): ReactElement {
   const { t, format } = useI18n();
-  const entry = useAppSelector((state) => selectWorklog(state, opened)) ?? opened;
+  const live = useAppSelector((state) => selectWorklog(state, opened));
+  const entry = live ?? opened;
   const issueKey = useIssueKey(entry.issueId);
   const form = useValidatedForm(
     UNTOUCHED,
@@ -66,10 +67,9 @@ export function EntrySheet({ opened, isOpen, onClose }: Props): ReactElement {
 
   // What was submitted is on its card, so closing the sheet loses nothing.
   const hasTyped = !isEqual(values, UNTOUCHED) && write.tied?.write.kind !== 'edit';
-  const isDeleted = useAppSelector((state) => state.worklogs.deletedIds.includes(entry.id));
   useEffect(() => {
-    if (isDeleted && !hasTyped && !write.tied) onClose();
-  }, [isDeleted, hasTyped, write.tied, onClose]);
+    if (!live && !hasTyped && !write.tied) onClose();
+  }, [live, hasTyped, write.tied, onClose]);
 
   const remove = (): void => write.submit({ kind: 'delete', issueKey, entry });
   const save = (): void =>
