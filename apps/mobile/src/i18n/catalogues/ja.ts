@@ -126,7 +126,7 @@ export const messages: Messages = {
   'home.quickMinutes': '{{minutes}}分',
   'home.longerThanToday': '今日の経過時間より長くなっています',
   'home.logYesterday': '昨日の分として記録',
-  'home.noMatch': '該当する課題はこの端末にありません。「検索」で探してください。',
+  'home.noMatch': '端末にありません。「検索」で探せます。',
 
   'favorites.empty': 'お気に入りは検索結果の☆か課題キーで追加できます',
   'favorites.add': '追加',

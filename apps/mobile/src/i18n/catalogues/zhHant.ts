@@ -127,7 +127,7 @@ export const messages: Messages = {
   'home.quickMinutes': '{{minutes}} 分',
   'home.longerThanToday': '這比今天已過去的時間還長',
   'home.logYesterday': '補登到昨天',
-  'home.noMatch': '這部裝置上沒有符合的議題。請改用「搜尋」。',
+  'home.noMatch': '這部裝置上找不到。請改用「搜尋」。',
 
   'favorites.empty': '點搜尋結果的星號或輸入議題編號，加入我的最愛',
   'favorites.add': '新增',

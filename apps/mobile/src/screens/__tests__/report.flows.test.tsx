@@ -243,3 +243,10 @@ test("while an edit is on its way, the sheet's fields are locked", async () => {
     expect(at(id)).toBeDisabled();
   }
 });
+
+test('while a delete is on its way, its buttons are locked', async () => {
+  phone.jira.inject({ on: /^DELETE/, as: 'timeout' });
+  await tap('day-2026-03-19', entry, 'edit-delete', 'confirm-yes');
+  expect(at('confirm-yes')).toBeDisabled();
+  expect(at('confirm-no')).toBeDisabled();
+});

@@ -172,3 +172,12 @@ test.each([
     else expect(absent('subtask-not-assigned')).toBe(true);
   }
 );
+
+test('while a sub-task is on its way, its form is locked', async () => {
+  await open('PRJ-3', 'Write the notes');
+  phone.jira.inject({ on: CREATE, as: 'timeout' });
+  await tap('subtask-submit');
+  for (const id of ['submit', 'summary', 'description', 'assignee']) {
+    expect(at(`subtask-${id}`)).toBeDisabled();
+  }
+});
