@@ -1,5 +1,5 @@
 import { addIssue } from '../src/stand-in/site';
-import { expect, test, type App } from './support/app';
+import { expect, pauseClock, test, type App } from './support/app';
 
 type Point = { x: number; y: number };
 type Pointer = Record<'down' | 'move' | 'up', (point: Point) => Promise<unknown>>;
@@ -34,13 +34,15 @@ for (const [name, pointerFor] of Object.entries(POINTERS)) {
         x: x + width * 0.8 + by.x * part,
         y: y + height / 2 + by.y * part,
       });
+      await pauseClock(app.page);
       await pointer.down(at(0));
       for (let step = 1; step <= 20; step += 1) {
-        await app.page.waitForTimeout(20);
+        await app.page.clock.runFor(20);
         await pointer.move(at(step / 20));
       }
-      await app.page.waitForTimeout(300);
+      await app.page.clock.runFor(300);
       await pointer.up(at(1));
+      await app.page.clock.resume();
     }
 
     test.beforeEach(async ({ app }) => {

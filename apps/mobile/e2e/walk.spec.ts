@@ -45,14 +45,16 @@ for (const [name, show] of Object.entries(SCENES)) {
       expect.soft(await seriousAccessibilityFaults(page), colorScheme).toEqual([]);
     }
 
-    const cutTexts = async () =>
-      (await inspectTexts(page)).filter(({ text, isCut }) => isCut && ours(text));
+    const layoutFaults = async () => [
+      ...(await inspectTexts(page)).filter(({ text, isCut }) => isCut && ours(text)),
+      ...(await brokenValues(page)),
+    ];
     const isEnglish = (text: string) => /[a-z]{2}/i.test(ours(text).replace(NEVER_TRANSLATED, ''));
 
     for (const size of [page.viewportSize()!, SMALLEST]) {
       await page.setViewportSize(size);
       // The list that can be dragged measures itself, which takes a few frames.
-      await page.waitForTimeout(name === 'favorites' ? 1000 : 0);
+      if (name === 'favorites') await expect.poll(layoutFaults).toEqual([]);
       for (const language of LANGUAGE_CODES) {
         await app.setDeviceLanguage(language);
         await expect(page.locator('html')).toHaveAttribute('lang', language);
@@ -61,7 +63,7 @@ for (const [name, show] of Object.entries(SCENES)) {
         if (language !== 'en') expect.soft(texts.filter(isEnglish), language).toEqual([]);
         for (const scale of [2, 1.3, 1]) {
           await scaleText(page, scale);
-          const faults = [...(await cutTexts()), ...(await brokenValues(page))];
+          const faults = await layoutFaults();
           expect.soft(faults, `${language}, ${size.width} wide, text at ${scale}`).toEqual([]);
         }
       }

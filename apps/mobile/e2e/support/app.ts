@@ -29,6 +29,11 @@ export async function connectToStandIn(page: Page, jira: StandIn) {
   });
 }
 
+/** From here the page's time moves only by `clock.runFor`, however slow the machine is. */
+export async function pauseClock(page: Page) {
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);
+}
+
 export function drive(page: Page, jira: StandIn) {
   const at = (id: string) => page.getByTestId(id);
   const app = {

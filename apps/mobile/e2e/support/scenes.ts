@@ -73,11 +73,7 @@ const pastMidnight: Step = async ({ page }) => {
   await page.clock.setSystemTime(Date.parse('2026-03-20T00:40+08:00'));
   await page.reload();
 };
-const offline: Step = async (app) => {
-  // Lets the background reads end first, so that the app has not yet noticed.
-  await app.page.waitForTimeout(500);
-  app.jira.isReachable = false;
-};
+const offline = inJira((app) => (app.jira.isReachable = false));
 const losesReply = (afterSaving: boolean) =>
   inJira((app) => app.jira.inject({ on: POST, as: 'reset', afterSaving }));
 const hidesWorklogs = inJira((app) => (app.jira.site.projects.PRJ!.hidesWorklogs = true));
@@ -147,7 +143,7 @@ export const SCENES: Record<string, Scene> = {
     offline,
     typed({ 'log-comment': 'Stand-up' }),
     log('PRJ-12', '2h'),
-    shows('banner'),
+    shows('pending-PRJ-12'),
     log('PRJ-7', '30m')
   ),
   'replace-question': scene(
@@ -172,7 +168,8 @@ export const SCENES: Record<string, Scene> = {
     'chip-PRJ-12',
     'quick-120',
     offline,
-    'log-submit'
+    'log-submit',
+    shows('pending-PRJ-12')
   ),
   'home-not-logged': scene(
     `pending-discard-${LONG_KEY}`,
@@ -279,7 +276,7 @@ export const SCENES: Record<string, Scene> = {
     'confirm-yes',
     offline,
     log('PRJ-12', '2h'),
-    shows('banner'),
+    shows('pending-PRJ-12'),
     'tab-settings',
     'sign-out'
   ),
