@@ -74,6 +74,15 @@ const pastMidnight: Step = async ({ page }) => {
   await page.reload();
 };
 const offline = inJira((app) => (app.jira.isReachable = false));
+/** No background read can notice this outage first, so the write is sent. */
+const offlineAtWrite: Step = async ({ page, jira }) =>
+  page.on('request', (request) => {
+    if (request.method() === 'POST') jira.isReachable = false;
+  });
+const notConfirmed: Step = async (app) => {
+  await expect(app.at('banner').getByTestId('pending-PRJ-12')).toBeVisible();
+  await expect(app.at('pending-discard-PRJ-12')).toBeHidden();
+};
 const losesReply = (afterSaving: boolean) =>
   inJira((app) => app.jira.inject({ on: POST, as: 'reset', afterSaving }));
 const hidesWorklogs = inJira((app) => (app.jira.site.projects.PRJ!.hidesWorklogs = true));
@@ -140,10 +149,10 @@ export const SCENES: Record<string, Scene> = {
   ),
   'home-two-blocked': scene(
     'pending-edit-PRJ-7',
-    offline,
+    offlineAtWrite,
     typed({ 'log-comment': 'Stand-up' }),
     log('PRJ-12', '2h'),
-    shows('pending-PRJ-12'),
+    notConfirmed,
     log('PRJ-7', '30m')
   ),
   'replace-question': scene(
@@ -167,9 +176,9 @@ export const SCENES: Record<string, Scene> = {
     ...morning,
     'chip-PRJ-12',
     'quick-120',
-    offline,
+    offlineAtWrite,
     'log-submit',
-    shows('pending-PRJ-12')
+    notConfirmed
   ),
   'home-not-logged': scene(
     `pending-discard-${LONG_KEY}`,
@@ -274,9 +283,9 @@ export const SCENES: Record<string, Scene> = {
   settings: scene('sign-out', 'tab-settings'),
   'sign-out-question': scene(
     'confirm-yes',
-    offline,
+    offlineAtWrite,
     log('PRJ-12', '2h'),
-    shows('pending-PRJ-12'),
+    notConfirmed,
     'tab-settings',
     'sign-out'
   ),
