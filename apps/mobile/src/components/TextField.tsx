@@ -1,10 +1,10 @@
 import { useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import {
   StyleSheet,
-  TextInput,
   useWindowDimensions,
   View,
   type StyleProp,
+  type TextInput,
   type TextInputProps,
   type ViewStyle,
 } from 'react-native';
@@ -14,6 +14,7 @@ import { usePalette } from '../theme/palette';
 import { AppIcon, type IconName } from './AppIcon';
 import { Label, scaleLimit } from './Label';
 import { layout } from './layout';
+import { LockableInput } from './Lockable';
 import { useScroller } from './ScrollArea';
 
 export type TextFieldProps = Omit<
@@ -113,7 +114,7 @@ export function TextField(props: TextFieldProps): ReactElement {
                 </Label>
               </View>
             )}
-            <TextInput
+            <LockableInput
               {...rest}
               {...(type === 'large' && scaleLimit(MAX_SCALE.tight))}
               key={input.serial}

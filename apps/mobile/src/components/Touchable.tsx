@@ -9,7 +9,7 @@ import {
 
 import { useI18n } from '../i18n/I18nProvider';
 import { HEIGHT } from '../theme/metrics';
-import { LockContext } from './Lockable';
+import { LockRefContext } from './Lockable';
 import { ignoringSecondTap } from './TapShield';
 
 type Props = Omit<PressableProps, 'style'> &
@@ -21,7 +21,7 @@ type Props = Omit<PressableProps, 'style'> &
 /** Anything that can be tapped: high enough for a thumb, and dimmed while pressed. */
 export function Touchable({ style, onPress, repeats = false, ...rest }: Props): ReactElement {
   const { language } = useI18n();
-  const lockRef = use(LockContext);
+  const lockRef = use(LockRefContext);
   const press = onPress && !repeats ? ignoringSecondTap(onPress) : onPress;
   return (
     <Pressable

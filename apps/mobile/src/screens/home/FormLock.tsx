@@ -1,14 +1,24 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useAppSelector } from '../../application/hooks';
 import { Lockable } from '../../components/Lockable';
 import { selectIsSending } from '../../state/writeSelectors';
+import { SPACE } from '../../theme/metrics';
 
-/** Each part of the form asks for itself, so that a submit does not render all of Home. */
 export function useIsSending(): boolean {
   return useAppSelector((state) => selectIsSending(state, 'entry'));
 }
 
+/** Apart from Home, so that a submit does not render the screen. */
 export function FormLock({ children }: Readonly<{ children: ReactNode }>): ReactElement {
-  return <Lockable isLocked={useIsSending()}>{children}</Lockable>;
+  return (
+    <Lockable isLocked={useIsSending()} style={styles.form}>
+      {children}
+    </Lockable>
+  );
 }
+
+const styles = StyleSheet.create({
+  form: { gap: SPACE.tight },
+});

@@ -66,8 +66,8 @@ export function HomeScreen({ route, navigation }: HomeProps): ReactElement {
       footer={<LogButton onPress={submit} />}
     >
       <SummaryPanel day={day} today={today} onRefresh={refresh} />
-      <LogFields form={form} onSubmit={submit} />
       <FormLock>
+        <LogFields form={form} onSubmit={submit} />
         <FavoriteChips />
       </FormLock>
       <IncomingEntrySheet route={route} navigation={navigation} />

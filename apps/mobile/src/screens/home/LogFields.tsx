@@ -9,7 +9,6 @@ import { SPACE } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
 import { FormField } from '../forms/FormField';
 import { TimeField } from '../forms/TimeField';
-import { FormLock, useIsSending } from './FormLock';
 import { LogKeyField } from './LogKeyField';
 import { QuickDurations } from './QuickDurations';
 import type { LogFormState } from './useLogForm';
@@ -28,7 +27,6 @@ function LogTimeField({ form, onFocus, onSubmit }: FieldProps & Props): ReactEle
       testID="log-time"
       time={useAppSelector((state) => state.draft.time)}
       onChangeText={(time) => dispatch(editDraft({ time }))}
-      editable={!useIsSending()}
       onFocus={onFocus}
       onSubmitEditing={onSubmit}
     />
@@ -48,7 +46,6 @@ function CommentField({ form, onFocus }: FieldProps): ReactElement {
       placeholder={t('field.comment')}
       value={useAppSelector((state) => state.draft.comment)}
       onChangeText={(comment) => dispatch(editDraft({ comment }))}
-      editable={!useIsSending()}
       onFocus={onFocus}
       returnKeyType="done"
     />
@@ -65,14 +62,10 @@ export function LogFields({ form, onSubmit }: Props): ReactElement {
     <Panel style={styles.panel}>
       <LogKeyField form={form} isSuggesting={isSuggesting} onSuggestingChange={setIsSuggesting} />
       <LogTimeField {...field} onSubmit={onSubmit} />
-      <FormLock>
-        <QuickDurations onFill={field.onFocus} />
-      </FormLock>
+      <QuickDurations onFill={field.onFocus} />
       <YesterdayOffer onSubmit={onSubmit} />
       <View>
-        <FormLock>
-          <WhenFields />
-        </FormLock>
+        <WhenFields />
         <View style={[styles.divided, { borderColor: palette.hairline }]}>
           <CommentField {...field} />
         </View>

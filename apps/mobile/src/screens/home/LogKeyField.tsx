@@ -9,9 +9,9 @@ import { IconButton } from '../../components/IconButton';
 import { useScroller } from '../../components/ScrollArea';
 import { useI18n } from '../../i18n/I18nProvider';
 import { selectSuggestible } from '../../state/suggestionSelectors';
+import { selectIsSending } from '../../state/writeSelectors';
 import { parseIssueKey } from '../../validation/issueKey';
 import { KeyField } from '../forms/KeyField';
-import { useIsSending } from './FormLock';
 import { KeyTitle } from './KeyTitle';
 import { Suggestions } from './Suggestions';
 import type { LogFormState } from './useLogForm';
@@ -26,7 +26,8 @@ type Props = Pick<LogFormState, 'form'> &
 export function LogKeyField({ form, isSuggesting, onSuggestingChange }: Props): ReactElement {
   const { t } = useI18n();
   const { dispatch, getState } = useAppStore();
-  const isLocked = useIsSending();
+  // False while the list is closed, so that a usual submit does not render this field.
+  const mustCloseList = useAppSelector((state) => isSuggesting && selectIsSending(state, 'entry'));
   const scroller = useScroller();
   const ref = useRef<View>(null);
   const value = useAppSelector((state) => state.draft.issueKey);
@@ -35,7 +36,7 @@ export function LogKeyField({ form, isSuggesting, onSuggestingChange }: Props): 
   const isKey = parseIssueKey(value).ok;
 
   useEffect(() => {
-    if (isLocked) onSuggestingChange(false);
+    if (mustCloseList) onSuggestingChange(false);
     if (!isSuggesting) return undefined;
     const makeRoom = (): void => void (ref.current && scroller?.moveToTop(ref.current));
     if (Keyboard.isVisible()) makeRoom();
@@ -44,7 +45,7 @@ export function LogKeyField({ form, isSuggesting, onSuggestingChange }: Props): 
       Keyboard.addListener('keyboardDidHide', () => onSuggestingChange(false)),
     ];
     return () => listeners.forEach((listener) => listener.remove());
-  }, [isSuggesting, isLocked, scroller, onSuggestingChange]);
+  }, [isSuggesting, mustCloseList, scroller, onSuggestingChange]);
 
   function change(issueKey: string): void {
     setTyped(issueKey);
@@ -77,7 +78,6 @@ export function LogKeyField({ form, isSuggesting, onSuggestingChange }: Props): 
         type="strong"
         value={value}
         onChangeText={change}
-        editable={!isLocked}
         selectTextOnFocus
         returnKeyType="next"
         submitBehavior="submit"
@@ -97,7 +97,6 @@ export function LogKeyField({ form, isSuggesting, onSuggestingChange }: Props): 
               icon="close-circle"
               tone="inkMuted"
               label={t('home.clearKey')}
-              isDisabled={isLocked}
               onPress={() => {
                 change('');
                 // The emptied field is a new input, which exists only after this render.
