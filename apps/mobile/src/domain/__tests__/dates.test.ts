@@ -1,7 +1,7 @@
 import { flyTo } from '../../test-utils/zones';
 import { dayOf, daysIn, localSpan, localStamp, shiftMonth } from '../days';
 import { EMPTY_DRAFT, startOfDraft } from '../draft';
-import { searchDays, spanInAnyZone } from '../periods';
+import { monthsInAnyZone, searchDays, spanInAnyZone } from '../periods';
 import { shadeFor } from '../totals';
 import { endsAfterMidnight } from '../workStart';
 
@@ -70,6 +70,15 @@ test.each(['Pacific/Kiritimati', 'Etc/GMT+12'])('a cached month covers the month
   const [local, cached] = [localSpan('2026-03-01', '2026-03-31'), spanInAnyZone('2026-03')];
   expect(cached.from).toBeLessThanOrEqual(local.from);
   expect(cached.to).toBeGreaterThanOrEqual(local.to);
+});
+
+test.each([
+  ['2026-02-28T23:59:59.999+14:00', ['2026-02']],
+  ['2026-03-01T00:00:00.000+14:00', ['2026-02', '2026-03']],
+  ['2026-02-28T23:59:59.999-12:00', ['2026-02', '2026-03']],
+  ['2026-03-01T00:00:00.000-12:00', ['2026-03']],
+])('%s is in %j in some zone', (time, months) => {
+  expect(monthsInAnyZone(Date.parse(time))).toEqual(months);
 });
 
 test('months', () => {
