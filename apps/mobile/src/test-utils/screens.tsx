@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, AppState } from 'react-native';
 
+import { REFRESH_DELAY_MS } from '../application/writes/sendTracked';
 import { AppShell } from '../navigation/AppShell';
 import type { SignInForm } from '../validation/signInForm';
 import { setDeviceSettings } from './deviceSettings';
@@ -48,16 +49,17 @@ export async function show(phone: Phone, demoSignIn: SignInForm | null = null) {
   await wait();
 }
 
+/** Each tap is followed through, including the refresh after a write. */
 export async function tap(...ids: string[]) {
   for (const id of ids) {
     await fireEvent.press(at(id));
-    await wait();
+    await wait(REFRESH_DELAY_MS);
   }
 }
 
 export async function press(name: string | RegExp, role = 'button') {
   await fireEvent.press(screen.getByRole(role, { name }));
-  await wait();
+  await wait(REFRESH_DELAY_MS);
 }
 
 export async function fill(texts: Record<string, string>) {

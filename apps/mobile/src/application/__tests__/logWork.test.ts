@@ -65,15 +65,15 @@ describe('a submit that goes well', () => {
     expect([...phone.device.rows.keys()].join()).not.toContain('pending');
   });
 
-  test('sends its POST first, and the total does not wait for the refresh', async () => {
+  test('sends its POST first, and the new total has a frame before the refresh', async () => {
     phone.jira.requests.length = 0;
     phone.jira.inject({ on: SEARCH, as: 'timeout' });
     phone.type({ issueKey: 'PRJ-12', time: '30m' });
-    await phone.start(submitDraft());
-    expect([phone.jira.requests.map(({ method }) => method), phone.total()]).toEqual([
-      ['POST', 'GET'],
-      current(30, 1),
-    ]);
+    const seen = () => [phone.jira.requests.map(({ method }) => method), phone.total()];
+    await phone.start(submitDraft(), 16);
+    expect(seen()).toEqual([['POST'], current(30, 1)]);
+    await jest.advanceTimersByTimeAsync(100);
+    expect(seen()).toEqual([['POST', 'GET'], current(30, 1)]);
   });
 
   test('logs on the new day if the form was left open overnight', async () => {

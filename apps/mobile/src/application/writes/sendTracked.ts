@@ -19,6 +19,8 @@ import { takeProblem, takeSaved, type Answer } from './takeOutcome';
 import { updatePending } from './updatePending';
 
 const OVERDUE_MS = 15_000;
+// A few frames. Starting a read takes long enough to hold up the frame that has the new total.
+export const REFRESH_DELAY_MS = 50;
 
 /** Stops waiting after 15 seconds. The request itself stays open. */
 export function untilOverdue(request: Promise<void>): Promise<void> {
@@ -28,15 +30,16 @@ export function untilOverdue(request: Promise<void>): Promise<void> {
   });
 }
 
-/** Waits a turn, so that the screen shows the outcome first. */
+/** Waits, so that the screen shows the outcome first. */
 function readAfter(write: Write, isSaved: boolean): UseCase {
+  const delayMs = isSaved ? REFRESH_DELAY_MS : 0;
   return (dispatch, getState) =>
     void setTimeout(() => {
       const isLogged = isSaved && write.kind === 'entry';
       void dispatch(isLogged ? loadPeriod(dayOf(write.work.started)) : checkPendingWrites());
       if (isSaved && 'entry' in write) void dispatch(loadIfStale(dayOf(write.entry.started)));
       if (isSaved) void dispatch(loadIfStale(getState().clock.today));
-    });
+    }, delayMs);
 }
 
 /** Sends one try, once it is counted in storage. Its outcome goes into the record, however late. */
