@@ -165,7 +165,7 @@ export const messages: Messages = {
   'subtask.notAssigned': '{{account}}には割り当てられませんでした',
   'subtask.logNow': '今すぐ作業を記録',
   'subtask.addFavorite': 'お気に入りに追加',
-  'subtask.moreParents': 'ほかにも候補があります。入力して絞り込んでください。',
+  'subtask.moreParents': 'ほかにも候補があります。入力で絞り込めます。',
 
   'report.title': '月次レポート',
   'report.total': '月間合計',
