@@ -4,7 +4,7 @@ import type { PlaywrightTestConfig } from '@playwright/test';
 
 import { CHROMIUM } from '../../scripts/chromium';
 
-const PORTS = { web: 48311, demo: 48312 };
+const PORTS = { web: 48311, demo: 48312, baseline: 48313 };
 type Build = keyof typeof PORTS;
 
 export function addressOf(build: Build): string {
