@@ -473,7 +473,9 @@ test('while an entry is on its way, its fields are locked and Enter sends no sec
   await show(phone);
   phone.jira.inject({ on: POST, as: 'timeout' });
   await log('PRJ-12', '1.30');
-  expect(at('log-submit')).toBeDisabled();
+  for (const id of ['log-submit', 'log-key', 'log-time', 'log-comment']) {
+    expect(at(id)).toBeDisabled();
+  }
   await fill({ 'log-key': 'PRJ-7', 'log-time': '2h', 'log-comment': 'Late' });
   await tap('log-key-clear', 'log-time-alternative', 'quick-15', 'chip-PRJ-7', 'log-date');
   expect(at('log-time')).toHaveDisplayValue('1.30');
